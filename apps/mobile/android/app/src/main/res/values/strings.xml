@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Mouy</string>
+</resources>
