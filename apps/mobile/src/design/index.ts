@@ -1,0 +1,32 @@
+export { Avatar } from "./Avatar";
+export { Badge, CountBadge, formatBadgeCount } from "./Badge";
+export { Banner } from "./Banner";
+export { Button } from "./Button";
+export { Chip, ChipBar } from "./Chip";
+export { FormTextField } from "./FormTextField";
+export { Icon, type IconComponent } from "./Icon";
+export { IconButton } from "./IconButton";
+export { Column, Row, Separator } from "./layout";
+export { ListRow } from "./ListRow";
+export { ListPanel, Panel } from "./Panel";
+export { Screen } from "./Screen";
+export { SearchField } from "./SearchField";
+export { SegmentedControl } from "./SegmentedControl";
+export { Sheet } from "./Sheet";
+export { EmptyState, ErrorState, LoadingState } from "./states";
+export { SwitchRow } from "./SwitchRow";
+export { Text } from "./Text";
+export { TextField, type TextFieldProps } from "./TextField";
+export { createThemedStyles, useTheme } from "./theme";
+export { Thumbnail } from "./Thumbnail";
+export { showToast, ToastHost } from "./toasts";
+export {
+  type ColorName,
+  DISABLED_OPACITY,
+  fontFamilies,
+  radii,
+  spacing,
+  type Tone,
+  TOUCH_TARGET_SIZE,
+  typography,
+} from "./tokens";

@@ -1,0 +1,1 @@
+export { createI18n, type Language } from "./createI18n";

@@ -1,0 +1,5 @@
+import type { delivery as english } from "../en/delivery";
+
+export const delivery: typeof english = {
+  errors: {},
+};

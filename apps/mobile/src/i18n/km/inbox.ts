@@ -1,0 +1,5 @@
+import type { inbox as english } from "../en/inbox";
+
+export const inbox: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { navigation as english } from "../en/navigation";
+
+export const navigation: typeof english = {
+  errors: {},
+};

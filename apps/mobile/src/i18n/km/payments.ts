@@ -1,0 +1,5 @@
+import type { payments as english } from "../en/payments";
+
+export const payments: typeof english = {
+  errors: {},
+};

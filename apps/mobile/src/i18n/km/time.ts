@@ -1,0 +1,5 @@
+import type { time as english } from "../en/time";
+
+export const time: typeof english = {
+  errors: {},
+};
