@@ -1,9 +1,21 @@
-/**
- * @format
- */
+// Hermes has no `crypto`, so the polyfill must load before uuid.
+import "react-native-get-random-values";
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { AppRegistry } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-AppRegistry.registerComponent(appName, () => App);
+import { name as appName } from "./app.json";
+import { App } from "./src/App";
+import { createNativeServices } from "./src/native/adapters";
+
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <GestureHandlerRootView>
+      <App services={services} />
+    </GestureHandlerRootView>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

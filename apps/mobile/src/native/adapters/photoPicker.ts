@@ -1,0 +1,31 @@
+import {
+  type Asset,
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+} from "react-native-image-picker";
+
+import type { PhotoPicker, PickedPhoto } from "../photos";
+
+function convertAsset({ uri, width, height }: Asset): PickedPhoto {
+  if (!uri || !width || !height) {
+    throw new Error(`picked asset is not an image: uri=${uri}, width=${width}, height=${height}`);
+  }
+  return { uri, width, height };
+}
+
+function readPhotos({ assets = [], errorCode, errorMessage }: ImagePickerResponse): PickedPhoto[] {
+  if (errorCode !== undefined) {
+    throw new Error(`photo picker failed with errorCode '${errorCode}': ${errorMessage}`);
+  }
+  return assets.map(convertAsset);
+}
+
+export const photoPicker: PhotoPicker = {
+  async pickFromLibrary(selectionLimit) {
+    const response = await launchImageLibrary({ mediaType: "photo", selectionLimit });
+    // Before Android 13 the system picker may ignore `selectionLimit`.
+    return readPhotos(response).slice(0, selectionLimit);
+  },
+  captureWithCamera: async () => readPhotos(await launchCamera({ mediaType: "photo" })),
+};
