@@ -1,0 +1,42 @@
+from collections.abc import Mapping
+
+from starlette.datastructures import Headers
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+DEFAULT_MAX_BODY_BYTES = 256 * 1024
+
+
+class BodyLimitMiddleware:
+    """Stop reading a request body at its limit.
+
+    Starlette's own middleware has one limit for all paths and answers in plain text.
+    """
+
+    def __init__(self, app: ASGIApp, max_bytes_by_path: Mapping[str, int]) -> None:
+        self._app = app
+        self._max_bytes_by_path = max_bytes_by_path
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+
+        max_bytes = self._max_bytes_by_path.get(scope["path"], DEFAULT_MAX_BODY_BYTES)
+        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+        received_bytes = 0
+
+        def check_size(byte_count: int) -> None:
+            if byte_count > max_bytes:
+                # FastAPI reports any other exception raised while it reads a body as a 400.
+                raise HTTPException(413, f"request body exceeds {max_bytes} bytes")
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            check_size(declared_bytes)
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            check_size(received_bytes)
+            return message
+
+        await self._app(scope, receive_within_limit, send)

@@ -1,0 +1,1 @@
+"""Wire formats of external services. No database access."""
