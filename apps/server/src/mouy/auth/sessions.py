@@ -1,0 +1,52 @@
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import ColumnElement, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mouy.auth.models import User, UserSession
+from mouy.core.clock import get_current_time
+from mouy.core.errors import UnauthorizedError
+from mouy.core.settings import Settings
+from mouy.core.transaction import publish_payload
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+async def create_session_token(session: AsyncSession, settings: Settings, email: str) -> str:
+    """Start a session for `email`, creating the user on the first sign-in."""
+    user_id = await session.scalar(
+        insert(User)
+        .values(email=email)
+        .on_conflict_do_update(index_elements=[User.email], set_={"email": email})
+        .returning(User.id)
+    )
+    user_session = UserSession(
+        id=uuid4(), user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME
+    )
+    session.add(user_session)
+    claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID:
+    """Check the signature and expiry. The caller must check that the session row still exists."""
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("bearer token is invalid or expired") from error
+    return UUID(claims["sid"])
+
+
+def get_revocation_topic(session_id: UUID) -> str:
+    return f"mouy:revocation:{session_id}"
+
+
+async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Delete the sessions that match `condition` and close their sockets."""
+    statement = delete(UserSession).where(condition).returning(UserSession.id)
+    for session_id in await session.scalars(statement):
+        publish_payload(session, get_revocation_topic(session_id), "")

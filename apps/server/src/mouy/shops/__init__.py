@@ -1,0 +1,1 @@
+"""The shop, which is the tenant of every other record."""
