@@ -1,0 +1,1 @@
+"""Delivery of published events to WebSocket clients."""
