@@ -1,0 +1,63 @@
+import re
+from urllib.parse import quote
+
+from fastapi import Response
+from fastapi.responses import StreamingResponse
+
+from mouy.core.settings import Settings
+from mouy.media.images import THUMBNAIL_CONTENT_TYPE
+from mouy.media.models import Media, MediaVariant
+from mouy.media.storage import get_object_key, get_store
+from mouy.media.urls import ROTATION_SECONDS
+
+SINGLE_RANGE = re.compile(r"bytes=(?:(\d{1,18})-(\d{0,18})|-(\d{1,18}))")
+CHUNK_BYTES = 256 * 1024
+
+
+async def build_download_response(
+    settings: Settings, media: Media, variant: MediaVariant, range_header: str
+) -> Response:
+    is_thumbnail = variant == "thumbnail" and media.kind == "image"
+    key = get_object_key(media.shop_id, media.id, "thumbnail" if is_thumbnail else "original")
+    store = get_store(settings)
+    size = (await store.head_async(key))["size"]
+    headers = _build_headers(media)
+
+    byte_range = _parse_range(range_header, size)
+    start, end = byte_range or (0, size)
+    if byte_range and start >= end:
+        return Response(status_code=416, headers={"Content-Range": f"bytes */{size}"})
+    if byte_range:
+        headers["Content-Range"] = f"bytes {start}-{end - 1}/{size}"
+    headers["Content-Length"] = str(end - start)
+
+    result = await store.get_async(key, options={"range": byte_range} if byte_range else None)
+    return StreamingResponse(
+        (memoryview(chunk) async for chunk in result.stream(CHUNK_BYTES)),
+        status_code=206 if byte_range else 200,
+        headers=headers,
+        media_type=THUMBNAIL_CONTENT_TYPE if is_thumbnail else media.content_type,
+    )
+
+
+def _build_headers(media: Media) -> dict[str, str]:
+    headers = {
+        "Accept-Ranges": "bytes",
+        "Cache-Control": f"private, max-age={ROTATION_SECONDS}, immutable",
+        "X-Content-Type-Options": "nosniff",
+    }
+    if media.kind == "file":
+        file_name = quote(media.file_name or "file", safe="")
+        headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{file_name}"
+    return headers
+
+
+def _parse_range(range_header: str, size: int) -> tuple[int, int] | None:
+    """Return the half-open byte range, or None for a header that RFC 9110 lets a server ignore."""
+    match = SINGLE_RANGE.fullmatch(range_header)
+    if match is None:
+        return None
+    first_index, last_index, suffix_length = match.groups()
+    if suffix_length:
+        return max(0, size - int(suffix_length)), size
+    return int(first_index), min(size, int(last_index) + 1) if last_index else size

@@ -1,0 +1,110 @@
+from io import BytesIO
+from uuid import uuid4
+
+import av
+import pytest
+from PIL import ExifTags, Image
+
+from dev.sample_media import create_image, create_m4a_recording, create_ogg_recording
+
+
+def encode_image(image, image_format, **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+def create_photo_with_exif(tag, value):
+    exif = Image.Exif()
+    exif[tag] = value
+    return encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif)
+
+
+async def download_image(client, url):
+    return Image.open(BytesIO((await client.get(url)).content))
+
+
+async def test_type_is_detected_from_bytes(client):
+    file = ("note.m4a", create_image(), "audio/mp4")
+
+    response = await client.post("/media", files={"file": file})
+
+    assert response.json()["kind"] == "image"
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<html></html>", b"<svg/>", b"#EXTM3U\n#EXTINF:1,\nnote.ts\n", create_image()[:700]],
+    ids=["empty", "html", "svg", "playlist", "truncated photo"],
+)
+async def test_other_content_is_refused(client, content):
+    response = await client.post("/media", files={"file": ("photo.jpg", content, "image/jpeg")})
+
+    assert response.status_code == 415
+
+
+async def test_file_over_10_mb_is_refused(client):
+    response = await client.post("/media", files={"file": bytes(10 * 1024 * 1024 + 1)})
+
+    assert response.status_code == 413
+
+
+async def test_image_over_25_megapixels_is_refused(client):
+    content = encode_image(Image.new("1", (5001, 5000)), "PNG")
+
+    response = await client.post("/media", files={"file": content})
+
+    assert response.json()["code"] == "image_too_large"
+
+
+async def test_location_metadata_is_removed(client, upload_media):
+    content = create_photo_with_exif(ExifTags.IFD.GPSInfo, {ExifTags.GPS.GPSLatitudeRef: "N"})
+
+    media = await upload_media(content)
+
+    assert dict((await download_image(client, media["url"])).getexif()) == {}
+
+
+async def test_rotated_photo_is_stored_upright(client, upload_media):
+    media = await upload_media(create_photo_with_exif(ExifTags.Base.Orientation, 6))
+
+    assert (await download_image(client, media["url"])).size == (20, 40)
+
+
+async def test_thumbnail_is_480_pixels_on_the_long_side(client, upload_media):
+    media = await upload_media(create_image(1600, 1200))
+
+    assert (await download_image(client, media["thumbnailUrl"])).size == (480, 360)
+
+
+@pytest.mark.parametrize("create_recording", [create_m4a_recording, create_ogg_recording])
+async def test_voice_is_stored_as_aac(client, upload_media, create_recording):
+    media = await upload_media(create_recording(3))
+
+    with av.open(BytesIO((await client.get(media["url"])).content)) as container:
+        assert container.streams.audio[0].codec.name == "aac"
+        assert round(container.duration / av.time_base) == 3
+
+
+@pytest.mark.parametrize(("duration_sec", "expected_status"), [(120.6, 201), (122, 422)])
+async def test_voice_limit_tolerates_one_second(client, duration_sec, expected_status):
+    response = await client.post("/media", files={"file": create_m4a_recording(duration_sec)})
+
+    assert response.status_code == expected_status
+
+
+async def test_repeated_id_returns_first_upload(client):
+    form = {"id": str(uuid4())}
+    await client.post("/media", data=form, files={"file": create_image(30, 30)})
+
+    response = await client.post("/media", data=form, files={"file": create_image(50, 50)})
+
+    assert (response.json()["id"], response.json()["width"]) == (form["id"], 30)
+
+
+async def test_id_of_another_shop_is_refused(other_client, upload_media):
+    form = {"id": (await upload_media())["id"]}
+
+    response = await other_client.post("/media", data=form, files={"file": create_image()})
+
+    assert response.status_code == 404
