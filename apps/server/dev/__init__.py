@@ -1,0 +1,1 @@
+"""Development tooling: fake providers, demo data and test logins. Never released."""

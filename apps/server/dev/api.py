@@ -1,0 +1,9 @@
+from fastapi import FastAPI
+
+from dev.fake_auth import accept_any_code
+from mouy.app import create_app
+from mouy.cli import initialize_process
+
+
+def create_dev_app() -> FastAPI:
+    return create_app(initialize_process(), code_verifier=accept_any_code)

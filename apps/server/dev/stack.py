@@ -1,0 +1,21 @@
+"""The addresses and settings of `npm run dev`."""
+
+import os
+
+from dev.environment import (
+    DATA_DIRECTORY,
+    DATABASE_URL,
+    REDIS_URL,
+    Ports,
+    build_environment,
+    get_database_name,
+)
+
+BASE_PORT = int(os.environ.get("MOUY_DEV_PORT", "8000"))
+PORTS = Ports(api=BASE_PORT, providers=BASE_PORT + 1, smtp=BASE_PORT + 3)
+PREVIEW_PORT = BASE_PORT + 2
+MEDIA_DIRECTORY = DATA_DIRECTORY / get_database_name(DATABASE_URL)
+
+
+def build_dev_environment() -> dict[str, str]:
+    return build_environment(PORTS, DATABASE_URL, REDIS_URL, MEDIA_DIRECTORY)

@@ -1,0 +1,1 @@
+"""The seller's profile and the deletion of all their data."""

@@ -1,0 +1,1 @@
+"""Telegram alerts about messages that arrive while the app is closed."""

@@ -1,0 +1,1 @@
+"""Linked Facebook Pages and Telegram bots."""

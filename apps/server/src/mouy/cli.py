@@ -1,0 +1,96 @@
+"""The `mouy` command. Each subcommand imports only what it runs, to save memory."""
+
+from typing import TYPE_CHECKING
+
+import typer
+from pydantic import ValidationError
+
+from mouy.core.job_queue import QueueName
+from mouy.core.logging import configure_logging
+from mouy.core.settings import Settings
+
+if TYPE_CHECKING:
+    from fastapi import FastAPI
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+SHUTDOWN_TIMEOUT_SECONDS = 20
+# Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection.
+KEEP_ALIVE_SECONDS = 130
+MAX_SOCKET_MESSAGE_BYTES = 1024
+
+
+def initialize_process() -> Settings:
+    """Load the settings and configure logging, or exit with one line per invalid variable."""
+    try:
+        settings = Settings()
+    except ValidationError as error:
+        for item in error.errors():
+            variable = str(item["loc"][0]).upper() if item["loc"] else "settings"
+            typer.echo(f"{variable}: {item['msg']}", err=True)
+        raise typer.Exit(2) from None
+    configure_logging(settings)
+    return settings
+
+
+def create_production_app() -> "FastAPI":
+    from mouy.app import create_app
+
+    return create_app(initialize_process())
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database to the current schema."""
+    from mouy.migrations import upgrade_database
+
+    upgrade_database(initialize_process())
+
+
+@cli.command("api")
+def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Serve the HTTP API and the WebSocket."""
+    import uvicorn
+
+    settings = initialize_process()
+    uvicorn.run(
+        "mouy.cli:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        proxy_headers=bool(settings.trusted_proxies),
+        forwarded_allow_ips=settings.trusted_proxies,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
+
+
+@cli.command("worker")
+def run_worker(queue: QueueName = "default") -> None:
+    """Run the jobs of one queue."""
+    from mouy.worker import create_worker
+
+    create_worker(initialize_process()).worker_main(
+        [
+            "--quiet",
+            "worker",
+            f"--queues={queue}",
+            "--without-gossip",
+            "--without-mingle",
+            "--without-heartbeat",
+        ]
+    )
+
+
+@cli.command("scheduler")
+def run_scheduler() -> None:
+    """Enqueue the periodic jobs. Run one scheduler per deployment."""
+    from mouy.worker import create_scheduler
+
+    create_scheduler(initialize_process()).start(["--quiet", "beat"])

@@ -1,0 +1,1 @@
+"""Conversations, messages and outbound delivery."""

@@ -1,0 +1,1 @@
+"""Sales and activity figures."""

@@ -1,0 +1,1 @@
+"""AI reply drafts and their settings."""

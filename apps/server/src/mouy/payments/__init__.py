@@ -1,0 +1,1 @@
+"""KHQR payment codes."""

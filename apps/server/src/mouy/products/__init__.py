@@ -1,0 +1,1 @@
+"""The catalogue: prices, options and stock."""

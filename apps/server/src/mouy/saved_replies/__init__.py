@@ -1,0 +1,1 @@
+"""Reusable text, photo and voice replies."""

@@ -1,0 +1,1 @@
+"""Search across customers, orders and messages."""

@@ -1,0 +1,1 @@
+"""Inbound provider events and the work that follows them."""
