@@ -5,13 +5,41 @@ import { createInstance, type i18n as I18n } from "i18next";
 import { en } from "./en";
 import { km } from "./km";
 
-declare module "i18next" {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-  }
+export type Language = "en" | "km";
+
+export function selectLanguage(locale: string): Language {
+  return locale.startsWith("km") ? "km" : "en";
 }
 
-export type Language = "en" | "km";
+/** Adds `errors`: each namespace translates the server error codes of its own feature. */
+function buildTranslation(namespaces: typeof en) {
+  const errors = {
+    ...namespaces.account.errors,
+    ...namespaces.alerts.errors,
+    ...namespaces.auth.errors,
+    ...namespaces.channels.errors,
+    ...namespaces.chat.errors,
+    ...namespaces.common.errors,
+    ...namespaces.customers.errors,
+    ...namespaces.dashboard.errors,
+    ...namespaces.delivery.errors,
+    ...namespaces.drafts.errors,
+    ...namespaces.media.errors,
+    ...namespaces.money.errors,
+    ...namespaces.orders.errors,
+    ...namespaces.payments.errors,
+    ...namespaces.products.errors,
+    ...namespaces.savedReplies.errors,
+    ...namespaces.sync.errors,
+  };
+  return { ...namespaces, errors };
+}
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: ReturnType<typeof buildTranslation> };
+  }
+}
 
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();
@@ -19,7 +47,10 @@ export function createI18n(language: Language): I18n {
     initAsync: false,
     interpolation: { escapeValue: false },
     lng: language,
-    resources: { en: { translation: en }, km: { translation: km } },
+    resources: {
+      en: { translation: buildTranslation(en) },
+      km: { translation: buildTranslation(km) },
+    },
   });
   return i18n;
 }

@@ -1,0 +1,3 @@
+export { type ApiClient, createApiClient, unwrapData } from "./client";
+export { ApiError, hasErrorCode, isTransientError, NetworkError, OfflineError } from "./errors";
+export { maintainSocket } from "./socket";

@@ -1,0 +1,5 @@
+export { Introduction } from "./Introduction";
+export { useOpenExistingShop, useRequestCode, useVerifyCode } from "./mutations";
+export { ResendCodeButton } from "./ResendCodeButton";
+export { ShopSetupForm } from "./ShopSetupForm";
+export { CODE_LENGTH, createEmailSchema, normalizeCode } from "./signInSchemas";

@@ -1,0 +1,1 @@
+export type { RootParamList, ScreenProps, TabScreenProps } from "./types";

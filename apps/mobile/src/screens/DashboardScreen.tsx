@@ -1,0 +1,5 @@
+import { Screen } from "../design";
+
+export function DashboardScreen() {
+  return <Screen>{null}</Screen>;
+}

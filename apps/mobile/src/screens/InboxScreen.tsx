@@ -1,0 +1,5 @@
+import { Screen } from "../design";
+
+export function InboxScreen() {
+  return <Screen>{null}</Screen>;
+}

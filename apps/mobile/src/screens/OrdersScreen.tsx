@@ -1,0 +1,5 @@
+import { Screen } from "../design";
+
+export function OrdersScreen() {
+  return <Screen>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "../design";
+
+export function ProductsScreen() {
+  return <Screen>{null}</Screen>;
+}

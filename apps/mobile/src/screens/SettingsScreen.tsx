@@ -1,0 +1,5 @@
+import { Screen } from "../design";
+
+export function SettingsScreen() {
+  return <Screen>{null}</Screen>;
+}

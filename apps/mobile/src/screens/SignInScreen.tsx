@@ -1,0 +1,60 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { createEmailSchema, Introduction, useRequestCode } from "../auth";
+import { Banner, Button, FormTextField, Screen, spacing } from "../design";
+import type { ScreenProps } from "../navigation";
+import { LanguageControl } from "../settings";
+import { ErrorBanner, useSession } from "../state";
+
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
+  const { t } = useTranslation();
+  const { isExpired, language, setLanguage } = useSession();
+  const requestCode = useRequestCode();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { email: "" },
+    resolver: zodResolver(createEmailSchema(t)),
+  });
+  const submitForm = handleSubmit(({ email }) =>
+    requestCode.mutate(email, { onSuccess: () => navigation.navigate("SignInCode", { email }) }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorBanner error={requestCode.error} />
+          <Button
+            isLoading={requestCode.isPending}
+            label={t("common.continue")}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <View style={styles.language}>
+        <LanguageControl isLabelHidden onChange={setLanguage} value={language} />
+      </View>
+      <Introduction message={t("auth.tagline")} title={t("auth.appName")} />
+      {isExpired && <Banner isRounded message={t("auth.sessionExpired")} tone="warning" />}
+      <FormTextField
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        control={control}
+        hint={t("auth.emailHint")}
+        inputMode="email"
+        label={t("auth.email")}
+        name="email"
+        onSubmitEditing={submitForm}
+        returnKeyType="go"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  language: { alignSelf: "flex-end", marginBottom: spacing.sm, minWidth: 176 },
+});

@@ -1,0 +1,3 @@
+export { LanguageControl } from "./LanguageControl";
+export { ShopListener } from "./ShopListener";
+export { createShopNameSchema } from "./shopName";

@@ -1,0 +1,60 @@
+import { QueryClient, type QueryKey } from "@tanstack/react-query";
+
+import { isTransientError } from "../api";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    /** `persist` saves the query's data on the device for offline use. */
+    queryMeta: { persist?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+// Garbage collection also removes a query's persisted copy.
+const GC_TIME_MS = 14 * 24 * 60 * 60 * 1000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // A paused mutation would run later without the seller's action.
+      mutations: { gcTime: 0, networkMode: "always" },
+      queries: {
+        gcTime: GC_TIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+        staleTime: STALE_TIME_MS,
+      },
+    },
+  });
+}
+
+/**
+ * Applies `update` to a query's data, if it has any. A response that is in flight may predate the
+ * change, so `update` is applied to that response too and must be idempotent.
+ */
+export function updateQueryData<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): void {
+  const query = queryClient
+    .getQueryCache()
+    .get(queryClient.defaultQueryOptions({ queryKey }).queryHash);
+
+  function applyUpdate() {
+    // setQueryData marks the query as fresh, but a partial update does not replace a refetch.
+    const { dataUpdatedAt, isInvalidated } = query?.state ?? {};
+    queryClient.setQueryData<Data>(
+      queryKey,
+      (data) => (data === undefined ? undefined : update(data)),
+      { updatedAt: dataUpdatedAt },
+    );
+    if (isInvalidated) {
+      query?.invalidate();
+    }
+  }
+
+  applyUpdate();
+  if (query?.state.fetchStatus === "fetching") {
+    query.promise?.then(applyUpdate, () => {});
+  }
+}

@@ -1,0 +1,158 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand";
+
+import { type ApiClient, createApiClient } from "../api";
+import { type Language, selectLanguage } from "../i18n";
+import type { Services } from "../native";
+import type { ShopResponse } from "../protocol";
+import { createQueryClient } from "./queryClient";
+import { eraseQueries, restoreQueries } from "./queryPersistence";
+import { type ClosableShopStorage, createShopStorage, eraseShopData } from "./shopStorage";
+
+const TOKEN_KEY = "sessionToken";
+const LANGUAGE_KEY = "language";
+/** The shop of the current token. It lets the app start without a network. */
+const SHOP_KEY = "shop";
+/** The shop whose queue and files are on the device. It outlives an expired session. */
+const DATA_OWNER_KEY = "dataOwnerShopId";
+
+export interface Session {
+  api: ApiClient;
+  isExpired: boolean;
+  isNewShop: boolean;
+  language: Language;
+  queryClient: QueryClient;
+  shop: ShopResponse | null;
+  shopStorage: ClosableShopStorage | null;
+  token: string | null;
+
+  /** Erases the cached server data, but keeps unsynced edits until the same shop signs in again. */
+  expireSession(): Promise<void>;
+  /** Loads the shop's data from the device, and erases that of any other shop. */
+  openShop(shop: ShopResponse, options?: { isNewShop: boolean }): Promise<void>;
+  setLanguage(language: Language): Promise<void>;
+  signIn(token: string): Promise<void>;
+  /** Ends the session and erases the cache, queue and files of `shopId` from the device. */
+  signOut(shopId?: string): Promise<void>;
+  updateShop(shop: ShopResponse): Promise<void>;
+}
+
+export type SessionStore = StoreApi<Session>;
+
+function createSessionStore(
+  services: Services,
+  initialToken: string | null,
+  initialLanguage: Language,
+): SessionStore {
+  const { apiBaseUrl, fetch, keyValueStorage, secureStorage } = services;
+
+  async function eraseOtherShop(shop: ShopResponse) {
+    const ownerId = await keyValueStorage.getItem(DATA_OWNER_KEY);
+    if (ownerId !== null && ownerId !== shop.id) {
+      await eraseShopData(services, ownerId);
+    }
+  }
+
+  function saveShop(shop: ShopResponse) {
+    return keyValueStorage.setMany({
+      [DATA_OWNER_KEY]: shop.id,
+      [LANGUAGE_KEY]: shop.language,
+      [SHOP_KEY]: JSON.stringify(shop),
+    });
+  }
+
+  return createStore<Session>((set, get) => {
+    // Each token has its own clients, so a late response cannot affect the next session.
+    function createTokenState(token: string | null) {
+      const onUnauthorized = () => {
+        if (get().token === token) {
+          void get().expireSession();
+        }
+      };
+      const api = createApiClient({ baseUrl: apiBaseUrl, fetch, onUnauthorized, token });
+      return {
+        api,
+        isExpired: false,
+        isNewShop: false,
+        queryClient: createQueryClient(),
+        shop: null,
+        shopStorage: null,
+        token,
+      };
+    }
+
+    async function endSession({ isExpired }: { isExpired: boolean }) {
+      const { shopStorage } = get();
+      set({ ...createTokenState(null), isExpired });
+      await shopStorage?.close();
+      await secureStorage.removeItem(TOKEN_KEY);
+      await keyValueStorage.removeItem(SHOP_KEY);
+    }
+
+    return {
+      ...createTokenState(initialToken),
+      language: initialLanguage,
+
+      async expireSession() {
+        const { shop, token } = get();
+        if (token !== null) {
+          await endSession({ isExpired: true });
+        }
+        if (shop !== null) {
+          await eraseQueries(createShopStorage(keyValueStorage, shop.id));
+        }
+      },
+      async openShop(shop, { isNewShop } = { isNewShop: false }) {
+        const { queryClient, token } = get();
+        const shopStorage = createShopStorage(keyValueStorage, shop.id);
+        await eraseOtherShop(shop);
+        await saveShop(shop);
+        await restoreQueries(queryClient, shopStorage);
+        if (get().token === token) {
+          set({ isNewShop, language: shop.language, shop, shopStorage });
+        }
+      },
+      async setLanguage(language) {
+        set({ language });
+        await keyValueStorage.setItem(LANGUAGE_KEY, language);
+      },
+      async signIn(token) {
+        await keyValueStorage.removeItem(SHOP_KEY);
+        await secureStorage.setItem(TOKEN_KEY, token);
+        set(createTokenState(token));
+      },
+      async signOut(shopId) {
+        // The phone is cleared even if the server cannot be told to revoke the token.
+        get()
+          .api.POST("/auth/sign-out")
+          .catch(() => {});
+        await endSession({ isExpired: false });
+        if (shopId !== undefined) {
+          await eraseShopData(services, shopId);
+          await keyValueStorage.removeItem(DATA_OWNER_KEY);
+        }
+      },
+      async updateShop(shop) {
+        if (get().shop?.id === shop.id) {
+          set({ language: shop.language, shop });
+          await saveShop(shop);
+        }
+      },
+    };
+  });
+}
+
+/** Restores the last session from the device, without any request. */
+export async function restoreSession(services: Services): Promise<SessionStore> {
+  const [token, values] = await Promise.all([
+    // Android can lose its keystore key. Signing in again replaces the unreadable token.
+    services.secureStorage.getItem(TOKEN_KEY).catch(() => null),
+    services.keyValueStorage.getMany([LANGUAGE_KEY, SHOP_KEY]),
+  ]);
+  const locale = values[LANGUAGE_KEY] ?? services.deviceLocale;
+  const store = createSessionStore(services, token, selectLanguage(locale));
+  if (token !== null && values[SHOP_KEY]) {
+    await store.getState().openShop(JSON.parse(values[SHOP_KEY]));
+  }
+  return store;
+}

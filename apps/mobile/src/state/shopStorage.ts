@@ -1,0 +1,105 @@
+import type { KeyValueStorage, Services } from "../native";
+
+// Android cannot read a value over 2 MB. A UTF-16 code unit takes at most 3 bytes in UTF-8, so a
+// chunk stays under 1 MB.
+const MAX_CHUNK_LENGTH = 300_000;
+const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
+
+/** One shop's values, of any size. Operations run in the order of the calls, and each is atomic. */
+export interface ShopStorage {
+  getAllKeys(): Promise<string[]>;
+  getItem(key: string): Promise<string | null>;
+  removeItem(key: string): Promise<void>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface ClosableShopStorage extends ShopStorage {
+  /** Finishes the pending operations and ignores later writes, which would recreate erased data. */
+  close(): Promise<void>;
+}
+
+function getKeyPrefix(shopId: string): string {
+  return `shop:${shopId}:`;
+}
+
+function splitIntoChunks(value: string): string[] {
+  const chunks = [];
+  let remainder = value;
+  while (remainder.length > MAX_CHUNK_LENGTH) {
+    // Half of a surrogate pair does not survive the conversion to UTF-8.
+    const chunk = remainder.slice(0, MAX_CHUNK_LENGTH).replace(TRAILING_HIGH_SURROGATE, "");
+    chunks.push(chunk);
+    remainder = remainder.slice(chunk.length);
+  }
+  return [...chunks, remainder];
+}
+
+export function createShopStorage(storage: KeyValueStorage, shopId: string): ClosableShopStorage {
+  const countPrefix = `${getKeyPrefix(shopId)}count:`;
+  const getChunkKey = (key: string, index: number) => `${getKeyPrefix(shopId)}${index}:${key}`;
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
+
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  }
+
+  async function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    if (!isClosed) {
+      await enqueueOperation(write);
+    }
+  }
+
+  async function listChunkKeys(key: string): Promise<string[]> {
+    const chunkCount = Number(await storage.getItem(countPrefix + key));
+    return Array.from({ length: chunkCount }, (_, index) => getChunkKey(key, index));
+  }
+
+  return {
+    close() {
+      isClosed = true;
+      return enqueueOperation(async () => {});
+    },
+    getAllKeys: () =>
+      enqueueOperation(async () => {
+        const countKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(countPrefix));
+        return countKeys.map((key) => key.slice(countPrefix.length));
+      }),
+    getItem: (key) =>
+      enqueueOperation(async () => {
+        const chunkKeys = await listChunkKeys(key);
+        if (chunkKeys.length === 0) {
+          return null;
+        }
+        const chunks = await storage.getMany(chunkKeys);
+        return chunkKeys.map((chunkKey) => chunks[chunkKey]).join("");
+      }),
+    removeItem: (key) =>
+      enqueueWrite(async () =>
+        storage.removeMany([countPrefix + key, ...(await listChunkKeys(key))]),
+      ),
+    setItem: (key, value) =>
+      enqueueWrite(async () => {
+        const chunks = splitIntoChunks(value);
+        const surplusKeys = (await listChunkKeys(key)).slice(chunks.length);
+        await storage.setMany({
+          [countPrefix + key]: String(chunks.length),
+          ...Object.fromEntries(chunks.map((chunk, index) => [getChunkKey(key, index), chunk])),
+        });
+        if (surplusKeys.length > 0) {
+          await storage.removeMany(surplusKeys);
+        }
+      }),
+  };
+}
+
+export async function eraseShopData(
+  { files, keyValueStorage }: Services,
+  shopId: string,
+): Promise<void> {
+  const keys = await keyValueStorage.getAllKeys();
+  await keyValueStorage.removeMany(keys.filter((key) => key.startsWith(getKeyPrefix(shopId))));
+  await files.deleteShopFiles(shopId);
+}

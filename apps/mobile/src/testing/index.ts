@@ -1,0 +1,23 @@
+export * from "../../dev/fakes";
+export {
+  createEnvironment,
+  createShop,
+  createSignedInSession,
+  type EnvironmentOptions,
+} from "./environment";
+export {
+  createErrorResponse,
+  createFakeApi,
+  failConnection,
+  type FakeApi,
+  type FakeRequest,
+  type FakeRoutes,
+  neverRespond,
+} from "./fakeApi";
+export { createFakeSocketServer } from "./fakeSocketServer";
+export {
+  renderHookWithProviders,
+  type RenderOptions,
+  renderScreen,
+  renderWithProviders,
+} from "./render";
