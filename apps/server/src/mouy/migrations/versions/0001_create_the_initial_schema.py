@@ -53,6 +53,67 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("messenger", "telegram", native_enum=False, length=64), nullable=False
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("connected", "error", "disconnected", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "last_error",
+            sa.Enum(
+                "token_revoked",
+                "permission_missing",
+                "webhook_replaced",
+                "subscription_dropped",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("restriction_reason", sa.Text(), nullable=True),
+        sa.Column("linked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("encrypted_token", sa.Text(), nullable=True),
+        sa.Column("webhook_secret_hash", sa.Text(), nullable=True),
+        sa.Column("meta_user_id", sa.Text(), nullable=True),
+        sa.Column("health_check_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("history_import_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("history_cursor", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_channels_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channels")),
+        sa.UniqueConstraint(
+            "external_id", "type", "shop_id", name=op.f("uq_channels_external_id_type_shop_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_channels_health_check_due_at"), "channels", ["health_check_due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_channels_history_import_due_at"),
+        "channels",
+        ["history_import_due_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_channels_meta_user_id"), "channels", ["meta_user_id"], unique=False)
+    op.create_index(op.f("ix_channels_shop_id"), "channels", ["shop_id"], unique=False)
+    op.create_index(
+        "uq_channels_active_external_id",
+        "channels",
+        ["external_id", "type"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'disconnected'"),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -95,3 +156,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_shop_id"), "media", ["shop_id"], unique=False)
+    op.create_table(
+        "page_authorizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("state_hash", sa.Text(), nullable=True),
+        sa.Column("link_token_hash", sa.Text(), nullable=True),
+        sa.Column("encrypted_grant", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_page_authorizations_shop_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_page_authorizations")),
+        sa.UniqueConstraint("link_token_hash", name=op.f("uq_page_authorizations_link_token_hash")),
+        sa.UniqueConstraint("state_hash", name=op.f("uq_page_authorizations_state_hash")),
+    )
+    op.create_index(
+        op.f("ix_page_authorizations_shop_id"), "page_authorizations", ["shop_id"], unique=False
+    )
