@@ -82,7 +82,7 @@ async def test_voice_is_stored_as_aac(client, upload_media, create_recording):
     media = await upload_media(create_recording(3))
 
     with av.open(BytesIO((await client.get(media["url"])).content)) as container:
-        assert container.streams.audio[0].codec.name == "aac"
+        assert container.streams.audio[0].cctx.name == "aac"
         assert round(container.duration / av.time_base) == 3
 
 

@@ -29,13 +29,13 @@ async def create_session_token(session: AsyncSession, settings: Settings, email:
     )
     session.add(user_session)
     claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _get_signing_key(settings), TOKEN_ALGORITHM)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
     """Check the signature and expiry. The caller must check that the session row still exists."""
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, _get_signing_key(settings), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("bearer token is invalid or expired") from error
     return UUID(claims["sid"])
@@ -50,3 +50,7 @@ async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool])
     statement = delete(UserSession).where(condition).returning(UserSession.id)
     for session_id in await session.scalars(statement):
         publish_payload(session, get_revocation_topic(session_id), "")
+
+
+def _get_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)

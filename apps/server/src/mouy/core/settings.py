@@ -48,6 +48,7 @@ class Settings(BaseSettings):
     smtp_url: Annotated[str, require_scheme("smtp", "smtps"), Field(repr=False)]
     mail_from: str
     media_storage_url: Annotated[str, require_scheme("file", "s3")]
+    khqr_ttl_minutes: int = Field(default=24 * 60, ge=1)
 
     llm_base_url: BaseUrl
     llm_api_key: SecretStr

@@ -20,7 +20,7 @@ def prepare_audio(content: bytes, max_duration_sec: int) -> PreparedMedia:
         if duration_sec > max_duration_sec:
             raise VoiceTooLongError(f"duration {duration_sec:.1f} s exceeds {max_duration_sec} s")
         with _open_input(content) as source, av.open(output, "w", format="ipod") as target:
-            if "m4a" in source.format.name and source.streams.audio[0].codec.name == "aac":
+            if "m4a" in source.format.name and source.streams.audio[0].cctx.name == "aac":
                 _copy_packets(source, target)
             else:
                 _encode_aac(source, target)
@@ -45,7 +45,7 @@ def _measure_duration(content: bytes) -> float:
             not stream.disposition & av.stream.Disposition.attached_pic
             for stream in source.streams.video
         )
-        if has_video or not source.streams.audio or not source.streams.audio[0].codec_context:
+        if has_video or not source.streams.audio or not source.streams.audio[0].cctx:
             raise UnsupportedMediaError("file is not an audio recording")
         duration = sum(
             packet.duration * packet.time_base
