@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -182,4 +183,70 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_page_authorizations_shop_id"), "page_authorizations", ["shop_id"], unique=False
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price", sa.Numeric(), nullable=False),
+        sa.Column(
+            "discount_type",
+            sa.Enum("none", "percent", "fixed", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("discount_value", sa.Numeric(), nullable=False),
+        sa.Column("stock", sa.BigInteger(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_products_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_shop_id_created_at_id"),
+        "products",
+        ["shop_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_shop_id_updated_at"), "products", ["shop_id", "updated_at"], unique=False
+    )
+    op.create_table(
+        "combination_stocks",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("option_labels", postgresql.ARRAY(sa.Text(), as_tuple=True), nullable=False),
+        sa.Column("stock", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_combination_stocks_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("product_id", "option_labels", name=op.f("pk_combination_stocks")),
+    )
+    op.create_table(
+        "product_photos",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_product_photos_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_product_photos_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("product_id", "position", name=op.f("pk_product_photos")),
+    )
+    op.create_index(
+        op.f("ix_product_photos_media_id"), "product_photos", ["media_id"], unique=False
     )
