@@ -6,6 +6,7 @@ import {
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AccountScreen } from "../screens/AccountScreen";
 import { useSession } from "../state";
 import { renderCatalogueRoutes } from "./routes/catalogue";
 import { renderChannelsRoutes } from "./routes/channels";
@@ -59,6 +60,11 @@ export function ShopNavigator({
     >
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen component={Tabs} name="Tabs" options={{ headerShown: false }} />
+        <Stack.Screen
+          component={AccountScreen}
+          name="Account"
+          options={{ title: t("account.title") }}
+        />
         {renderCatalogueRoutes(t)}
         {renderChannelsRoutes(t)}
         {renderChatRoutes(t)}

@@ -42,3 +42,8 @@ export async function createSignedInSession(services: FakeServices, shop = creat
   await store.getState().openShop(shop);
   return store;
 }
+
+/** In UTF-8 bytes. */
+export function getLargestValueSize({ values }: FakeServices["keyValueStorage"]): number {
+  return Math.max(...[...values.values()].map((value) => new Blob([value]).size));
+}

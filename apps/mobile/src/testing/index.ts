@@ -4,6 +4,7 @@ export {
   createShop,
   createSignedInSession,
   type EnvironmentOptions,
+  getLargestValueSize,
 } from "./environment";
 export {
   createErrorResponse,

@@ -1,3 +1,21 @@
 export const settings = {
-  errors: {},
+  accountHint: "Account, shop name and language",
+  hints: {
+    AiSettings: "Tone, language and instructions",
+    Alerts: "New messages while Mouy is closed",
+    Channels: "Facebook Pages and Telegram bots",
+    DeliveryZones: "Fees and usual times",
+    Payments: "KHQR and exchange rate",
+    SavedReplies: "Answers you send every day",
+    Sync: "Changes waiting to be sent",
+  },
+  titles: {
+    AiSettings: "AI Settings",
+    Alerts: "Alerts",
+    Channels: "Channels",
+    DeliveryZones: "Delivery zones",
+    Payments: "Payments",
+    SavedReplies: "Saved replies",
+    Sync: "Sync",
+  },
 };

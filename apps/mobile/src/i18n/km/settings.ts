@@ -1,5 +1,23 @@
 import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
-  errors: {},
+  accountHint: "គណនី ឈ្មោះហាង និងភាសា",
+  hints: {
+    AiSettings: "របៀបនិយាយ ភាសា និងការណែនាំ",
+    Alerts: "ដឹងពីសារថ្មី ពេលបិទកម្មវិធី",
+    Channels: "ផេក Facebook និងបូត Telegram",
+    DeliveryZones: "ថ្លៃដឹកជញ្ជូន និងរយៈពេល",
+    Payments: "KHQR និងអត្រាប្តូរប្រាក់",
+    SavedReplies: "ចម្លើយដែលអ្នកផ្ញើរាល់ថ្ងៃ",
+    Sync: "ការកែប្រែដែលរង់ចាំបញ្ជូន",
+  },
+  titles: {
+    AiSettings: "ការកំណត់ AI",
+    Alerts: "ការជូនដំណឹង",
+    Channels: "បណ្តាញ",
+    DeliveryZones: "តំបន់ដឹកជញ្ជូន",
+    Payments: "ការទូទាត់",
+    SavedReplies: "ចម្លើយដែលបានរក្សាទុក",
+    Sync: "ការបញ្ជូនទិន្នន័យ",
+  },
 };

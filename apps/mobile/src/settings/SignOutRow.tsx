@@ -1,0 +1,36 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "../design";
+import { useServices } from "../native";
+import { useSession, useShop } from "../state";
+
+interface SignOutRowProps {
+  /** Queued edits and unsent messages, which signing out erases. */
+  unsyncedCount: number;
+}
+
+export function SignOutRow({ unsyncedCount }: SignOutRowProps) {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const { signOut } = useSession();
+  const shop = useShop();
+
+  async function confirmSignOut() {
+    const isConfirmed = await dialogs.confirm({
+      cancelLabel: t("common.cancel"),
+      confirmLabel: t("account.signOut"),
+      isDestructive: true,
+      message:
+        unsyncedCount > 0
+          ? t("account.unsyncedWarning", { count: unsyncedCount })
+          : t("account.signOutMessage"),
+      title: t("account.signOutTitle"),
+    });
+    if (isConfirmed) {
+      await signOut(shop.id);
+    }
+  }
+
+  return <ListRow icon={LogOut} onPress={confirmSignOut} title={t("account.signOut")} />;
+}
