@@ -250,3 +250,24 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_product_photos_media_id"), "product_photos", ["media_id"], unique=False
     )
+    op.create_table(
+        "saved_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("text", "image", "voice", native_enum=False, length=64), nullable=False
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_saved_replies_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_saved_replies_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_replies")),
+    )
+    op.create_index(op.f("ix_saved_replies_media_id"), "saved_replies", ["media_id"], unique=False)
+    op.create_index(op.f("ix_saved_replies_shop_id"), "saved_replies", ["shop_id"], unique=False)
