@@ -44,7 +44,7 @@ async def test_image_reply_has_a_downloadable_photo(client, create_saved_reply, 
     photo = await upload_media()
     reply = await create_saved_reply(kind="image", mediaId=photo["id"])
 
-    response = await client.get(reply["media"]["thumbnailUrl"])
+    response = await client.get(reply["media"]["url"])
 
     assert response.headers["content-type"] == "image/jpeg"
 
