@@ -1,3 +1,39 @@
-from fastapi import APIRouter
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from mouy.core.dependencies import Context, DatabaseSession
+from mouy.core.pagination import Cursor, decode_cursor, split_page
+from mouy.core.schemas import Page, constrain_text
+from mouy.customers import service
+from mouy.customers.schemas import CustomerResponse
+from mouy.shops.dependencies import CurrentShop
 
 router = APIRouter(tags=["customers"])
+
+
+@router.get("/customers")
+async def list_customers(
+    shop: CurrentShop,
+    session: DatabaseSession,
+    context: Context,
+    search: Annotated[str, constrain_text(0, 100), Query()] = "",
+    cursor: Cursor = None,
+    limit: Annotated[int, Query(ge=1, le=100)] = 30,
+) -> Page[CustomerResponse]:
+    """Newest first. `search` matches part of a name or of a phone number."""
+    before = decode_cursor(cursor, tuple[datetime, UUID]) if cursor else None
+    rows = await service.search_customers(session, shop.id, search, before=before, limit=limit + 1)
+    customers, next_cursor = split_page(rows, limit, lambda row: (row.created_at, row.id))
+    items = [service.build_customer_response(context.settings, row) for row in customers]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+@router.get("/customers/{customer_id}")
+async def get_customer(
+    customer_id: UUID, shop: CurrentShop, session: DatabaseSession, context: Context
+) -> CustomerResponse:
+    customer = await service.get_customer(session, shop.id, customer_id)
+    return service.build_customer_response(context.settings, customer)

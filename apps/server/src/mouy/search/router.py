@@ -1,3 +1,27 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from mouy.core.dependencies import Context, DatabaseSession
+from mouy.core.pagination import Cursor
+from mouy.core.schemas import Page, constrain_text
+from mouy.search import service
+from mouy.search.schemas import SearchResult
+from mouy.shops.dependencies import CurrentShop
 
 router = APIRouter(tags=["search"])
+
+
+@router.get("/search")
+async def search_inbox(
+    query: Annotated[str, constrain_text(0, 100), Query()],
+    shop: CurrentShop,
+    session: DatabaseSession,
+    context: Context,
+    cursor: Cursor = None,
+) -> Page[SearchResult]:
+    """The first page starts with the order of that number and up to 20 customers.
+
+    Messages follow, newest first, when `query` has at least two characters.
+    """
+    return await service.search_inbox(session, context.settings, shop.id, query, cursor)

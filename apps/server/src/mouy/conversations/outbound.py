@@ -1,0 +1,123 @@
+"""Acceptance of the seller's messages. `delivery` sends them."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mouy.channels.limits import CHANNEL_LIMITS
+from mouy.channels.models import Channel
+from mouy.conversations.changes import publish_message_change, refresh_last_message
+from mouy.conversations.errors import (
+    ConversationReadOnlyError,
+    MessageNotRetryableError,
+    ReplyWindowClosedError,
+    TextTooLongError,
+)
+from mouy.conversations.events import MessageNewEvent, MessageStatusEvent
+from mouy.conversations.models import Conversation, Message
+from mouy.conversations.reply_window import calculate_reply_window_end
+from mouy.conversations.responses import build_message_response
+from mouy.conversations.schemas import MessageCreate
+from mouy.conversations.service import get_conversation_for_update, lock_message
+from mouy.core.clock import get_current_time
+from mouy.core.errors import InvalidRequestError, NotFoundError
+from mouy.core.settings import Settings
+from mouy.core.transaction import enqueue_job, publish_event
+from mouy.media.models import Media
+from mouy.media.service import get_media
+
+
+async def create_outbound_message(
+    session: AsyncSession,
+    settings: Settings,
+    shop_id: UUID,
+    conversation_id: UUID,
+    content: MessageCreate,
+    *,
+    from_draft_id: UUID | None = None,
+) -> Message:
+    """Store `content` as "sending" and enqueue it. A repeated `content.id` returns its row."""
+    conversation = await get_conversation_for_update(session, shop_id, conversation_id)
+    if stored_message := await session.get(Message, content.id):
+        if stored_message.conversation_id != conversation.id or stored_message.direction != "out":
+            raise NotFoundError(f"message {content.id} is not a reply in {conversation.id}")
+        return stored_message
+
+    media = await _get_attachment(session, shop_id, content)
+    await ensure_can_reply(session, conversation)
+    _validate_text_length(conversation, content.text or "")
+    now = get_current_time()
+    message = Message(
+        id=content.id,
+        shop_id=shop_id,
+        conversation_id=conversation.id,
+        sequence=conversation.version + 1,
+        direction="out",
+        status="sending",
+        kind=content.kind,
+        text=content.text or None,
+        media=media,
+        media_status="ready" if media else None,
+        duration_sec=media.duration_sec if media else None,
+        from_draft_id=from_draft_id,
+        send_due_at=now,
+        # Another API machine's clock can be ahead of this one's.
+        created_at=max(now, conversation.last_message_at),
+    )
+    session.add(message)
+    await session.flush()
+    publish_event(session, shop_id, MessageNewEvent(data=build_message_response(settings, message)))
+    await refresh_last_message(session, settings, conversation)
+    enqueue_job(session, "conversations.send_messages", conversation_id=conversation.id)
+    return message
+
+
+async def retry_message(
+    session: AsyncSession, settings: Settings, shop_id: UUID, message_id: UUID
+) -> Message:
+    """Enqueue a failed message again. One that is sending or sent is returned unchanged."""
+    locked = await lock_message(session, message_id, Conversation.shop_id == shop_id)
+    if locked is None:
+        raise NotFoundError(f"message {message_id} does not exist")
+    conversation, message = locked
+    if message.direction == "in":
+        raise MessageNotRetryableError(f"message {message_id} is inbound")
+    if message.status != "failed":
+        return message
+
+    await ensure_can_reply(session, conversation)
+    message.status = "sending"
+    message.failure_reason = None
+    message.attempt_count = 0
+    message.send_due_at = get_current_time()
+    publish_message_change(session, settings, message, MessageStatusEvent)
+    await refresh_last_message(session, settings, conversation)
+    enqueue_job(session, "conversations.send_messages", conversation_id=conversation.id)
+    return message
+
+
+async def ensure_can_reply(session: AsyncSession, conversation: Conversation) -> None:
+    channel = await session.get_one(Channel, conversation.channel_id)
+    if channel.status == "disconnected":
+        raise ConversationReadOnlyError(f"channel {channel.id} is unlinked")
+    window_end = calculate_reply_window_end(conversation)
+    if window_end and window_end <= get_current_time():
+        raise ReplyWindowClosedError(f"the reply window ended at {window_end.isoformat()}")
+
+
+def _validate_text_length(conversation: Conversation, text: str) -> None:
+    max_length = CHANNEL_LIMITS[conversation.channel_type].max_text_length
+    length = len(text.encode("utf-16-le")) // 2
+    if length > max_length:
+        raise TextTooLongError(f"text has {length} UTF-16 code units; the limit is {max_length}")
+
+
+async def _get_attachment(
+    session: AsyncSession, shop_id: UUID, content: MessageCreate
+) -> Media | None:
+    if content.media_id is None:
+        return None
+    media = await get_media(session, shop_id, content.media_id)
+    if media.kind != content.kind:
+        raise InvalidRequestError(f"kind is '{content.kind}' but the media is '{media.kind}'")
+    return media

@@ -1,0 +1,6 @@
+from mouy.core.errors import ApiError
+
+
+class InvalidPhoneError(ApiError):
+    status_code = 422
+    code = "invalid_phone"

@@ -1,0 +1,73 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mouy.conversations.listing import find_conversations
+from mouy.conversations.models import Conversation, Message
+from mouy.conversations.responses import build_message_summary
+from mouy.core.pagination import decode_cursor, split_page
+from mouy.core.schemas import Page
+from mouy.core.search_key import build_search_terms
+from mouy.core.settings import Settings
+from mouy.customers.service import search_customers
+from mouy.customers.text_search import search_rows
+from mouy.search.excerpts import build_excerpt
+from mouy.search.schemas import SearchResult
+
+MAX_CUSTOMER_COUNT = 20
+MESSAGE_PAGE_SIZE = 20
+MIN_MESSAGE_TERM_LENGTH = 2
+
+
+async def search_inbox(
+    session: AsyncSession, settings: Settings, shop_id: UUID, query: str, cursor: str | None
+) -> Page[SearchResult]:
+    terms = build_search_terms(query)
+    page = await _find_messages(session, settings, shop_id, terms, cursor)
+    if terms and not cursor:
+        customers = await _find_customers(session, settings, shop_id, query)
+        page.items = [*customers, *page.items]
+    return page
+
+
+async def _find_customers(
+    session: AsyncSession, settings: Settings, shop_id: UUID, query: str
+) -> list[SearchResult]:
+    customers = await search_customers(session, shop_id, query, limit=MAX_CUSTOMER_COUNT)
+    is_match = Conversation.customer_id.in_([customer.id for customer in customers])
+    conversations = await find_conversations(session, settings, shop_id, is_match)
+    conversations.sort(key=lambda conversation: conversation.last_message_at, reverse=True)
+    return [
+        SearchResult(id=conversation.customer_id, kind="customer", conversation=conversation)
+        for conversation in conversations
+    ]
+
+
+async def _find_messages(
+    session: AsyncSession, settings: Settings, shop_id: UUID, terms: list[str], cursor: str | None
+) -> Page[SearchResult]:
+    if max(map(len, terms), default=0) < MIN_MESSAGE_TERM_LENGTH:
+        return Page(items=[], next_cursor=None)
+    before = decode_cursor(cursor, tuple[datetime, UUID]) if cursor else None
+    rows = await search_rows(
+        session, Message, shop_id, terms, before=before, limit=MESSAGE_PAGE_SIZE + 1
+    )
+    messages, next_cursor = split_page(
+        rows, MESSAGE_PAGE_SIZE, lambda message: (message.created_at, message.id)
+    )
+    has_match = Conversation.id.in_({message.conversation_id for message in messages})
+    conversations_by_id = {
+        conversation.id: conversation
+        for conversation in await find_conversations(session, settings, shop_id, has_match)
+    }
+
+    def build_result(message: Message) -> SearchResult:
+        summary = build_message_summary(settings, message)
+        summary.snippet = build_excerpt(message.text or "", terms[0])
+        conversation = conversations_by_id.get(message.conversation_id)
+        return SearchResult(
+            id=message.id, kind="message", conversation=conversation, message=summary
+        )
+
+    return Page(items=[build_result(message) for message in messages], next_cursor=next_cursor)
