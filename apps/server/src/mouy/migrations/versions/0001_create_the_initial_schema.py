@@ -232,6 +232,68 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("product_id", "option_labels", name=op.f("pk_combination_stocks")),
     )
     op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("external_user_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "name_source",
+            sa.Enum("placeholder", "provider", "seller", native_enum=False, length=64),
+            server_default="provider",
+            nullable=False,
+        ),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("avatar_media_id", sa.Uuid(), nullable=True),
+        sa.Column("profile_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("profile_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=True),
+        sa.Column("search_signature", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["avatar_media_id"],
+            ["media.id"],
+            name=op.f("fk_customers_avatar_media_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_customers_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint(
+            "channel_id", "external_user_id", name=op.f("uq_customers_channel_id_external_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_customers_avatar_media_id"), "customers", ["avatar_media_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_customers_profile_due_at"),
+        "customers",
+        ["profile_due_at"],
+        unique=False,
+        postgresql_where=sa.text("profile_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_customers_search_signature",
+        "customers",
+        ["shop_id", "search_signature"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_signature": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_customers_shop_id_created_at_id"),
+        "customers",
+        ["shop_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "product_photos",
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -271,3 +333,276 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_saved_replies_media_id"), "saved_replies", ["media_id"], unique=False)
     op.create_index(op.f("ix_saved_replies_shop_id"), "saved_replies", ["shop_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel_type",
+            sa.Enum("messenger", "telegram", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("external_user_id", sa.Text(), nullable=False),
+        sa.Column("last_message_id", sa.Uuid(), nullable=True),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "last_message_kind",
+            sa.Enum(
+                "text",
+                "image",
+                "voice",
+                "video",
+                "file",
+                "location",
+                "contact",
+                "link",
+                "unsupported",
+                native_enum=False,
+                length=64,
+            ),
+            server_default="text",
+            nullable=False,
+        ),
+        sa.Column(
+            "last_message_direction",
+            sa.Enum("in", "out", native_enum=False, length=64),
+            server_default="in",
+            nullable=False,
+        ),
+        sa.Column(
+            "is_last_message_failed", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column("last_snippet", sa.Text(), server_default="", nullable=False),
+        sa.Column("last_inbound_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("window_closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("needs_reply", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_blocked", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_conversations_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customers.id"],
+            name=op.f("fk_conversations_customer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_conversations_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "channel_id",
+            "external_user_id",
+            name=op.f("uq_conversations_channel_id_external_user_id"),
+        ),
+        sa.UniqueConstraint("customer_id", name=op.f("uq_conversations_customer_id")),
+    )
+    op.create_index(
+        "ix_conversations_channel_type",
+        "conversations",
+        ["shop_id", "channel_type", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=None,
+    )
+    op.create_index(
+        "ix_conversations_inbox",
+        "conversations",
+        ["shop_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=None,
+    )
+    op.create_index(
+        op.f("ix_conversations_last_received_at"),
+        "conversations",
+        ["last_received_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_conversations_needs_reply",
+        "conversations",
+        ["shop_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("needs_reply"),
+    )
+    op.create_index(
+        op.f("ix_conversations_shop_id_updated_at_id"),
+        "conversations",
+        ["shop_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_conversations_unread",
+        "conversations",
+        ["shop_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("direction", sa.Enum("in", "out", native_enum=False, length=64), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("sending", "sent", "failed", "received", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "app_not_approved",
+                "channel_error",
+                "customer_blocked",
+                "customer_not_found",
+                "media_rejected",
+                "media_too_large",
+                "outcome_unknown",
+                "page_restricted",
+                "provider_unavailable",
+                "rate_limited",
+                "rejected",
+                "thread_controlled",
+                "voice_forbidden",
+                "window_closed",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=True,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("attachment_index", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("from_draft_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "image",
+                "voice",
+                "video",
+                "file",
+                "location",
+                "contact",
+                "link",
+                "unsupported",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column(
+            "location", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "contact", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "link", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "media_status",
+            sa.Enum("pending", "ready", "too_large", "unavailable", native_enum=False, length=64),
+            nullable=True,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("edit_version", sa.BigInteger(), nullable=True),
+        sa.Column("is_edited", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("send_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claim_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("download_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("download_reference", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("version", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=True),
+        sa.Column("search_signature", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_messages_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["messages.id"],
+            name=op.f("fk_messages_reply_to_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "external_id",
+            "attachment_index",
+            "direction",
+            name="uq_messages_external_id",
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_created_at_sequence"),
+        "messages",
+        ["conversation_id", "created_at", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_download_due_at"),
+        "messages",
+        ["download_due_at"],
+        unique=False,
+        postgresql_where=sa.text("download_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_media_id"),
+        "messages",
+        ["media_id"],
+        unique=False,
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_outbox",
+        "messages",
+        ["conversation_id"],
+        unique=False,
+        postgresql_where=sa.text("send_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_reply_to_id"),
+        "messages",
+        ["reply_to_id"],
+        unique=False,
+        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_search_signature",
+        "messages",
+        ["shop_id", "search_signature"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_signature": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_messages_shop_id_created_at_id"),
+        "messages",
+        ["shop_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["direction", "conversation_id"],
+    )
