@@ -1,4 +1,5 @@
 export { Introduction } from "./Introduction";
+export { Logo } from "./Logo";
 export { useOpenExistingShop, useRequestCode, useVerifyCode } from "./mutations";
 export { ResendCodeButton } from "./ResendCodeButton";
 export { ShopSetupForm } from "./ShopSetupForm";

@@ -31,8 +31,10 @@ export function Badge({ icon, label, style, tone = "neutral" }: BadgeProps) {
   );
 }
 
-export function formatBadgeCount(count: number): string {
-  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+export function formatBadgeCount(count: number, { hasMore = false } = {}): string {
+  return hasMore || count > MAX_BADGE_COUNT
+    ? `${Math.min(count, MAX_BADGE_COUNT)}+`
+    : String(count);
 }
 
 interface CountBadgeProps {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { InboxListener } from "../inbox";
 import { ShopListener } from "../settings";
 import { RealtimeProvider } from "../state";
 
@@ -11,6 +12,7 @@ interface ShopProvidersProps {
 export function ShopProviders({ children }: ShopProvidersProps) {
   return (
     <RealtimeProvider>
+      <InboxListener />
       <ShopListener />
       {children}
     </RealtimeProvider>

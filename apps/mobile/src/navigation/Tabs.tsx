@@ -12,6 +12,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { fontFamilies, type IconComponent, spacing, typography, useTheme } from "../design";
+import { useUnreadBadge } from "../inbox";
 import { DashboardScreen } from "../screens/DashboardScreen";
 import { InboxScreen } from "../screens/InboxScreen";
 import { OrdersScreen } from "../screens/OrdersScreen";
@@ -36,6 +37,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const badge = useUnreadBadge();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -54,7 +56,13 @@ export function Tabs() {
       <Tab.Screen
         component={InboxScreen}
         name="Inbox"
-        options={createTabOptions(t("navigation.inbox"), MessagesSquare)}
+        options={{
+          ...createTabOptions(t("navigation.inbox"), MessagesSquare),
+          tabBarAccessibilityLabel: badge
+            ? t("navigation.inboxWithUnread", { badge })
+            : t("navigation.inbox"),
+          tabBarBadge: badge,
+        }}
       />
       <Tab.Screen
         component={OrdersScreen}

@@ -3,8 +3,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { createEmailSchema, Introduction, useRequestCode } from "../auth";
-import { Banner, Button, FormTextField, Screen, spacing } from "../design";
+import { createEmailSchema, Introduction, Logo, useRequestCode } from "../auth";
+import { Banner, Button, FormTextField, Row, Screen, spacing } from "../design";
 import type { ScreenProps } from "../navigation";
 import { LanguageControl } from "../settings";
 import { ErrorBanner, useSession } from "../state";
@@ -34,9 +34,12 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         </>
       }
     >
-      <View style={styles.language}>
-        <LanguageControl isLabelHidden onChange={setLanguage} value={language} />
-      </View>
+      <Row justify="space-between" style={styles.topBar}>
+        <Logo />
+        <View style={styles.language}>
+          <LanguageControl isLabelHidden onChange={setLanguage} value={language} />
+        </View>
+      </Row>
       <Introduction message={t("auth.tagline")} title={t("auth.appName")} />
       {isExpired && <Banner isRounded message={t("auth.sessionExpired")} tone="warning" />}
       <FormTextField
@@ -56,5 +59,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 }
 
 const styles = StyleSheet.create({
-  language: { alignSelf: "flex-end", marginBottom: spacing.sm, minWidth: 176 },
+  language: { minWidth: 176 },
+  topBar: { marginBottom: spacing.sm },
 });

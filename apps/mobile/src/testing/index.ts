@@ -1,4 +1,5 @@
 export * from "../../dev/fakes";
+export { createConversation, createConversationPage, createLoadedInbox } from "./conversations";
 export {
   createEnvironment,
   createShop,

@@ -1,0 +1,79 @@
+import type { InfiniteData } from "@tanstack/react-query";
+
+import type { ConversationPage, ConversationResponse } from "../protocol";
+
+export const INBOX_FILTERS = ["all", "unread", "needs_reply", "messenger", "telegram"] as const;
+
+export type InboxFilter = (typeof INBOX_FILTERS)[number];
+export type ConversationList = InfiniteData<ConversationPage>;
+
+function matchesFilter(conversation: ConversationResponse, filter: InboxFilter): boolean {
+  switch (filter) {
+    case "all":
+      return true;
+    case "unread":
+      return conversation.unreadCount > 0;
+    case "needs_reply":
+      return conversation.needsReply && conversation.channelStatus !== "disconnected";
+    default:
+      return conversation.channelType === filter;
+  }
+}
+
+export function listConversations(list: ConversationList): ConversationResponse[] {
+  return list.pages.flatMap((page) => page.items);
+}
+
+export function findConversation(
+  list: ConversationList,
+  conversationId: string,
+): ConversationResponse | undefined {
+  const hasId = ({ id }: ConversationResponse) => id === conversationId;
+  return list.pages.find((page) => page.items.some(hasId))?.items.find(hasId);
+}
+
+function replaceRow(
+  pages: ConversationPage[],
+  row: ConversationResponse,
+  replacements: ConversationResponse[],
+): ConversationPage[] {
+  return pages.map((page) =>
+    page.items.includes(row)
+      ? { ...page, items: page.items.flatMap((item) => (item === row ? replacements : item)) }
+      : page,
+  );
+}
+
+function insertRow(pages: ConversationPage[], row: ConversationResponse): ConversationPage[] {
+  const time = Date.parse(row.lastMessageAt);
+  const isOlder = (item: ConversationResponse) => Date.parse(item.lastMessageAt) <= time;
+  const nextRow = pages.find((page) => page.items.some(isOlder))?.items.find(isOlder);
+  if (nextRow) {
+    return replaceRow(pages, nextRow, [row, nextRow]);
+  }
+  // Unless the last page is loaded, the row belongs to a page that will be fetched later.
+  return pages.map((page) =>
+    page.nextCursor === null ? { ...page, items: [...page.items, row] } : page,
+  );
+}
+
+/** Inserts, updates, moves or removes one row. Every other row keeps its identity. */
+export function mergeConversation(
+  list: ConversationList,
+  filter: InboxFilter,
+  conversation: ConversationResponse,
+): ConversationList {
+  const currentRow = findConversation(list, conversation.id);
+  if (currentRow && currentRow.version >= conversation.version) {
+    return list;
+  }
+  const isListed = matchesFilter(conversation, filter);
+  if (!currentRow) {
+    return isListed ? { ...list, pages: insertRow(list.pages, conversation) } : list;
+  }
+  if (isListed && currentRow.lastMessageAt === conversation.lastMessageAt) {
+    return { ...list, pages: replaceRow(list.pages, currentRow, [conversation]) };
+  }
+  const otherPages = replaceRow(list.pages, currentRow, []);
+  return { ...list, pages: isListed ? insertRow(otherPages, conversation) : otherPages };
+}
