@@ -1,3 +1,70 @@
+from uuid import UUID
+
 from fastapi import APIRouter
+from limits import RateLimitItemPerMinute
+
+from mouy.channels import page_authorizations, page_link, service, telegram_link
+from mouy.channels.meta_router import router as meta_router
+from mouy.channels.schemas import (
+    ChannelResponse,
+    ManagedPageResponse,
+    PageAuthorizationResponse,
+    PageLink,
+    PageListRequest,
+    TelegramLink,
+)
+from mouy.core.dependencies import Context, DatabaseSession
+from mouy.core.rate_limit import enforce_rate_limit
+from mouy.core.schemas import Page
+from mouy.shops.dependencies import CurrentShop, DetachedShop
 
 router = APIRouter(tags=["channels"])
+router.include_router(meta_router)
+
+# Telegram accepts 20 new tokens a minute from one address, and all shops share that.
+BOT_LINK_RATE_LIMIT = RateLimitItemPerMinute(10, namespace="bot-link")
+PAGE_LINK_RATE_LIMIT = RateLimitItemPerMinute(30, namespace="page-link")
+
+
+@router.get("/channels")
+async def list_channels(shop: CurrentShop, session: DatabaseSession) -> Page[ChannelResponse]:
+    channels = await service.list_channels(session, shop.id)
+    return Page(items=list(map(ChannelResponse.model_validate, channels)), next_cursor=None)
+
+
+@router.post("/channels/telegram", status_code=201)
+async def link_telegram_bot(
+    body: TelegramLink, shop: DetachedShop, context: Context
+) -> ChannelResponse:
+    await enforce_rate_limit(context.rate_limiter, BOT_LINK_RATE_LIMIT, str(shop.id))
+    return ChannelResponse.model_validate(await telegram_link.link_bot(context, shop.id, body))
+
+
+@router.post("/channels/messenger/authorizations", status_code=201)
+async def create_page_authorization(
+    shop: CurrentShop, context: Context, session: DatabaseSession
+) -> PageAuthorizationResponse:
+    await enforce_rate_limit(context.rate_limiter, PAGE_LINK_RATE_LIMIT, str(shop.id))
+    url = page_authorizations.create_authorization_url(session, context.settings, shop.id)
+    return PageAuthorizationResponse(authorization_url=url)
+
+
+@router.post("/channels/messenger/pages")
+async def list_managed_pages(
+    body: PageListRequest, shop: CurrentShop, context: Context, session: DatabaseSession
+) -> Page[ManagedPageResponse]:
+    pages = await page_link.list_pages(session, context.settings, shop.id, body.link_token)
+    return Page(items=pages, next_cursor=None)
+
+
+@router.post("/channels/messenger", status_code=201)
+async def link_facebook_page(
+    body: PageLink, shop: DetachedShop, context: Context
+) -> ChannelResponse:
+    await enforce_rate_limit(context.rate_limiter, PAGE_LINK_RATE_LIMIT, str(shop.id))
+    return ChannelResponse.model_validate(await page_link.link_page(context, shop.id, body))
+
+
+@router.delete("/channels/{channel_id}", status_code=204)
+async def unlink_channel(channel_id: UUID, shop: DetachedShop, context: Context) -> None:
+    await service.unlink_channel(context, shop.id, channel_id)

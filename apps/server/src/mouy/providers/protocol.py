@@ -4,6 +4,9 @@ from uuid import UUID
 
 from mouy.providers.events import NewMessage
 
+# "repaired" means that webhooks had stopped and were restored, so messages may have been missed.
+HealthResult = Literal["healthy", "repaired"]
+
 
 @dataclass(frozen=True)
 class OutboundMedia:
@@ -55,7 +58,7 @@ class ChannelProvider(Protocol):
     async def fetch_history(self, cursor: str | None) -> HistoryPage:
         """Return a few conversations, newest first, pacing the calls to the rate limit."""
 
-    async def check_health(self) -> None:
+    async def check_health(self) -> HealthResult:
         """Raise BrokenChannelError unless the token is valid and webhooks reach this server."""
 
     async def disconnect(self) -> None:
