@@ -121,6 +121,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'disconnected'"),
     )
     op.create_table(
+        "delivery_zones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("fee", sa.Numeric(), nullable=False),
+        sa.Column("usual_time", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_delivery_zones_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_delivery_zones")),
+    )
+    op.create_index(op.f("ix_delivery_zones_shop_id"), "delivery_zones", ["shop_id"], unique=False)
+    op.create_table(
         "idempotency_records",
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -448,6 +462,73 @@ def upgrade() -> None:
         postgresql_where=sa.text("unread_count > 0"),
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source", sa.Enum("chat", "walk_in", native_enum=False, length=64), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "confirmed", "paid", "cancelled", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("delivery_zone_name", sa.Text(), nullable=False),
+        sa.Column("delivery_fee", sa.Numeric(), nullable=False),
+        sa.Column("total", sa.Numeric(), nullable=False),
+        sa.Column("exchange_rate", sa.Numeric(), nullable=True),
+        sa.Column(
+            "payment_method",
+            sa.Enum("cash", "bank_transfer", "cash_on_delivery", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("recipient_phone", sa.Text(), nullable=False),
+        sa.Column("recipient_address", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'paid') = (paid_at IS NOT NULL)", name=op.f("ck_orders_paid_at")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customers.id"],
+            name=op.f("fk_orders_customer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_orders_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("shop_id", "number", name=op.f("uq_orders_shop_id_number")),
+    )
+    op.create_index(
+        op.f("ix_orders_customer_id_number"), "orders", ["customer_id", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_shop_id_created_at"),
+        "orders",
+        ["shop_id", "created_at"],
+        unique=False,
+        postgresql_include=["status"],
+    )
+    op.create_index(
+        op.f("ix_orders_shop_id_paid_at"),
+        "orders",
+        ["shop_id", "paid_at"],
+        unique=False,
+        postgresql_include=["total", "id"],
+    )
+    op.create_index(
+        op.f("ix_orders_shop_id_status_number"),
+        "orders",
+        ["shop_id", "status", "number"],
+        unique=False,
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -606,3 +687,24 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["direction", "conversation_id"],
     )
+    op.create_table(
+        "order_lines",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("option_labels", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("unit_price", sa.Numeric(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_order_lines_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_lines")),
+    )
+    op.create_index(op.f("ix_order_lines_product_id"), "order_lines", ["product_id"], unique=False)

@@ -1,0 +1,95 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from mouy.core.clock import get_current_time
+from mouy.core.money import round_amount
+from mouy.customers.service import get_customer
+from mouy.orders.lines import build_lines, compute_total
+from mouy.orders.models import Order
+from mouy.orders.queries import get_order
+from mouy.orders.schemas import OrderCreate, OrderUpdate
+from mouy.orders.status import apply_status, ensure_order_is_open
+from mouy.products.stock import StockLevel
+from mouy.shops.models import Shop
+
+# The request fields that are stored without further processing.
+VERBATIM_FIELDS = {
+    "delivery_zone_name",
+    "payment_method",
+    "recipient_phone",
+    "recipient_address",
+    "note",
+}
+
+
+async def create_order(
+    session: AsyncSession, shop: Shop, body: OrderCreate
+) -> tuple[Order, list[StockLevel]]:
+    """Return the order and the stock levels below zero. A repeated `body.id` changes nothing."""
+    if body.customer_id:
+        await get_customer(session, shop.id, body.customer_id)
+    lines = await build_lines(session, shop, body.lines)
+    delivery_fee = round_amount(body.delivery_fee, shop.currency)
+    has_own_rate = "exchange_rate" in body.model_fields_set
+
+    number = await _lock_next_number(session, shop.id)
+    if await session.scalar(select(Order.id).where(Order.id == body.id)):
+        return await get_order(session, shop.id, body.id), []
+
+    order = Order(
+        id=body.id,
+        shop_id=shop.id,
+        number=number,
+        customer_id=body.customer_id,
+        source=body.source,
+        history=[],
+        lines=lines,
+        delivery_fee=delivery_fee,
+        total=compute_total(lines, delivery_fee),
+        exchange_rate=body.exchange_rate if has_own_rate else shop.exchange_rate,
+        created_at=body.created_at or get_current_time(),
+        **body.model_dump(include=VERBATIM_FIELDS, by_alias=False),
+    )
+    negative_stocks = await apply_status(session, order, body.status, order.created_at)
+    session.add(order)
+    await _load_customer_columns(session, order)
+    return order, negative_stocks
+
+
+async def update_order(
+    session: AsyncSession, shop: Shop, order: Order, changes: OrderUpdate
+) -> None:
+    ensure_order_is_open(order)
+    if changes.lines:
+        order.lines = await build_lines(session, shop, changes.lines, order.lines)
+    if changes.delivery_fee is not None:
+        order.delivery_fee = round_amount(changes.delivery_fee, shop.currency)
+    order.total = compute_total(order.lines, order.delivery_fee)
+
+    values = changes.model_dump(include=VERBATIM_FIELDS, by_alias=False, exclude_none=True)
+    for name, value in values.items():
+        setattr(order, name, value)
+
+    if "customer_id" in changes.model_fields_set:
+        if changes.customer_id:
+            await get_customer(session, shop.id, changes.customer_id)
+        order.customer_id = changes.customer_id
+        order.source = "chat" if changes.customer_id else "walk_in"
+        await _load_customer_columns(session, order)
+
+
+async def _lock_next_number(session: AsyncSession, shop_id: UUID) -> int:
+    """Serialise the shop's order creation until the commit, and return the next number."""
+    # FOR NO KEY UPDATE does not block the inserts of other rows that reference the shop.
+    await session.execute(select(Shop.id).where(Shop.id == shop_id).with_for_update(key_share=True))
+    last_number = await session.scalar(
+        select(func.max(Order.number)).where(Order.shop_id == shop_id)
+    )
+    return (last_number or 0) + 1
+
+
+async def _load_customer_columns(session: AsyncSession, order: Order) -> None:
+    await session.flush()
+    await session.refresh(order, ["customer_name", "conversation_id"])
