@@ -1,0 +1,31 @@
+import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
+
+import { isTransientError } from "../../api";
+import { useApi, useCatchUp } from "../../state";
+import { catchUpHistory, createHistoryOptions, dropOlderPages } from "./historyCache";
+
+const ERROR_REFETCH_INTERVAL_MS = 10_000;
+
+export type HistoryQuery = ReturnType<typeof useMessageHistory>["query"];
+
+/** The server's messages of one conversation, newest first. */
+export function useMessageHistory(conversationId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    ...createHistoryOptions(api, conversationId),
+    refetchInterval: ({ state }) => isTransientError(state.error) && ERROR_REFETCH_INTERVAL_MS,
+    // Both events reopen the socket, and the catch-up then fetches only the changes.
+    refetchOnReconnect: false,
+    refetchOnWindowFocus: false,
+  });
+  useCatchUp(() => catchUpHistory(queryClient, api, conversationId));
+  useEffect(() => () => dropOlderPages(queryClient, conversationId), [conversationId, queryClient]);
+
+  const messages = useMemo(
+    () => query.data?.pages.flatMap((page) => page.items) ?? [],
+    [query.data],
+  );
+  return { messages, query };
+}

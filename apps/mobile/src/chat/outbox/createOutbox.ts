@@ -1,0 +1,116 @@
+import { v4 as createUuid } from "uuid";
+
+import { type ApiClient, ApiError, isTransientError, unwrapData } from "../../api";
+import { uploadMedia } from "../../media";
+import { type FileStore, MissingFileError } from "../../native";
+import type { MessageResponse } from "../../protocol";
+import type { ShopStorage } from "../../state";
+import {
+  createOutboxStore,
+  type OutboxEntry,
+  type OutboxFailure,
+  type OutgoingMessage,
+} from "./outboxStore";
+
+interface OutboxOptions {
+  api: ApiClient;
+  files: FileStore;
+  onAccepted: (message: MessageResponse) => void;
+  shopId: string;
+  storage: ShopStorage;
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;
+
+function classifyFailure(error: unknown): OutboxFailure {
+  if (error instanceof MissingFileError) {
+    return "file_missing";
+  }
+  return error instanceof ApiError && error.code ? error.code : "server_unreachable";
+}
+
+/** Holds each message until the server has it. A conversation sends one at a time, in order. */
+export function createOutbox({ api, files, onAccepted, shopId, storage }: OutboxOptions) {
+  const store = createOutboxStore(storage);
+  const busyConversationIds = new Set<string>();
+
+  function findEntry(id: string): OutboxEntry | undefined {
+    return store.getState().entries.find((entry) => entry.id === id);
+  }
+
+  function listWaitingEntries(conversationId: string): OutboxEntry[] {
+    const { entries } = store.getState();
+    return entries.filter((entry) => entry.conversationId === conversationId && !entry.failure);
+  }
+
+  function updateEntry(id: string, changes: Partial<OutboxEntry>): void {
+    store.setState(({ entries }) => ({
+      entries: entries.map((entry) => (entry.id === id ? { ...entry, ...changes } : entry)),
+    }));
+  }
+
+  function removeEntry(id: string): void {
+    const removedEntry = findEntry(id);
+    if (removedEntry) {
+      store.setState(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) }));
+    }
+    if (removedEntry?.file) {
+      void files.deleteFile(removedEntry.file);
+    }
+  }
+
+  async function postEntry({ conversationId, file, id, kind, media, text }: OutboxEntry) {
+    if (file && !media) {
+      updateEntry(id, { media: await uploadMedia(api, files, file, id) });
+    }
+    return unwrapData(
+      api.POST("/conversations/{conversation_id}/messages", {
+        body: { id, kind, mediaId: file ? id : media?.id, text },
+        params: { path: { conversation_id: conversationId } },
+      }),
+    );
+  }
+
+  async function sendEntry(entry: OutboxEntry): Promise<void> {
+    try {
+      onAccepted(await postEntry(entry));
+      removeEntry(entry.id);
+    } catch (error) {
+      // Later messages must not overtake one that is worth retrying. An entry that is gone was
+      // confirmed by a socket event, so only its response was lost.
+      const isBlocking = isTransientError(error) && findEntry(entry.id) !== undefined;
+      const failedEntries = isBlocking ? listWaitingEntries(entry.conversationId) : [entry];
+      failedEntries.forEach(({ id }) => updateEntry(id, { failure: classifyFailure(error) }));
+    }
+  }
+
+  async function sendWaitingEntries(conversationId: string): Promise<void> {
+    const [entry] = listWaitingEntries(conversationId);
+    if (entry && !busyConversationIds.has(conversationId)) {
+      busyConversationIds.add(conversationId);
+      await sendEntry(entry);
+      busyConversationIds.delete(conversationId);
+      await sendWaitingEntries(conversationId);
+    }
+  }
+
+  async function addEntry(conversationId: string, message: OutgoingMessage): Promise<void> {
+    const entry: OutboxEntry = {
+      ...message,
+      conversationId,
+      createdAt: new Date().toISOString(),
+      failure: null,
+      file: message.file && { ...message.file, ...(await files.persistFile(shopId, message.file)) },
+      id: createUuid(),
+    };
+    store.setState(({ entries }) => ({ entries: [...entries, entry] }));
+    void sendWaitingEntries(conversationId);
+  }
+
+  function retryEntry({ conversationId, id }: Pick<OutboxEntry, "conversationId" | "id">): void {
+    updateEntry(id, { failure: null });
+    void sendWaitingEntries(conversationId);
+  }
+
+  return { addEntry, removeEntry, retryEntry, store };
+}

@@ -1,0 +1,55 @@
+import { createStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+import type { LocalFile, PhotoSize } from "../../native";
+import type { ErrorCode, MediaResponse, MessageCreate } from "../../protocol";
+import type { ShopStorage } from "../../state";
+
+/** A change to `OutboxEntry` needs a new version and a `migrate` option. */
+const FORMAT_VERSION = 1;
+
+/** A photo or a voice note has either `file` or `media`. */
+export interface OutgoingMessage {
+  durationSec?: number;
+  /** A temporary file, which the outbox takes over and deletes after the upload. */
+  file?: LocalFile & Partial<PhotoSize>;
+  kind: MessageCreate["kind"];
+  /** Media that is already on the server. */
+  media?: (Pick<MediaResponse, "id" | "url"> & Partial<MediaResponse>) | null;
+  text?: string | null;
+}
+
+export type OutboxFailure = ErrorCode | "file_missing" | "server_unreachable";
+
+/** A message that the server has not confirmed. `id` becomes the id of the message and its upload. */
+export interface OutboxEntry extends OutgoingMessage {
+  conversationId: string;
+  createdAt: string;
+  /** Null while the entry is waiting or being sent. */
+  failure: OutboxFailure | null;
+  id: string;
+}
+
+interface OutboxState {
+  /** Oldest first. */
+  entries: OutboxEntry[];
+}
+
+// After a restart, sending an old message is the seller's decision.
+function markInterrupted(entry: OutboxEntry): OutboxEntry {
+  return { ...entry, failure: entry.failure ?? "server_unreachable" };
+}
+
+export function createOutboxStore(storage: ShopStorage) {
+  return createStore<OutboxState>()(
+    persist((): OutboxState => ({ entries: [] }), {
+      merge(storedState, { entries }) {
+        const storedEntries = (storedState as OutboxState | undefined)?.entries ?? [];
+        return { entries: [...storedEntries.map(markInterrupted), ...entries] };
+      },
+      name: "outbox",
+      storage: createJSONStorage(() => storage),
+      version: FORMAT_VERSION,
+    }),
+  );
+}
