@@ -41,3 +41,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

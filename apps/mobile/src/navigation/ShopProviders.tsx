@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { ChatProvider } from "../chat";
 import { InboxListener } from "../inbox";
 import { ShopListener } from "../settings";
 import { RealtimeProvider } from "../state";
@@ -14,7 +15,7 @@ export function ShopProviders({ children }: ShopProvidersProps) {
     <RealtimeProvider>
       <InboxListener />
       <ShopListener />
-      {children}
+      <ChatProvider>{children}</ChatProvider>
     </RealtimeProvider>
   );
 }

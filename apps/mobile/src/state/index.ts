@@ -1,5 +1,6 @@
 export { ErrorBanner } from "./ErrorBanner";
 export { OfflineBanner } from "./OfflineBanner";
+export { getPaginationProps } from "./pagination";
 export { updateQueryData } from "./queryClient";
 export { QueryFallback } from "./QueryFallback";
 export { truncatePages } from "./queryPersistence";

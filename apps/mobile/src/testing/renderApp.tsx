@@ -1,4 +1,4 @@
-import { renderAsync } from "@testing-library/react-native";
+import { act, renderAsync } from "@testing-library/react-native";
 
 import { App } from "../App";
 import { createEnvironment, createSignedInSession, type EnvironmentOptions } from "./environment";
@@ -14,4 +14,12 @@ export async function renderSignedInApp(options?: EnvironmentOptions) {
   const { services, shop } = createEnvironment(options);
   await createSignedInSession(services, shop);
   return renderApp({ ...options, services });
+}
+
+/** Sends the app to the background and ends it. Returns the services that outlive the process. */
+export async function quitApp({ services, unmount }: Awaited<ReturnType<typeof renderApp>>) {
+  await act(async () => services.appState.setForeground(false));
+  await unmount();
+  const { files, keyValueStorage, secureStorage } = services;
+  return { files, keyValueStorage, secureStorage };
 }
