@@ -1,11 +1,3 @@
-from fastapi import FastAPI
+from dev.fake_llm.server import FakeLlm, LlmBehaviour
 
-from mouy.core.settings import Settings
-
-
-class FakeLlm:
-    def __init__(self, settings: Settings) -> None:
-        self.app = FastAPI()
-
-    def reset(self) -> None:
-        """Discard all state."""
+__all__ = ["FakeLlm", "LlmBehaviour"]

@@ -60,6 +60,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "ai_settings",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "tone",
+            sa.Enum("friendly", "formal", "brief", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "reply_language",
+            sa.Enum("auto", "km", "en", native_enum=False, length=64),
+            nullable=False,
+        ),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("automatic_drafts", sa.Boolean(), nullable=False),
+        sa.Column("automatic_draft_count", sa.Integer(), nullable=False),
+        sa.Column("automatic_draft_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_ai_settings_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_ai_settings")),
+    )
+    op.create_table(
         "channels",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
@@ -231,6 +253,59 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_products_shop_id_updated_at"), "products", ["shop_id", "updated_at"], unique=False
+    )
+    op.create_table(
+        "alert_pairing_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_by_chat_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_alert_pairing_codes_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"],
+            ["shops.id"],
+            name=op.f("fk_alert_pairing_codes_shop_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_alert_pairing_codes")),
+    )
+    op.create_index(
+        op.f("ix_alert_pairing_codes_channel_id"),
+        "alert_pairing_codes",
+        ["channel_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_alert_pairing_codes_shop_id"), "alert_pairing_codes", ["shop_id"], unique=False
+    )
+    op.create_table(
+        "alert_recipients",
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Text(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=False),
+        sa.Column("reported_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_alert_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_rejected", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_alert_recipients_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_alert_recipients_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_alert_recipients")),
+    )
+    op.create_index(
+        op.f("ix_alert_recipients_channel_id"), "alert_recipients", ["channel_id"], unique=False
     )
     op.create_table(
         "combination_stocks",
@@ -708,3 +783,73 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_lines")),
     )
     op.create_index(op.f("ix_order_lines_product_id"), "order_lines", ["product_id"], unique=False)
+    op.create_table(
+        "drafts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("for_message_id", sa.Uuid(), nullable=True),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "generating",
+                "proposed",
+                "sent",
+                "edited_sent",
+                "rejected",
+                "failed",
+                native_enum=False,
+                length=64,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("unverified_amounts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("needs_product", sa.Boolean(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_drafts_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["for_message_id"],
+            ["messages.id"],
+            name=op.f("fk_drafts_for_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_drafts_product_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_drafts_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drafts")),
+    )
+    op.create_index(
+        op.f("ix_drafts_conversation_id_created_at"),
+        "drafts",
+        ["conversation_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_drafts_for_message_id"), "drafts", ["for_message_id"], unique=False)
+    op.create_index(
+        "ix_drafts_generating",
+        "drafts",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'generating'"),
+    )
+    op.create_index(op.f("ix_drafts_product_id"), "drafts", ["product_id"], unique=False)
+    op.create_index(op.f("ix_drafts_shop_id"), "drafts", ["shop_id"], unique=False)
+    op.create_index(
+        "uq_drafts_current",
+        "drafts",
+        ["conversation_id"],
+        unique=True,
+        postgresql_where=sa.text("is_current"),
+    )

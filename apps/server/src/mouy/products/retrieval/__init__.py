@@ -1,0 +1,1 @@
+"""Finds the products that a conversation is about."""

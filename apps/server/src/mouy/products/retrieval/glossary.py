@@ -1,0 +1,38 @@
+"""Maps English, Khmer and romanised terms to shared concepts."""
+
+import tomllib
+from collections import defaultdict
+from importlib.resources import files
+
+import regex
+
+from mouy.core.search_key import build_search_key
+
+# A Khmer term must not start or end inside a syllable: ដប (bottle) is not in ដប់ (ten).
+TERM_PATTERN = (
+    r"(?<![a-z])(?<term>\L<latin_terms>)(?:e?s)?(?![a-z])"
+    r"|(?<!\u17d2)(?<term>\L<khmer_terms>)(?!\p{Mark})"
+)
+
+
+class Glossary:
+    def __init__(self, synonyms_by_concept: dict[str, list[str]]) -> None:
+        self._concepts_by_term: dict[str, set[str]] = defaultdict(set)
+        for concept, synonyms in synonyms_by_concept.items():
+            for term in map(build_search_key, [concept, *synonyms]):
+                self._concepts_by_term[term].add(concept)
+                self._concepts_by_term[term.replace(" ", "")].add(concept)
+        self._pattern = regex.compile(
+            TERM_PATTERN,
+            latin_terms=[term for term in self._concepts_by_term if term.isascii()],
+            khmer_terms=[term for term in self._concepts_by_term if not term.isascii()],
+        )
+
+    def find_concepts(self, search_key: str) -> set[str]:
+        terms = self._pattern.findall(search_key, overlapped=True)
+        return {concept for term in terms for concept in self._concepts_by_term[term]}
+
+
+_sections = tomllib.loads(files(__package__).joinpath("glossary.toml").read_text("utf-8"))
+GOODS = Glossary(_sections["goods"])
+ATTRIBUTES = Glossary(_sections["attributes"])
