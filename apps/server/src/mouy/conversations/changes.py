@@ -1,4 +1,8 @@
-"""Versioning and publication of changes. The caller holds the conversation's row lock."""
+"""Versioning and publication of changes, which are made under the conversation's row lock."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,9 +20,11 @@ from mouy.conversations.responses import (
 )
 from mouy.conversations.rows import SELECT_INBOX_ROWS
 from mouy.conversations.schemas import ConversationResponse
-from mouy.conversations.service import NEWEST_FIRST
+from mouy.conversations.service import NEWEST_FIRST, lock_conversation
 from mouy.core.settings import Settings
 from mouy.core.transaction import publish_event
+from mouy.customers.models import Customer
+from mouy.customers.service import get_customer
 
 
 def publish_message_change(
@@ -75,3 +81,16 @@ async def refresh_last_message(
     conversation.last_snippet = build_snippet(newest.text)
     conversation.needs_reply = last_direction == "in"
     await publish_conversation_change(session, settings, conversation)
+
+
+@asynccontextmanager
+async def edit_customer(
+    session: AsyncSession, settings: Settings, shop_id: UUID, customer_id: UUID
+) -> AsyncIterator[Customer]:
+    """Lock and yield a customer, then publish the conversation that embeds it."""
+    conversation = await lock_conversation(
+        session, Conversation.customer_id == customer_id, Conversation.shop_id == shop_id
+    )
+    yield await get_customer(session, shop_id, customer_id)
+    if conversation:
+        await publish_conversation_change(session, settings, conversation)

@@ -21,7 +21,7 @@ from mouy.core.errors import NotFoundError
 from mouy.core.pagination import create_sync_cursor, decode_cursor, decode_sync_cursor, split_page
 from mouy.core.settings import Settings
 
-MessageSortKey = tuple[datetime, Annotated[int, Field(ge=0, lt=2**31)]]
+SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
 FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool]] = {
     "all": true(),
@@ -102,7 +102,7 @@ async def list_messages(
     if changed_since:
         statement = statement.where(Message.updated_at >= decode_sync_cursor(changed_since))
     if cursor:
-        sort_key = decode_cursor(cursor, MessageSortKey)
+        sort_key = decode_cursor(cursor, tuple[datetime, SequenceNumber])
         statement = statement.where(tuple_(Message.created_at, Message.sequence) < sort_key)
 
     messages, next_cursor = split_page(

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 from mouy.channels.models import ChannelType
 from mouy.core.database import Base, CreatedAt, UpdatedAt, UuidPrimaryKey
 from mouy.core.search_key import build_search_key
+from mouy.customers.phone import find_phone_numbers, list_dialled_forms
 from mouy.customers.text_search import SearchableRow, create_search_index
 from mouy.media.models import Media
 from mouy.providers.errors import FailureReason
@@ -22,6 +23,12 @@ MediaStatus = Literal["pending", "ready", "too_large", "unavailable"]
 Flag = Annotated[bool, mapped_column(server_default=false())]
 Counter = Annotated[int, mapped_column(server_default="0")]
 JsonObject = Annotated[dict[str, Any] | None, mapped_column(JSONB(none_as_null=True))]
+
+
+def build_message_search_key(text: str) -> str:
+    """Append the phone numbers in `text`, so that any spelling of one finds the message."""
+    phone_forms = [form for phone in find_phone_numbers(text) for form in list_dialled_forms(phone)]
+    return "\n".join([build_search_key(text), *phone_forms])
 
 
 def _create_inbox_index(name: str, *columns: str, where: str | None = None) -> Index:
@@ -146,7 +153,7 @@ class Message(SearchableRow):
     send_due_at: Mapped[datetime | None]
     # Set while a worker may be calling the provider.
     claim_expires_at: Mapped[datetime | None]
-    # Both are set while `media_status` is "pending".
+    # Set while `media_status` is "pending".
     download_due_at: Mapped[datetime | None]
     download_reference: Mapped[str | None]
     # Attempts at the send or the download.
@@ -162,5 +169,5 @@ class Message(SearchableRow):
 
     @validates("text")
     def _update_search_key(self, _field_name: str, text: str | None) -> str | None:
-        self.set_search_key(build_search_key(text or ""))
+        self.set_search_key(build_message_search_key(text or ""))
         return text

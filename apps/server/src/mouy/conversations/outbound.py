@@ -25,6 +25,7 @@ from mouy.core.settings import Settings
 from mouy.core.transaction import enqueue_job, publish_event
 from mouy.media.models import Media
 from mouy.media.service import get_media
+from mouy.providers.wire import count_utf16_units
 
 
 async def create_outbound_message(
@@ -107,7 +108,7 @@ async def ensure_can_reply(session: AsyncSession, conversation: Conversation) ->
 
 def _validate_text_length(conversation: Conversation, text: str) -> None:
     max_length = CHANNEL_LIMITS[conversation.channel_type].max_text_length
-    length = len(text.encode("utf-16-le")) // 2
+    length = count_utf16_units(text)
     if length > max_length:
         raise TextTooLongError(f"text has {length} UTF-16 code units; the limit is {max_length}")
 

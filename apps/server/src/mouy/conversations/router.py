@@ -4,8 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from mouy.conversations import listing, outbound, service, unread
-from mouy.conversations.changes import publish_conversation_change
-from mouy.conversations.models import Conversation
+from mouy.conversations.changes import edit_customer
 from mouy.conversations.responses import build_message_response
 from mouy.conversations.schemas import (
     ConversationPage,
@@ -137,11 +136,6 @@ async def update_customer(
     session: DatabaseSession,
     context: Context,
 ) -> CustomerResponse:
-    conversation = await service.lock_conversation(
-        session, Conversation.customer_id == customer_id, Conversation.shop_id == shop.id
-    )
-    customer = await customers.get_customer(session, shop.id, customer_id)
-    customers.update_customer(customer, body)
-    if conversation:
-        await publish_conversation_change(session, context.settings, conversation)
+    async with edit_customer(session, context.settings, shop.id, customer_id) as customer:
+        customers.update_customer(customer, body)
     return customers.build_customer_response(context.settings, customer)

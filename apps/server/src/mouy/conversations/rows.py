@@ -6,19 +6,24 @@ from sqlalchemy import Row, select
 
 from mouy.channels.models import Channel
 from mouy.conversations.models import Conversation
+from mouy.core.database import Base
 from mouy.customers.models import Customer
 
 InboxRow = Row[*tuple[Any, ...]]
 
-INBOX_COLUMNS = (
-    *Conversation.__table__.columns,
-    Customer.__table__.c.name.label("customer_name"),
-    Customer.__table__.c.phone.label("customer_phone"),
-    Customer.__table__.c.avatar_media_id,
-    Channel.__table__.c.status.label("channel_status"),
+channels = Base.metadata.tables[Channel.__tablename__]
+conversations = Base.metadata.tables[Conversation.__tablename__]
+customers = Base.metadata.tables[Customer.__tablename__]
+
+JOINED_COLUMNS = (
+    customers.c.name.label("customer_name"),
+    customers.c.name_source.label("customer_name_source"),
+    customers.c.phone.label("customer_phone"),
+    customers.c.avatar_media_id.label("avatar_media_id"),
+    channels.c.status.label("channel_status"),
 )
-INBOX_JOIN_CONDITIONS = (
-    Customer.id == Conversation.customer_id,
-    Channel.id == Conversation.channel_id,
+SELECT_INBOX_ROWS = (
+    select(conversations, *JOINED_COLUMNS)
+    .join_from(conversations, customers, customers.c.id == conversations.c.customer_id)
+    .join(channels, channels.c.id == conversations.c.channel_id)
 )
-SELECT_INBOX_ROWS = select(*INBOX_COLUMNS).where(*INBOX_JOIN_CONDITIONS)

@@ -13,13 +13,17 @@ ZERO_WIDTH_CHARACTERS = re.compile("[\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
 # The lookahead yields overlapping candidates, so that an invalid one cannot hide a valid one.
 CANDIDATE = re.compile(r"(?<!\d)(?=((?:855|0)(?:[ .()-]{0,3}\d){8,14}))", re.ASCII)
 DIGIT_GROUP = re.compile(r"\d+", re.ASCII)
-PHONE_QUERY = re.compile(r"[\d\s+.()-]+", re.ASCII)
+PHONE_CHARACTERS = re.compile(r"[\d\s+.()-]+", re.ASCII)
 
 
 def normalize_phone_number(text: str) -> str | None:
     """Return `text` in E.164, or None unless it is one valid number. The default is Cambodia."""
+    text = _clean_text(text)
+    # The library would read letters as the digits of their keypad keys.
+    if not PHONE_CHARACTERS.fullmatch(text):
+        return None
     try:
-        number = phonenumbers.parse(_clean_text(text), REGION)
+        number = phonenumbers.parse(text, REGION)
     except NumberParseException:
         return None
     if not phonenumbers.is_valid_number(number):
@@ -56,7 +60,7 @@ def list_dialled_forms(phone: str) -> list[str]:
 def extract_phone_digits(query: str) -> str:
     """Return the digits of `query` if it can be part of a phone number, otherwise ""."""
     query = _clean_text(query)
-    return "".join(DIGIT_GROUP.findall(query)) if PHONE_QUERY.fullmatch(query) else ""
+    return "".join(DIGIT_GROUP.findall(query)) if PHONE_CHARACTERS.fullmatch(query) else ""
 
 
 def _read_leading_number(text: str, start: int, end: int) -> str | None:

@@ -45,6 +45,12 @@ def update_customer(customer: Customer, changes: CustomerUpdate) -> None:
         customer.address = changes.address or None
 
 
+def replace_placeholder_name(customer: Customer, name: str) -> None:
+    if customer.name_source == "placeholder":
+        customer.name = name
+        customer.name_source = "provider"
+
+
 def build_avatar_url(settings: Settings, avatar_media_id: UUID | None) -> str | None:
     return build_media_url(settings, avatar_media_id, "thumbnail") if avatar_media_id else None
 

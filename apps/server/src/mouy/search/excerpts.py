@@ -1,7 +1,7 @@
 from bisect import bisect_left
 
+from mouy.conversations.models import build_message_search_key
 from mouy.conversations.responses import MAX_SNIPPET_LENGTH, build_snippet
-from mouy.core.search_key import build_search_key
 from mouy.core.text import GRAPHEME
 
 LEADING_GRAPHEME_COUNT = 10
@@ -14,7 +14,7 @@ def build_excerpt(text: str, search_key: str) -> str:
     graphemes = GRAPHEME.findall(text)
 
     def is_after_match(index: int) -> bool:
-        return search_key not in build_search_key("".join(graphemes[index:]))
+        return search_key not in build_message_search_key("".join(graphemes[index:]))
 
     # Normalisation changes offsets, so the position in `text` is found by bisection.
     match_index = bisect_left(range(len(graphemes)), True, key=is_after_match) - 1

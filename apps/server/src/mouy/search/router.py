@@ -20,7 +20,7 @@ async def search_inbox(
     context: Context,
     cursor: Cursor = None,
 ) -> Page[SearchResult]:
-    """The first page starts with the order of that number and up to 20 customers.
+    """The first page starts with orders, by number or recipient phone, and up to 20 customers.
 
     Messages follow, newest first, when `query` has at least two characters.
     """

@@ -10,10 +10,12 @@ from mouy.core.pagination import decode_cursor, split_page
 from mouy.core.schemas import Page
 from mouy.core.search_key import build_search_terms
 from mouy.core.settings import Settings
+from mouy.customers.phone import normalize_phone_number
 from mouy.customers.service import search_customers
 from mouy.customers.text_search import search_rows
 from mouy.search.excerpts import build_excerpt
-from mouy.search.schemas import SearchResult
+from mouy.search.orders import search_orders
+from mouy.search.schemas import OrderMatch, SearchResult
 
 MAX_CUSTOMER_COUNT = 20
 MESSAGE_PAGE_SIZE = 20
@@ -23,12 +25,36 @@ MIN_MESSAGE_TERM_LENGTH = 2
 async def search_inbox(
     session: AsyncSession, settings: Settings, shop_id: UUID, query: str, cursor: str | None
 ) -> Page[SearchResult]:
-    terms = build_search_terms(query)
+    phone = normalize_phone_number(query)
+    terms = [phone.removeprefix("+")] if phone else build_search_terms(query)
     page = await _find_messages(session, settings, shop_id, terms, cursor)
     if terms and not cursor:
         customers = await _find_customers(session, settings, shop_id, query)
-        page.items = [*customers, *page.items]
+        orders = await _find_orders(session, settings, shop_id, query)
+        page.items = [*orders, *customers, *page.items]
     return page
+
+
+async def _find_orders(
+    session: AsyncSession, settings: Settings, shop_id: UUID, query: str
+) -> list[SearchResult]:
+    orders = await search_orders(session, shop_id, query)
+    if not orders:
+        return []
+    has_match = Conversation.customer_id.in_({order.customer_id for order in orders})
+    conversations_by_customer_id = {
+        conversation.customer_id: conversation
+        for conversation in await find_conversations(session, settings, shop_id, has_match)
+    }
+    return [
+        SearchResult(
+            id=order.id,
+            kind="order",
+            conversation=order.customer_id and conversations_by_customer_id.get(order.customer_id),
+            order=OrderMatch.model_validate(order),
+        )
+        for order in orders
+    ]
 
 
 async def _find_customers(

@@ -1,0 +1,1 @@
+"""Storage of what a channel reports: webhook events and imported history."""
