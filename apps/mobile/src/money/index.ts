@@ -1,0 +1,16 @@
+export { convertAmount, type Currency, getOtherCurrency, roundAmount } from "./currency";
+export { createAmountSchema, createNumberSchema } from "./fieldSchemas";
+export { FormAmountField } from "./FormAmountField";
+export {
+  formatAmount,
+  formatAmountInput,
+  formatConvertedAmount,
+  formatDualAmount,
+} from "./formatting";
+export { parseAmount, parseNumber } from "./parsing";
+export {
+  calculateFinalPrice,
+  calculateLineTotal,
+  calculateOrderTotal,
+  calculateUnitPrice,
+} from "./pricing";

@@ -1,0 +1,2 @@
+export { countCodePoints, normalizeInput } from "./input";
+export { buildSearchKey, buildSearchTerms } from "./searchKey";
