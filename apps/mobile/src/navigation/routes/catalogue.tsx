@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { SyncScreen } from "../../screens/SyncScreen";
 import { Stack } from "../Stack";
 
 export type CatalogueParamList = {
@@ -7,6 +8,10 @@ export type CatalogueParamList = {
   Sync: undefined;
 };
 
-export function renderCatalogueRoutes(_t: TFunction) {
-  return <Stack.Group>{null}</Stack.Group>;
+export function renderCatalogueRoutes(t: TFunction) {
+  return (
+    <Stack.Group>
+      <Stack.Screen component={SyncScreen} name="Sync" options={{ title: t("sync.title") }} />
+    </Stack.Group>
+  );
 }

@@ -1,0 +1,15 @@
+import type { TFunction } from "i18next";
+
+import { translateErrorCode } from "../i18n";
+import type { OperationFailure } from "./operations";
+
+export function translateFailure(t: TFunction, { code }: OperationFailure): string {
+  switch (code) {
+    case "missing_file":
+      return t("sync.missingFile");
+    case "not_found":
+      return t("sync.notFound");
+    default:
+      return translateErrorCode(t, code);
+  }
+}
