@@ -1,0 +1,42 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import type { ProductResponse } from "../protocol";
+import { useCatchUp } from "../state";
+import { useSyncedListener } from "../sync";
+import {
+  type Catalogue,
+  CATALOGUE_QUERY_KEY,
+  type CatalogueChanges,
+  EMPTY_CATALOGUE,
+  mergeChanges,
+} from "./catalogue";
+import { getProductChanges, getSoldItems, isProductDeletion } from "./productOperations";
+import { useCatalogueQuery } from "./useCatalogueQuery";
+
+/** Keeps the phone's copy of the catalogue current, whichever screen shows. */
+export function CatalogueListener() {
+  const queryClient = useQueryClient();
+  const { refetch } = useCatalogueQuery();
+
+  function storeChanges(changes: CatalogueChanges) {
+    queryClient.setQueryData<Catalogue>(CATALOGUE_QUERY_KEY, (catalogue = EMPTY_CATALOGUE) =>
+      mergeChanges(catalogue, changes),
+    );
+  }
+
+  useCatchUp(() => refetch({ throwOnError: true }));
+
+  useSyncedListener((operation, response) => {
+    if (getProductChanges(operation)) {
+      storeChanges({ items: [response as ProductResponse] });
+    } else if (isProductDeletion(operation)) {
+      storeChanges({ deletedIds: [operation.entityId] });
+      // Replaces a request in flight, whose response could still contain the product.
+      void refetch();
+    } else if (getSoldItems(operation).length > 0) {
+      void refetch();
+    }
+  });
+
+  return null;
+}

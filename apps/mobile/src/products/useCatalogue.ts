@@ -1,0 +1,22 @@
+import { useMemo } from "react";
+
+import { useServices } from "../native";
+import { useShop } from "../state";
+import { useQueuedOperations } from "../sync";
+import { applyOperations } from "./applyOperations";
+import { EMPTY_CATALOGUE } from "./catalogue";
+import { useCatalogueQuery } from "./useCatalogueQuery";
+
+/** Every product, inactive ones included, newest first, with queued edits and sales applied. */
+export function useCatalogue() {
+  const { files } = useServices();
+  const { id: shopId } = useShop();
+  const query = useCatalogueQuery();
+  const operations = useQueuedOperations();
+  const { products: syncedProducts, syncCursor } = query.data ?? EMPTY_CATALOGUE;
+  const products = useMemo(
+    () => applyOperations(syncedProducts, operations, { files, shopId }),
+    [files, operations, shopId, syncedProducts],
+  );
+  return { isLoaded: syncCursor !== null, products, query };
+}
