@@ -6,6 +6,8 @@ import { mergeCombinationStocks, type ProductChanges } from "./productChanges";
 import { getProductChanges, getSoldItems, isProductDeletion } from "./productOperations";
 import { reduceStock } from "./stock";
 
+type PhotoUrlsById = Map<string, { thumbnailUrl?: string; url?: string }>;
+
 interface ApplyOptions {
   files: Pick<FileStore, "resolveUri">;
   shopId: string;
@@ -36,21 +38,40 @@ function createBlankProduct(
   };
 }
 
+/** Includes every product's photos, because a duplicate shares those of its original. */
+function indexPhotoUrls(
+  products: ProductResponse[],
+  operations: QueuedOperation[],
+  files: ApplyOptions["files"],
+): PhotoUrlsById {
+  const urlsById: PhotoUrlsById = new Map();
+  for (const { photoIds, photoUrls, thumbnailUrls } of products) {
+    photoIds.forEach((id, index) =>
+      urlsById.set(id, { thumbnailUrl: thumbnailUrls[index], url: photoUrls[index] }),
+    );
+  }
+  for (const [id, file] of operations.flatMap(({ localFiles = {} }) =>
+    Object.entries(localFiles),
+  )) {
+    const url = files.resolveUri(file);
+    urlsById.set(id, { thumbnailUrl: url, url });
+  }
+  return urlsById;
+}
+
 function applyChanges(
   product: ProductResponse,
   changes: ProductChanges,
-  localUris: Map<string, string>,
+  urlsById: PhotoUrlsById,
 ): ProductResponse {
   const { photoIds = product.photoIds } = changes;
-  const listUrls = (urls: string[]) =>
-    photoIds.map((id) => localUris.get(id) ?? urls[product.photoIds.indexOf(id)] ?? "");
   return {
     ...product,
     ...changes,
     combinationStocks: mergeCombinationStocks(product, changes),
-    photoUrls: listUrls(product.photoUrls),
+    photoUrls: photoIds.map((id) => urlsById.get(id)?.url ?? ""),
     searchKey: changes.name === undefined ? product.searchKey : buildSearchKey(changes.name),
-    thumbnailUrls: listUrls(product.thumbnailUrls),
+    thumbnailUrls: photoIds.map((id) => urlsById.get(id)?.thumbnailUrl ?? ""),
   };
 }
 
@@ -63,8 +84,7 @@ export function applyOperations(
   if (operations.length === 0) {
     return products;
   }
-  const localFiles = operations.flatMap((operation) => Object.entries(operation.localFiles ?? {}));
-  const localUris = new Map(localFiles.map(([id, file]) => [id, files.resolveUri(file)]));
+  const urlsById = indexPhotoUrls(products, operations, files);
   // Oldest first, so that a new product is inserted last.
   const productsById = new Map([...products].reverse().map((product) => [product.id, product]));
 
@@ -74,7 +94,7 @@ export function applyOperations(
     const product =
       changes && isCreation ? createBlankProduct(operation, shopId) : productsById.get(entityId);
     if (changes && product) {
-      productsById.set(entityId, applyChanges(product, changes, localUris));
+      productsById.set(entityId, applyChanges(product, changes, urlsById));
     }
     if (isProductDeletion(operation)) {
       productsById.delete(entityId);

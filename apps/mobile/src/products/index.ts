@@ -1,4 +1,6 @@
 export { CatalogueListener } from "./CatalogueListener";
+export { ProductForm } from "./editor/ProductForm";
+export { useEditorSnapshot } from "./editor/useEditorSnapshot";
 export { formatProductCaption } from "./formatProductCaption";
 export { ProductList } from "./ProductList";
 export type { SaleMetadata } from "./productOperations";

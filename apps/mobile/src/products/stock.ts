@@ -6,6 +6,10 @@ export interface SoldItem {
   qty: number;
 }
 
+export function countCombinations(options: { values: unknown[] }[]): number {
+  return options.reduce((count, option) => count * option.values.length, 1);
+}
+
 export function isSameCombination(left: readonly string[], right: readonly string[]): boolean {
   return left.length === right.length && left.every((label, index) => label === right[index]);
 }
@@ -39,9 +43,8 @@ export function getTotalStock({
   }
   // An oversold combination does not reduce what is left of the others.
   const total = combinationStocks.reduce((sum, row) => sum + Math.max(row.stock, 0), 0);
-  const combinationCount = options.reduce((count, option) => count * option.values.length, 1);
   // An untracked combination may still be available when the tracked ones have sold out.
-  return total === 0 && combinationStocks.length < combinationCount ? null : total;
+  return total === 0 && combinationStocks.length < countCombinations(options) ? null : total;
 }
 
 export function reduceStock(

@@ -20,7 +20,7 @@ async function syncCatalogue(
   async function mergePage(cursor: string | null, changedSince?: string) {
     const query = { changedSince, cursor, limit: PAGE_SIZE };
     const page = await unwrapData(api.GET("/products", { params: { query }, signal }));
-    updateCatalogue(mergeChanges(getCatalogue(), page));
+    client.setQueryData(CATALOGUE_QUERY_KEY, mergeChanges(getCatalogue(), page));
     return page;
   }
 
@@ -30,7 +30,10 @@ async function syncCatalogue(
     while (cursor !== null) {
       cursor = (await mergePage(cursor, changedSince)).nextCursor;
     }
-    updateCatalogue({ syncCursor: firstPage.syncCursor });
+    // Without changes the old cursor stays valid, and the catalogue need not be stored again.
+    if (firstPage.items.length > 0 || firstPage.deletedIds.length > 0) {
+      updateCatalogue({ syncCursor: firstPage.syncCursor });
+    }
   }
 
   async function startDownload() {

@@ -25,7 +25,6 @@ export const products = {
     active: "Active",
     activeHint: "Offered in drafts and new orders",
     checkFields: "Check the fields marked in red.",
-    delete: "Delete",
     deleteMessage: "Past orders keep it. This can't be undone.",
     deleteTitle: "Delete “{{name}}”?",
     deleted: "Product deleted",
@@ -62,9 +61,10 @@ export const products = {
     percent: "Percent",
     percentOff: "Percent off",
     price: "Price",
-    zeroPrice: "At this price the customer pays nothing.",
+    zeroPrice: "With this discount the customer pays nothing.",
   },
   options: {
+    add: "Add an option",
     addValue: "Add choice",
     colour: "Colour",
     colours: {
@@ -88,7 +88,6 @@ export const products = {
     remove: "Remove option {{name}}",
     removeValue: "Remove choice {{label}}",
     size: "Size",
-    title: "Options",
     value: "Choice",
     valueNumber: "{{name}} choice {{number}}",
     valuesRequired: "Add at least one choice.",

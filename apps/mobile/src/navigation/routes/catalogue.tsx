@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { ProductEditorScreen } from "../../screens/ProductEditorScreen";
 import { SyncScreen } from "../../screens/SyncScreen";
 import { Stack } from "../Stack";
 
@@ -11,6 +12,15 @@ export type CatalogueParamList = {
 export function renderCatalogueRoutes(t: TFunction) {
   return (
     <Stack.Group>
+      <Stack.Screen
+        component={ProductEditorScreen}
+        name="ProductEditor"
+        options={({ route }) => ({
+          title: t(
+            route.params?.productId ? "products.editor.editTitle" : "products.editor.newTitle",
+          ),
+        })}
+      />
       <Stack.Screen component={SyncScreen} name="Sync" options={{ title: t("sync.title") }} />
     </Stack.Group>
   );

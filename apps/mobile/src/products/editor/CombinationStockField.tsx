@@ -1,0 +1,47 @@
+import { memo } from "react";
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Row, Text, TextField } from "../../design";
+import type { ProductFormValues } from "./formValues";
+
+interface CombinationStockFieldProps {
+  combinationKey: string;
+  control: Control<ProductFormValues>;
+  label: string;
+}
+
+export const CombinationStockField = memo(function CombinationStockRow({
+  combinationKey,
+  control,
+  label,
+}: CombinationStockFieldProps) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control,
+    defaultValue: "",
+    name: `combinationStocks.${combinationKey}`,
+  });
+  return (
+    <Row gap="md">
+      <Text style={styles.label}>{label}</Text>
+      <TextField
+        containerStyle={styles.field}
+        error={fieldState.error?.message}
+        isLabelHidden
+        keyboardType="number-pad"
+        label={t("products.stock.combination", { labels: label })}
+        onBlur={field.onBlur}
+        onChangeText={field.onChange}
+        ref={field.ref}
+        value={field.value}
+      />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { flex: 2 },
+  label: { flex: 3 },
+});

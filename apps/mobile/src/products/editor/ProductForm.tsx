@@ -1,0 +1,162 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
+import Copy from "lucide-react-native/icons/copy";
+import Trash from "lucide-react-native/icons/trash";
+import { useMemo } from "react";
+import { Controller, FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import {
+  Banner,
+  Button,
+  FormTextField,
+  Panel,
+  Row,
+  Screen,
+  showToast,
+  SwitchRow,
+} from "../../design";
+import { useServices } from "../../native";
+import { useDiscardGuard, useShop } from "../../state";
+import { translateFailure } from "../../sync";
+import { OptionsSection } from "./OptionsSection";
+import { PhotosPanel } from "./PhotosPanel";
+import { PricePanel } from "./PricePanel";
+import { createProductSchema } from "./productSchema";
+import { StockPanel } from "./StockPanel";
+import type { EditorSnapshot } from "./useEditorSnapshot";
+import { useProductWrites } from "./useProductWrites";
+
+interface ProductFormProps {
+  onClose: () => void;
+  onDuplicate: () => void;
+  snapshot: EditorSnapshot;
+}
+
+function EditorBanner({ blockedOperations, isDuplicate, productId }: EditorSnapshot) {
+  const { t } = useTranslation();
+  const rejected = blockedOperations.find((operation) => operation.failure);
+  if (rejected?.failure) {
+    const isPhoto = rejected.entityId !== productId;
+    const message = isPhoto
+      ? t("products.editor.photoRejected")
+      : translateFailure(t, rejected.failure);
+    return <Banner message={message} tone="danger" />;
+  }
+  return isDuplicate ? <Banner message={t("products.editor.duplicateHint")} tone="accent" /> : null;
+}
+
+export function ProductForm({ onClose, onDuplicate, snapshot }: ProductFormProps) {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const { currency } = useShop();
+  const resolver = useMemo(() => zodResolver(createProductSchema(t, currency)), [currency, t]);
+  const form = useForm({ defaultValues: snapshot.initialValues, resolver });
+  const { control, formState, handleSubmit } = form;
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const { deleteProduct, saveProduct } = useProductWrites(snapshot);
+
+  function createCallbacks(successMessage: string) {
+    return {
+      onError: () => showToast(t("sync.storageFailed"), "danger"),
+      onSuccess() {
+        showToast(successMessage, "success");
+        disableDiscardGuard();
+        onClose();
+      },
+    };
+  }
+
+  const save = useMutation({
+    mutationFn: saveProduct,
+    ...createCallbacks(t("products.editor.saved")),
+  });
+  const deletion = useMutation({
+    mutationFn: deleteProduct,
+    ...createCallbacks(t("products.editor.deleted")),
+  });
+  const submitForm = handleSubmit(
+    (submission) => save.mutate(submission),
+    () => showToast(t("products.editor.checkFields"), "danger"),
+  );
+
+  async function confirmDeletion() {
+    const isConfirmed = await dialogs.confirm({
+      cancelLabel: t("common.cancel"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+      message: t("products.editor.deleteMessage"),
+      title: t("products.editor.deleteTitle", { name: snapshot.initialValues.name }),
+    });
+    if (isConfirmed) {
+      deletion.mutate();
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        footer={
+          <Button
+            isLoading={save.isPending || save.isSuccess}
+            label={t("common.save")}
+            onPress={() => submitForm()}
+          />
+        }
+        header={<EditorBanner {...snapshot} />}
+      >
+        <PhotosPanel />
+        <Panel>
+          <FormTextField control={control} label={t("products.editor.name")} name="name" />
+          <FormTextField
+            control={control}
+            label={t("products.editor.description")}
+            multiline
+            name="description"
+            placeholder={t("products.editor.descriptionPlaceholder")}
+          />
+        </Panel>
+        <PricePanel />
+        <OptionsSection />
+        <StockPanel />
+        <Panel>
+          <Controller
+            control={control}
+            name="active"
+            render={({ field }) => (
+              <SwitchRow
+                description={t("products.editor.activeHint")}
+                label={t("products.editor.active")}
+                onValueChange={field.onChange}
+                value={field.value}
+              />
+            )}
+          />
+        </Panel>
+        {snapshot.original && (
+          <Row align="stretch" gap="md">
+            <Button
+              icon={Copy}
+              label={t("products.editor.duplicate")}
+              onPress={onDuplicate}
+              style={styles.button}
+              variant="secondary"
+            />
+            <Button
+              icon={Trash}
+              label={t("common.delete")}
+              onPress={confirmDeletion}
+              style={styles.button}
+              variant="danger"
+            />
+          </Row>
+        )}
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { type LocalFile, useServices } from "../../native";
+import { useShop } from "../../state";
+import { type OperationInput, useWriteQueue } from "../../sync";
+import { diffProductFields, type ProductFields } from "../productChanges";
+import {
+  buildCreateOperation,
+  buildDeleteOperation,
+  buildUpdateOperation,
+  buildUploadOperation,
+} from "../productOperations";
+import type { PhotoValues } from "./formValues";
+import type { ProductSubmission } from "./productSchema";
+import type { EditorSnapshot } from "./useEditorSnapshot";
+
+type LocalFiles = Record<string, LocalFile>;
+
+/** Each function resolves once its operations are stored in the write queue. */
+export function useProductWrites({
+  blockedOperations,
+  initialValues,
+  original,
+  productId,
+}: EditorSnapshot) {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const shop = useShop();
+  const queue = useWriteQueue();
+  // persistFile moves a file, so a second attempt to save must reuse the first one's result.
+  const persistedFiles = useRef<LocalFiles>({}).current;
+  const replacedIds = blockedOperations.map((operation) => operation.id);
+
+  /** Returns the files of new photos, and of photos whose operations are being replaced. */
+  async function persistPhotos(photos: PhotoValues[]): Promise<LocalFiles> {
+    const localFiles: LocalFiles = {};
+    for (const { file, id } of photos) {
+      if (file) {
+        persistedFiles[id] ??= await files.persistFile(shop.id, file);
+      }
+      const localFile =
+        persistedFiles[id] ??
+        blockedOperations.map((operation) => operation.localFiles?.[id]).find(Boolean);
+      if (localFile) {
+        localFiles[id] = localFile;
+      }
+    }
+    return localFiles;
+  }
+
+  function buildWrites(fields: ProductFields, localFiles: LocalFiles): OperationInput[] {
+    if (original === undefined) {
+      return [buildCreateOperation(t, productId, fields, localFiles)];
+    }
+    const changes = diffProductFields(original, fields);
+    const product = { id: productId, name: fields.name };
+    return Object.keys(changes).length > 0
+      ? [buildUpdateOperation(t, product, changes, localFiles)]
+      : [];
+  }
+
+  async function saveProduct({ fields, photos }: ProductSubmission): Promise<void> {
+    const localFiles = await persistPhotos(photos);
+    const uploads = Object.entries(localFiles).map(([photoId, file]) =>
+      buildUploadOperation(t, { id: productId, name: fields.name }, photoId, file),
+    );
+    await queue.enqueueOperations([...uploads, ...buildWrites(fields, localFiles)], replacedIds);
+  }
+
+  function deleteProduct(): Promise<void> {
+    const deletion = buildDeleteOperation(t, { id: productId, name: initialValues.name });
+    return queue.enqueueOperations([deletion], replacedIds);
+  }
+
+  return { deleteProduct, saveProduct };
+}
