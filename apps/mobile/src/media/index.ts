@@ -1,6 +1,7 @@
 export { formatClockDuration } from "./formatClockDuration";
 export { PermissionBanner } from "./PermissionBanner";
 export { PhotoSourceSheet } from "./PhotoSourceSheet";
+export { PhotoViewer, type ViewerPhoto } from "./PhotoViewer";
 export { PlaybackProvider } from "./PlaybackProvider";
 export { RecordingTimer } from "./RecordingTimer";
 export { uploadMedia } from "./uploadMedia";
