@@ -1,0 +1,62 @@
+import type { TFunction } from "i18next";
+import { z } from "zod";
+
+import type { LocalFile } from "../native";
+import type { SavedReplyResponse } from "../protocol";
+
+const MAX_TITLE_LENGTH = 60;
+const MAX_TEXT_LENGTH = 2000;
+
+export interface FormMedia {
+  durationSec?: number | null;
+  /** Set until the media is uploaded. */
+  file?: LocalFile;
+  id: string;
+  uri: string;
+}
+
+export function createSavedReplySchema(t: TFunction) {
+  return z
+    .object({
+      image: z.custom<FormMedia>().nullable(),
+      kind: z.enum(["text", "image", "voice"]),
+      text: z.string().trim(),
+      title: z
+        .string()
+        .trim()
+        .min(1, t("savedReplies.titleRequired"))
+        .max(MAX_TITLE_LENGTH, t("savedReplies.tooLong", { limit: MAX_TITLE_LENGTH })),
+      voice: z.custom<FormMedia>().nullable(),
+    })
+    .refine(({ kind, text }) => kind !== "text" || text !== "", {
+      error: t("savedReplies.textRequired"),
+      path: ["text"],
+    })
+    .refine(({ kind, text }) => kind === "voice" || text.length <= MAX_TEXT_LENGTH, {
+      error: t("savedReplies.tooLong", { limit: MAX_TEXT_LENGTH }),
+      path: ["text"],
+    })
+    .refine(({ image, kind }) => kind !== "image" || image !== null, {
+      error: t("savedReplies.photoRequired"),
+      path: ["image"],
+    })
+    .refine(({ kind, voice }) => kind !== "voice" || voice !== null, {
+      error: t("savedReplies.voiceRequired"),
+      path: ["voice"],
+    });
+}
+
+export type SavedReplyValues = z.infer<ReturnType<typeof createSavedReplySchema>>;
+
+export function createFormValues(reply: SavedReplyResponse | undefined): SavedReplyValues {
+  const media = reply?.media
+    ? { durationSec: reply.media.durationSec, id: reply.media.id, uri: reply.media.thumbnailUrl }
+    : null;
+  return {
+    image: reply?.kind === "image" ? media : null,
+    kind: reply?.kind ?? "text",
+    text: reply?.text ?? "",
+    title: reply?.title ?? "",
+    voice: reply?.kind === "voice" ? media : null,
+  };
+}
