@@ -1,7 +1,6 @@
 export const chat = {
-  attachPhoto: "Send photos",
+  attachPhoto: "Attach photos",
   blocked: "This customer has blocked your shop, so replies won't arrive.",
-  call: "Call",
   createOrder: "Create order",
   createOrderShort: "Order",
   customer: "Customer",
@@ -56,7 +55,7 @@ export const chat = {
   releaseToCancel: "Release to cancel",
   savedRepliesShort: "Replies",
   scrollToLatest: "Go to the latest message",
-  sendProduct: "Send a product",
+  sendPhotos: "Send photos",
   serverUnreachable: "Not sent. Can't reach server.",
   slideToCancel: "Slide to cancel",
   statuses: { failed: "Failed", sending: "Sending", sent: "Sent" },

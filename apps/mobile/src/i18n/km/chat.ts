@@ -1,9 +1,8 @@
 import type { chat as english } from "../en/chat";
 
 export const chat: typeof english = {
-  attachPhoto: "ផ្ញើរូបភាព",
+  attachPhoto: "ភ្ជាប់រូបភាព",
   blocked: "អតិថិជននេះបានប្លុកហាងរបស់អ្នក ដូច្នេះសារនឹងមិនទៅដល់ទេ។",
-  call: "ហៅទូរសព្ទ",
   createOrder: "បង្កើតការបញ្ជាទិញ",
   createOrderShort: "បញ្ជាទិញ",
   customer: "អតិថិជន",
@@ -58,7 +57,7 @@ export const chat: typeof english = {
   releaseToCancel: "លែងដៃដើម្បីបោះបង់",
   savedRepliesShort: "ចម្លើយស្រាប់",
   scrollToLatest: "ទៅសារចុងក្រោយ",
-  sendProduct: "ផ្ញើទំនិញ",
+  sendPhotos: "ផ្ញើរូបភាព",
   serverUnreachable: "មិនបានផ្ញើទេ។ មិនអាចភ្ជាប់ទៅម៉ាស៊ីនមេ។",
   slideToCancel: "អូសដើម្បីបោះបង់",
   statuses: { failed: "ផ្ញើបរាជ័យ", sending: "កំពុងផ្ញើ", sent: "បានផ្ញើ" },
