@@ -178,6 +178,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "khqr_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shop_id", sa.Uuid(), nullable=False),
+        sa.Column("currency", sa.Enum("USD", "KHR", native_enum=False, length=64), nullable=False),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shop_id"], ["shops.id"], name=op.f("fk_khqr_codes_shop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_khqr_codes")),
+        sa.UniqueConstraint("shop_id", "currency", name=op.f("uq_khqr_codes_shop_id_currency")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shop_id", sa.Uuid(), nullable=False),
