@@ -1,3 +1,18 @@
 export const dashboard = {
+  activity: "Chats",
+  conversations: "Conversations",
+  messagesReceived: "Messages received",
+  nextDay: "Next day",
+  noSales: "Products appear here once their orders are marked paid.",
+  orderCount_one: "{{count}} order",
+  orderCount_other: "{{count}} orders",
+  orders: "Orders made",
+  paidSales: "Paid sales",
+  period: "Period",
+  periods: { "30d": "30 days", "7d": "7 days", today: "Today" },
+  previousDay: "Previous day",
+  quantitySold: "{{qty}} sold",
+  topProducts: "Top products",
+  updatedAt: "Updated: {{time}}",
   errors: {},
 };

@@ -43,7 +43,7 @@ def render_card(card: PaymentCard) -> bytes:
     draw = ImageDraw.Draw(image)
     draw.rectangle((0, 0, CARD_WIDTH, HEADER_HEIGHT), fill=HEADER_COLOR)
     _draw_text(draw, "KHQR", y=HEADER_HEIGHT // 2, size=52, color="white", is_bold=True)
-    if card.payee_name.isascii():
+    if card.payee_name.isascii() and card.payee_name.isprintable():
         _draw_text(draw, card.payee_name, y=160, size=36)
     amount_text = format_amount(card.amount, card.currency).strip("$៛")
     _draw_text(draw, f"{amount_text} {card.currency}", y=232, size=72, is_bold=True)
