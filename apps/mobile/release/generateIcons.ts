@@ -1,16 +1,11 @@
 /** Writes every launcher and launch screen image from the logo path. */
-import { execSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
 
 import { chromium, type Page } from "@playwright/test";
 
-// Coordinates are on Android's 108 dp adaptive icon canvas, of which the central 72 dp are visible.
-const HANDLE_PATH = "M44,42v-2a10,10 0 0 1 20,0v2h-4v-2a6,6 0 0 0 -12,0v2z";
-const BAG_PATH =
-  "M41,42h26a4.5,4.5 0 0 1 4.5,4.1l1.8,19.4a5,5 0 0 1 -5,5.5h-16.8l-7.7,6.6a1.1,1.1 0 0 1 -1.8,-0.8v-5.8h-2.3a5,5 0 0 1 -5,-5.5l1.8,-19.4a4.5,4.5 0 0 1 4.5,-4.1z";
-const SMILE_PATH =
-  "M44.9,56.4a2,2 0 0 1 3.4,-2.1a6.7,6.7 0 0 0 11.4,0a2,2 0 0 1 3.4,2.1a10.7,10.7 0 0 1 -18.2,0z";
-const LOGO_PATH = HANDLE_PATH + BAG_PATH + SMILE_PATH;
+import { launchOptions } from "../../../e2e/support/chromium";
+import { LOGO_PATH } from "../src/auth/logoPath";
+
 const BACKGROUND_COLOR = "#0369A1";
 
 const ANDROID_RESOURCES = "android/app/src/main/res";
@@ -47,6 +42,7 @@ type IconShape = "square" | "circle";
 
 async function renderIcon(page: Page, path: string, pixels: number, shape: IconShape) {
   await page.setViewportSize({ width: pixels, height: pixels });
+  // A launcher shows the central 72 units of the 108-unit adaptive icon canvas.
   await page.setContent(`
     <svg viewBox="18 18 72 72" style="position: fixed; inset: 0">
       <rect x="18" y="18" width="72" height="72" rx="${shape === "circle" ? 36 : 0}"
@@ -71,8 +67,7 @@ async function writeIosImageSet(page: Page, name: string, variants: IosImage[], 
 }
 
 async function generateIcons() {
-  const executablePath = execSync("command -v chromium", { encoding: "utf8" }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
 
   writeFileSync(`${ANDROID_RESOURCES}/drawable/ic_launcher_foreground.xml`, ANDROID_FOREGROUND);
