@@ -44,7 +44,9 @@ export const payments = {
     khqr_code_missing: "Add your bank's QR under Payments in Settings first.",
     khqr_not_static: "This QR has a fixed amount. Take a screenshot of your QR without an amount.",
     order_not_payable: "A QR can't be made for this total.",
-    qr_not_found: "There's no QR code in this photo. Choose a screenshot that shows the whole code.",
-    qr_not_khqr: "This QR code isn't a KHQR. Use the one that your bank app shows to receive money.",
+    qr_not_found:
+      "There's no QR code in this photo. Choose a screenshot that shows the whole code.",
+    qr_not_khqr:
+      "This QR code isn't a KHQR. Use the one that your bank app shows to receive money.",
   },
 };

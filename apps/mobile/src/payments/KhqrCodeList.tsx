@@ -1,0 +1,24 @@
+import { ListPanel } from "../design";
+import { QueryFallback } from "../state";
+import { KhqrCodeRow } from "./KhqrCodeRow";
+import { useKhqrCodes } from "./khqrCodes";
+
+const CURRENCIES = ["USD", "KHR"] as const;
+
+export function KhqrCodeList() {
+  const codes = useKhqrCodes();
+  if (codes.data === undefined) {
+    return <QueryFallback query={codes} />;
+  }
+  return (
+    <ListPanel>
+      {CURRENCIES.map((currency) => (
+        <KhqrCodeRow
+          code={codes.data.find((code) => code.currency === currency)}
+          currency={currency}
+          key={currency}
+        />
+      ))}
+    </ListPanel>
+  );
+}
