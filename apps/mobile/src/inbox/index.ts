@@ -1,3 +1,3 @@
 export { InboxListener } from "./InboxListener";
-export { useConversation, useUnreadBadge } from "./queries";
+export { useConversation, useConversations, useUnreadBadge } from "./queries";
 export { useMarkRead, useMarkUnread } from "./readState";

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 
 import { ChatProvider } from "../chat";
 import { InboxListener } from "../inbox";
+import { CatalogueListener } from "../products";
 import { ShopListener } from "../settings";
 import { RealtimeProvider } from "../state";
+import { SyncProvider } from "../sync";
 
 interface ShopProvidersProps {
   children: ReactNode;
@@ -13,9 +15,12 @@ interface ShopProvidersProps {
 export function ShopProviders({ children }: ShopProvidersProps) {
   return (
     <RealtimeProvider>
-      <InboxListener />
-      <ShopListener />
-      <ChatProvider>{children}</ChatProvider>
+      <SyncProvider>
+        <CatalogueListener />
+        <InboxListener />
+        <ShopListener />
+        <ChatProvider>{children}</ChatProvider>
+      </SyncProvider>
     </RealtimeProvider>
   );
 }

@@ -5,6 +5,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useUnsentMessageCount } from "../chat";
 import { Button, FormTextField, ListPanel, ListRow, Panel, Row, Screen, Text } from "../design";
 import type { ScreenProps } from "../navigation";
 import {
@@ -15,12 +16,13 @@ import {
   SignOutRow,
 } from "../settings";
 import { useDiscardGuard, useShop, useUpdateShop } from "../state";
+import { useQueuedOperations } from "../sync";
 
 export function AccountScreen({ navigation }: ScreenProps<"Account">) {
   const { t } = useTranslation();
   const shop = useShop();
   const updateShop = useUpdateShop();
-  const unsyncedCount = 0;
+  const unsyncedCount = useQueuedOperations().length + useUnsentMessageCount();
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { language: shop.language, name: shop.name },

@@ -1,6 +1,8 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
+import { countCodePoints } from "../text";
+
 const MAX_SHOP_NAME_LENGTH = 60;
 // The space bar of a Khmer keyboard types U+200B, which trim() keeps.
 const SURROUNDING_SPACES = /^[\s\u200B]+|[\s\u200B]+$/g;
@@ -11,7 +13,7 @@ export function createShopNameSchema(t: TFunction) {
     .overwrite((name) => name.replace(SURROUNDING_SPACES, ""))
     .min(1, t("account.shopNameRequired"))
     .refine(
-      (name) => [...name].length <= MAX_SHOP_NAME_LENGTH,
+      (name) => countCodePoints(name) <= MAX_SHOP_NAME_LENGTH,
       t("account.shopNameTooLong", { maxLength: MAX_SHOP_NAME_LENGTH }),
     );
 }

@@ -80,54 +80,63 @@ export async function restoreQueries(
   }
 }
 
+/** Of each group, selects the queries in use and then those fetched most recently. */
+function selectPersistedQueries(queryClient: QueryClient): Query[] {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ meta, state }) => meta?.persist === true && state.data !== undefined })
+    .sort(
+      (left, right) =>
+        Number(right.isActive()) - Number(left.isActive()) ||
+        right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+    );
+  const groups = new Set(queries.map(({ queryKey }) => queryKey[0]));
+  return [...groups].flatMap((group) =>
+    queries.filter(({ queryKey }) => queryKey[0] === group).slice(0, MAX_QUERIES_PER_GROUP),
+  );
+}
+
 /** Saves each query with `meta.persist` shortly after it changes. Returns a stop function. */
 export function persistQueries(
   queryClient: QueryClient,
   storage: ShopStorage,
   appState: AppLifecycle,
 ): () => void {
-  const queryCache = queryClient.getQueryCache();
-  const changedHashes = new Set<string>();
+  // At this point the cache holds only restored queries.
+  const savedData = new Map(
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .map((query) => [query.queryHash, query.state.data]),
+  );
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function listEvictedQueries(group: unknown): Query[] {
-    return queryCache
-      .findAll({ predicate: (query) => query.meta?.persist === true, queryKey: [group] })
-      .sort(
-        (left, right) =>
-          Number(right.isActive()) - Number(left.isActive()) ||
-          right.state.dataUpdatedAt - left.state.dataUpdatedAt,
-      )
-      .slice(MAX_QUERIES_PER_GROUP);
+  async function saveQuery(query: Query) {
+    if (savedData.get(query.queryHash) !== query.state.data) {
+      savedData.set(query.queryHash, query.state.data);
+      await storage.setItem(KEY_PREFIX + query.queryHash, serializeQuery(query));
+    }
+  }
+
+  function deleteQuery(queryHash: string) {
+    savedData.delete(queryHash);
+    return storage.removeItem(KEY_PREFIX + queryHash);
   }
 
   function writeChanges() {
     clearTimeout(writeTimer);
     writeTimer = undefined;
-    const changedGroups = new Set<unknown>();
-    const writes = [...changedHashes].map((queryHash) => {
-      const query = queryCache.get(queryHash);
-      if (query?.state.data === undefined) {
-        return storage.removeItem(KEY_PREFIX + queryHash);
-      }
-      changedGroups.add(query.queryKey[0]);
-      return storage.setItem(KEY_PREFIX + queryHash, serializeQuery(query));
-    });
-    const evictions = [...changedGroups]
-      .flatMap(listEvictedQueries)
-      .map((query) => storage.removeItem(KEY_PREFIX + query.queryHash));
-    changedHashes.clear();
+    const queries = selectPersistedQueries(queryClient);
+    const selectedHashes = new Set(queries.map((query) => query.queryHash));
+    const evictedHashes = [...savedData.keys()].filter(
+      (queryHash) => !selectedHashes.has(queryHash),
+    );
     // A failed write, as on a full disk, only leaves an older copy of server data.
-    void Promise.allSettled([...writes, ...evictions]);
+    void Promise.allSettled([...evictedHashes.map(deleteQuery), ...queries.map(saveQuery)]);
   }
 
-  const unsubscribeFromCache = queryCache.subscribe((event) => {
-    const hasChanged =
-      event.type === "added" ||
-      event.type === "removed" ||
-      (event.type === "updated" && event.action.type === "success");
-    if (hasChanged && event.query.meta?.persist) {
-      changedHashes.add(event.query.queryHash);
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe(({ query, type }) => {
+    if (query.meta?.persist && !type.startsWith("observer")) {
       writeTimer ??= setTimeout(writeChanges, WRITE_DELAY_MS);
     }
   });
