@@ -23,7 +23,7 @@ router.include_router(meta_router)
 
 # Telegram accepts 20 new tokens a minute from one address, and all shops share that.
 BOT_LINK_RATE_LIMIT = RateLimitItemPerMinute(10, namespace="bot-link")
-PAGE_LINK_RATE_LIMIT = RateLimitItemPerMinute(30, namespace="page-link")
+PAGE_LINK_RATE_LIMIT = RateLimitItemPerMinute(60, namespace="page-link")
 
 
 @router.get("/channels")

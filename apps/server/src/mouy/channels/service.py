@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 import structlog
+from cryptography.fernet import InvalidToken
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -97,15 +98,21 @@ async def unlink_channel(context: AppContext, shop_id: UUID, channel_id: UUID) -
         # Detached, `channel` keeps the token that the provider call needs.
         session.expunge(channel)
         await mark_channel_unlinked(session, channel_id)
-    await disconnect_provider(context, channel)
+    await _disconnect_provider(context, channel)
 
 
-async def disconnect_provider(context: AppContext, channel: Channel) -> None:
+async def disconnect_shop_channels(context: AppContext, shop_id: UUID) -> None:
+    async with begin_transaction(context) as session:
+        channels = await list_channels(session, shop_id)
+    await asyncio.gather(*(_disconnect_provider(context, channel) for channel in channels))
+
+
+async def _disconnect_provider(context: AppContext, channel: Channel) -> None:
     """Ask the provider to stop the channel's webhooks. A failure is only logged."""
     if channel.status == "disconnected":
         return
     try:
         async with asyncio.timeout(DISCONNECT_TIMEOUT_SECONDS):
             await get_provider(context, channel).disconnect()
-    except (ProviderError, TimeoutError):
+    except (ProviderError, TimeoutError, InvalidToken):
         logger.warning("provider_not_disconnected", channel_id=str(channel.id), exc_info=True)

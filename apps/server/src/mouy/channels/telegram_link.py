@@ -13,6 +13,7 @@ from mouy.channels.models import Channel
 from mouy.channels.schemas import TelegramLink
 from mouy.core.context import AppContext
 from mouy.core.encryption import compute_keyed_hash
+from mouy.core.settings import Settings
 from mouy.providers import telegram
 from mouy.providers.errors import BrokenChannelError, RejectedError, RetryableError
 
@@ -34,6 +35,15 @@ async def link_bot(context: AppContext, shop_id: UUID, request: TelegramLink) ->
         raise WebhookRefusedError(f"PUBLIC_BASE_URL cannot receive webhooks: {error}") from error
 
 
+def derive_secret_token(settings: Settings, channel_id: UUID, bot_token: str) -> str:
+    """Return the channel's webhook secret.
+
+    With a random one, a relink whose setWebhook response is lost would leave Telegram with a
+    secret that was never stored.
+    """
+    return compute_keyed_hash(settings, "telegram-webhook", f"{channel_id}:{bot_token}")
+
+
 async def _register_bot(
     context: AppContext, shop_id: UUID, token: str, replace_webhook: bool
 ) -> Channel:
@@ -45,8 +55,6 @@ async def _register_bot(
         raise BotHasWebhookError(f"bot {bot.id} has another webhook and replaceWebhook is false")
     await release_from_other_shop(context, link)
 
-    # Derived and not random: a repeated link whose response is lost registers the same secret,
-    # so Telegram and the stored hash cannot disagree.
-    secret_token = compute_keyed_hash(settings, "telegram-webhook", f"{link.channel_id}:{token}")
+    secret_token = derive_secret_token(settings, link.channel_id, token)
     await provider.connect(secret_token)
     return await save_channel(context, link, telegram.hash_secret_token(secret_token))
