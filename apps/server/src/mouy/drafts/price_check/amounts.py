@@ -39,7 +39,7 @@ AMOUNT = regex.compile(
 )
 # A number of ម៉ឺន or more is in riel even without a currency.
 MIN_RIEL_MULTIPLIER = 10_000
-PRECISIONS: dict[Currency, Decimal] = {"USD": Decimal("0.01"), "KHR": Decimal(1)}
+DECIMAL_PLACES: dict[Currency, int] = {"USD": 2, "KHR": 0}
 
 
 @dataclass(frozen=True)
@@ -51,7 +51,7 @@ class Money:
 def extract_amounts(text: str) -> list[Money]:
     """Return the amounts in text order. A range yields both bounds."""
     return [
-        Money(currency, value.quantize(PRECISIONS[currency]))
+        Money(currency, Decimal(f"{value:.{DECIMAL_PLACES[currency]}f}"))
         for match in AMOUNT.finditer(build_search_key(text))
         if (currency := _get_currency(match))
         for value in _parse_values(match)
@@ -78,6 +78,9 @@ def _parse_values(match: regex.Match[str]) -> list[Decimal]:
     values = [value]
     if match["lower_bound"]:
         lower_bound = parse_number(match["lower_bound"])
+        if lower_bound > value:
+            # Not a range, so only the number beside the currency is an amount.
+            return [lower_bound if match.start("lower_bound") > match.start() else value]
         # A multiplier written once applies to both bounds: 2-3ម៉ឺន.
         scaled_bound = lower_bound * find_multiplier(match["number"])
         values.insert(0, scaled_bound if scaled_bound <= value else lower_bound)

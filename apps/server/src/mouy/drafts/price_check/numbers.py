@@ -53,12 +53,14 @@ def build_word_pattern(words: Iterable[str]) -> str:
 
 # "." or "," is a group separator before exactly three digits, and otherwise the decimal separator.
 GROUP_SEPARATOR = regex.compile(r"[., ](?=[0-9]{3}(?![0-9]))")
-DIGITS = r"[0-9]{1,12}(?:[.,][0-9]{3}|\s[0-9]00){0,3}(?:[.,][0-9]{1,2})?(?![0-9])"
+# A space separates groups in "44 500៛", but not in "$12 500ml".
+DIGIT_GROUP = r"(?:[.,][0-9]{3}|\s000|\s[0-9]00(?=\s?(?:៛|រៀល|riel|khr)))"
+DIGITS = rf"[0-9]{{1,12}}{DIGIT_GROUP}{{0,3}}(?:[.,][0-9]{{1,2}})?(?![0-9])"
 NUMBER_WORD = build_word_pattern(WORD_VALUES)
 MULTIPLIER = build_word_pattern(MULTIPLIERS)
 WORDS = rf"{NUMBER_WORD}(?:[-\s]?{NUMBER_WORD}){{0,2}}"
 NUMBER = (
-    rf"(?:(?:{DIGITS}(?:\s?{MULTIPLIER}){{1,2}}){{1,4}}(?:{HALF}|[1-9](?![0-9]|[-.,][0-9]))?"
+    rf"(?:(?:{DIGITS}(?:\s?{MULTIPLIER}){{1,2}}){{1,4}}(?:{HALF}|[1-9](?=រៀល|\b(?![-.,][0-9])))?"
     rf"|{DIGITS}"
     rf"|{WORDS}(?:\s?{MULTIPLIER}(?:\s?{WORDS})?){{0,4}}(?:{HALF})?)"
 )

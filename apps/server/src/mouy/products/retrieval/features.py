@@ -5,10 +5,10 @@ from collections.abc import Iterable
 from typing import Literal
 
 from mouy.core.search_key import build_search_key
-from mouy.products.retrieval.glossary import ATTRIBUTES, GOODS
+from mouy.products.retrieval.glossary import ATTRIBUTES, COLOURS, GOODS
 from mouy.products.retrieval.skeleton import build_skeleton
 
-FeatureKind = Literal["ngram", "skeleton", "code", "goods", "attribute"]
+FeatureKind = Literal["ngram", "skeleton", "code", "goods", "colour", "attribute"]
 Feature = tuple[FeatureKind, str]
 
 # A word has about eight n-grams, so a glossary term counts about as much as a matching word.
@@ -17,6 +17,7 @@ KIND_WEIGHTS: dict[FeatureKind, float] = {
     "skeleton": 0.7,
     "code": 40,
     "goods": 10,
+    "colour": 5,
     "attribute": 5,
 }
 
@@ -35,6 +36,7 @@ def extract_features(text: str) -> set[Feature]:
         "skeleton": _extract_ngrams([build_skeleton(search_key)], (3, 4)),
         "code": {prefix + number for prefix, number in PRODUCT_CODE.findall(search_key)},
         "goods": GOODS.find_concepts(search_key),
+        "colour": COLOURS.find_concepts(search_key),
         "attribute": ATTRIBUTES.find_concepts(search_key),
     }
     return {(kind, value) for kind, values in values_by_kind.items() for value in values}

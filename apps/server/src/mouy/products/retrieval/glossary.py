@@ -22,10 +22,15 @@ class Glossary:
             for term in map(build_search_key, [concept, *synonyms]):
                 self._concepts_by_term[term].add(concept)
                 self._concepts_by_term[term.replace(" ", "")].add(concept)
+        khmer_terms = [term for term in self._concepts_by_term if not term.isascii()]
+        # The pattern finds only the longest term at a position, but អាវយឺត is also an អាវ.
+        for term in khmer_terms:
+            for length in range(1, len(term)):
+                self._concepts_by_term[term] |= self._concepts_by_term.get(term[:length], set())
         self._pattern = regex.compile(
             TERM_PATTERN,
             latin_terms=[term for term in self._concepts_by_term if term.isascii()],
-            khmer_terms=[term for term in self._concepts_by_term if not term.isascii()],
+            khmer_terms=khmer_terms,
         )
 
     def find_concepts(self, search_key: str) -> set[str]:
@@ -35,4 +40,5 @@ class Glossary:
 
 _sections = tomllib.loads(files(__package__).joinpath("glossary.toml").read_text("utf-8"))
 GOODS = Glossary(_sections["goods"])
+COLOURS = Glossary(_sections["colours"])
 ATTRIBUTES = Glossary(_sections["attributes"])
