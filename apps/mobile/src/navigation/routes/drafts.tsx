@@ -1,5 +1,7 @@
 import type { TFunction } from "i18next";
 
+import { AiSettingsScreen } from "../../screens/AiSettingsScreen";
+import { AlertsScreen } from "../../screens/AlertsScreen";
 import { Stack } from "../Stack";
 
 export type DraftsParamList = {
@@ -7,6 +9,19 @@ export type DraftsParamList = {
   Alerts: undefined;
 };
 
-export function renderDraftsRoutes(_t: TFunction) {
-  return <Stack.Group>{null}</Stack.Group>;
+export function renderDraftsRoutes(t: TFunction) {
+  return (
+    <Stack.Group>
+      <Stack.Screen
+        component={AiSettingsScreen}
+        name="AiSettings"
+        options={{ title: t("settings.titles.AiSettings") }}
+      />
+      <Stack.Screen
+        component={AlertsScreen}
+        name="Alerts"
+        options={{ title: t("settings.titles.Alerts") }}
+      />
+    </Stack.Group>
+  );
 }

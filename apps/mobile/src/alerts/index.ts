@@ -1,0 +1,3 @@
+export { AlertSetup } from "./AlertSetup";
+export { PairedAccount } from "./PairedAccount";
+export { useAlertSettings } from "./useAlertSettings";

@@ -1,0 +1,49 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import type { DraftResponse } from "../protocol";
+import { updateQueryData } from "../state";
+
+export const DRAFTS_KEY = ["currentDraft"] as const;
+
+// A draft's status only ever moves to a later stage.
+const STATUS_STAGES: Record<DraftResponse["status"], number> = {
+  generating: 0,
+  proposed: 1,
+  failed: 1,
+  sent: 2,
+  edited_sent: 2,
+  rejected: 2,
+};
+
+export function getDraftKey(conversationId: string) {
+  return [...DRAFTS_KEY, conversationId] as const;
+}
+
+function isNewer(draft: DraftResponse, other: DraftResponse): boolean {
+  return draft.id === other.id
+    ? STATUS_STAGES[draft.status] > STATUS_STAGES[other.status]
+    : Date.parse(draft.createdAt) > Date.parse(other.createdAt);
+}
+
+/** Keeps a newer cached draft, because `draft.ready` can arrive before the request's response. */
+export function storeDraft(queryClient: QueryClient, draft: DraftResponse): void {
+  const queryKey = getDraftKey(draft.conversationId);
+  if (queryClient.getQueryData(queryKey) === undefined) {
+    queryClient.setQueryData(queryKey, draft);
+  }
+  updateQueryData<DraftResponse | null>(queryClient, queryKey, (cached) =>
+    cached && isNewer(cached, draft) ? cached : draft,
+  );
+}
+
+export function updateDraft(
+  queryClient: QueryClient,
+  conversationId: string,
+  update: (draft: DraftResponse) => DraftResponse | null,
+): void {
+  updateQueryData<DraftResponse | null>(
+    queryClient,
+    getDraftKey(conversationId),
+    (cached) => cached && update(cached),
+  );
+}

@@ -1,0 +1,29 @@
+import { AlertSetup, PairedAccount, useAlertSettings } from "../alerts";
+import { Screen } from "../design";
+import type { ScreenProps } from "../navigation";
+import { QueryFallback } from "../state";
+
+export function AlertsScreen({ navigation }: ScreenProps<"Alerts">) {
+  const query = useAlertSettings();
+  if (!query.data) {
+    return (
+      <Screen>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  const { accountName, botUsername, status } = query.data;
+  if (accountName === null) {
+    return (
+      <AlertSetup botUsername={botUsername} onLinkBot={() => navigation.navigate("LinkTelegram")} />
+    );
+  }
+  return (
+    <PairedAccount
+      accountName={accountName}
+      botUsername={botUsername}
+      onOpenChannels={() => navigation.navigate("Channels")}
+      status={status}
+    />
+  );
+}
