@@ -1,0 +1,27 @@
+import type { TFunction } from "i18next";
+import { z } from "zod";
+
+import { normalizeInput } from "../text";
+
+const CAMBODIAN_E164 = /^\+855(\d{2})(\d{3})(\d{3,4})$/;
+const SEPARATORS = /[ .()-]/g;
+const DIALLABLE_NUMBER = /\+?\d{8,}/;
+
+/** Formats a Cambodian E.164 number as `012 345 678`, and returns other text unchanged. */
+export function formatPhone(phone: string): string {
+  return phone.replace(CAMBODIAN_E164, "0$1 $2 $3");
+}
+
+/** Returns the first number in `text`, which can be as the seller typed it. */
+export function findDiallableNumber(text: string): string | undefined {
+  const number = DIALLABLE_NUMBER.exec(normalizeInput(text).replace(SEPARATORS, ""))?.[0];
+  return number?.replace(/^\+8550/, "+855");
+}
+
+/** Accepts an empty field, a foreign number and several numbers, as the server does for an order. */
+export function createPhoneSchema(t: TFunction) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => text === "" || !!findDiallableNumber(text), t("errors.invalid_phone"));
+}
