@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ContactFields } from "../delivery";
+import { Button, FormTextField, Sheet } from "../design";
+import type { Order } from "../orders";
+import type { ConversationResponse } from "../protocol";
+import { useConfirmDiscard } from "../state";
+import { CustomerProfile } from "./CustomerProfile";
+import { type CustomerDetails, useCustomerForm } from "./useCustomerForm";
+
+const MAX_NAME_LENGTH = 130;
+
+interface CustomerSheetProps {
+  conversation: ConversationResponse;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function CustomerSheet({ conversation, isVisible, onClose }: CustomerSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const [isEditing, setIsEditing] = useState(false);
+  const { customer } = conversation;
+  const { form, isSaving, submitForm } = useCustomerForm(customer.id, () => setIsEditing(false));
+  const { isDirty } = form.formState;
+
+  function startEditing(details: CustomerDetails) {
+    form.reset(details);
+    setIsEditing(true);
+  }
+
+  async function cancelEditing() {
+    if (!isDirty || (await confirmDiscard())) {
+      setIsEditing(false);
+    }
+  }
+
+  function openOrder({ id }: Order) {
+    onClose();
+    navigation.navigate("OrderDetail", { orderId: id });
+  }
+
+  if (!isEditing) {
+    return (
+      <Sheet isVisible={isVisible} layout="list" onClose={onClose} title={customer.name}>
+        <CustomerProfile customer={customer} onEdit={startEditing} onOpenOrder={openOrder} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      footer={<Button isLoading={isSaving} label={t("common.save")} onPress={submitForm} />}
+      isVisible={isVisible}
+      onClose={cancelEditing}
+      title={t("customers.editDetails")}
+    >
+      <FormProvider {...form}>
+        <FormTextField
+          control={form.control}
+          label={t("customers.name")}
+          maxLength={MAX_NAME_LENGTH}
+          name="name"
+        />
+        <ContactFields />
+      </FormProvider>
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { CustomerSheet } from "./CustomerSheet";

@@ -1,0 +1,83 @@
+import QrCode from "lucide-react-native/icons/qr-code";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSendMessage } from "../../chat";
+import { Banner, Button, Panel, SegmentedControl, Sheet, Text } from "../../design";
+import { type Currency, formatAmount, formatConvertedAmount } from "../../money";
+import { formatKhqrCaption, useCreateOrderKhqr, useKhqrCurrencies } from "../../payments";
+import type { ConversationResponse, OrderKhqrResponse } from "../../protocol";
+import { useShop } from "../../state";
+import type { Order } from "../order";
+import { splitMessage } from "./orderTexts";
+
+interface SendQrSheetProps {
+  conversation: ConversationResponse;
+  defaultCurrency: Currency;
+  onClose: () => void;
+  onSent: () => void;
+  order: Order;
+  summary: string;
+}
+
+/** Sends nothing unless the QR image is created while the sheet is still open. */
+export function SendQrSheet({
+  conversation,
+  defaultCurrency,
+  onClose,
+  onSent,
+  order,
+  summary,
+}: SendQrSheetProps) {
+  const { i18n, t } = useTranslation();
+  const shop = useShop();
+  const currencies = useKhqrCurrencies(order.exchangeRate);
+  const [currency, setCurrency] = useState(defaultCurrency);
+  const createKhqr = useCreateOrderKhqr();
+  const sendMessage = useSendMessage(conversation.id);
+
+  function formatTotal(qrCurrency: Currency): string {
+    return qrCurrency !== shop.currency && order.exchangeRate !== null
+      ? formatConvertedAmount(order.total, shop.currency, order.exchangeRate)
+      : formatAmount(order.total, shop.currency);
+  }
+
+  function sendMessages(khqr: OrderKhqrResponse) {
+    const texts = splitMessage(summary, conversation.maxTextLength);
+    const caption = formatKhqrCaption(khqr, i18n.getFixedT(shop.language));
+    const textMessages = texts.map((text) => ({ kind: "text" as const, text }));
+    void sendMessage(...textMessages, { kind: "image", media: khqr, text: caption });
+    onSent();
+  }
+
+  const footer = (
+    <Button
+      isLoading={createKhqr.isPending}
+      label={t("common.send")}
+      onPress={() =>
+        createKhqr.mutate({ currency, orderId: order.id }, { onSuccess: sendMessages })
+      }
+    />
+  );
+  return (
+    <Sheet footer={footer} isVisible onClose={onClose} title={t("orders.detail.sendSummaryAndQr")}>
+      {currencies.length > 1 && (
+        <SegmentedControl
+          label={t("orders.detail.qrCurrency")}
+          onChange={setCurrency}
+          options={currencies.map((value) => ({ label: formatTotal(value), value }))}
+          value={currency}
+        />
+      )}
+      <Panel>
+        <Text variant="secondary">{summary}</Text>
+      </Panel>
+      <Banner
+        icon={QrCode}
+        isRounded
+        message={t("orders.detail.qrFollows", { amount: formatTotal(currency) })}
+        tone="accent"
+      />
+    </Sheet>
+  );
+}

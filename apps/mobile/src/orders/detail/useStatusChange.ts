@@ -1,0 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { showToast } from "../../design";
+import { formatDualAmount } from "../../money";
+import { useServices } from "../../native";
+import { useCatalogue } from "../../products";
+import { useShop } from "../../state";
+import { useWriteQueue } from "../../sync";
+import { buildStatusOperation } from "../data/orderOperations";
+import { formatStockLevels, listNegativeStocks } from "../negativeStock";
+import type { Order, OrderStatus } from "../order";
+
+/** The moves of an open order. The two final ones ask for confirmation. */
+export function useStatusChange(order: Order) {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const { currency } = useShop();
+  const { products } = useCatalogue();
+  const queue = useWriteQueue();
+  const { isPending, mutate: changeStatus } = useMutation({
+    mutationFn: (status: OrderStatus) =>
+      queue.enqueueOperations([buildStatusOperation(t, order, status)]),
+    onError: () => showToast(t("sync.storageFailed"), "danger"),
+  });
+
+  async function markPaid() {
+    const total = formatDualAmount(order.total, currency, order.exchangeRate);
+    const levels = formatStockLevels(listNegativeStocks(order.lines, products));
+    const message = t("orders.detail.markPaidMessage", { total });
+    const isConfirmed = await dialogs.confirm({
+      cancelLabel: t("orders.detail.goBack"),
+      confirmLabel: t("orders.detail.markPaid"),
+      message: levels ? `${message}\n\n${t("orders.stock.willBeNegative", { levels })}` : message,
+      title: t("orders.detail.markPaidTitle"),
+    });
+    if (isConfirmed) {
+      changeStatus("paid");
+    }
+  }
+
+  async function cancelOrder() {
+    const isConfirmed = await dialogs.confirm({
+      cancelLabel: t("orders.detail.goBack"),
+      confirmLabel: t("orders.detail.cancel"),
+      isDestructive: true,
+      message: t("orders.detail.cancelMessage"),
+      title: t("orders.detail.cancelTitle"),
+    });
+    if (isConfirmed) {
+      changeStatus("cancelled");
+    }
+  }
+
+  return { cancelOrder, confirmOrder: () => changeStatus("confirmed"), isPending, markPaid };
+}

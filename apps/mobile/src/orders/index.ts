@@ -1,0 +1,11 @@
+export { OrdersListener } from "./data/OrdersListener";
+export { useCustomerOrders, useOrder } from "./data/queries";
+export { useRecipient } from "./data/useRecipient";
+export { OrderDetail } from "./detail/OrderDetail";
+export { OrderEditor } from "./editor/OrderEditor";
+export { OrderList } from "./list/OrderList";
+export { PastOrderRow } from "./list/PastOrderRow";
+export { StatusTabs } from "./list/StatusTabs";
+export { OpenOrderBar } from "./OpenOrderBar";
+export { isOpenOrder, type Order } from "./order";
+export { formatOrderTitle } from "./orderLabels";
