@@ -5,6 +5,7 @@ from pydantic import SecretStr
 
 from dev.environment import find_free_ports, parse_settings
 from mouy.core.context import create_context
+from mouy.core.dependencies import get_context
 
 
 @pytest.fixture
@@ -23,12 +24,13 @@ async def unreachable(environment):
 @pytest.fixture
 def without_redis(app, context, unreachable, monkeypatch):
     broken = replace(context, redis=unreachable.redis, rate_limiter=unreachable.rate_limiter)
-    monkeypatch.setattr(app.state, "context", broken)
+    monkeypatch.setitem(app.dependency_overrides, get_context, lambda: broken)
 
 
 @pytest.fixture
 def without_postgresql(app, context, client, unreachable, monkeypatch):
-    monkeypatch.setattr(app.state, "context", replace(context, engine=unreachable.engine))
+    broken = replace(context, engine=unreachable.engine)
+    monkeypatch.setitem(app.dependency_overrides, get_context, lambda: broken)
 
 
 async def test_server_is_ready_with_both_databases(anonymous_client):
