@@ -91,7 +91,7 @@ async def run_stack(settings: Settings, empty: bool) -> None:
 
 
 async def exit_with_first_process(processes: list[Process]) -> None:
-    exit_code = await next(asyncio.as_completed(process.wait() for process in processes))
+    exit_code = await next(asyncio.as_completed([process.wait() for process in processes]))
     raise typer.Exit(exit_code)
 
 
