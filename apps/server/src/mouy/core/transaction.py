@@ -51,7 +51,9 @@ def enqueue_job(
     session: AsyncSession, name: str, /, *, delay_seconds: float = 0, **arguments: object
 ) -> None:
     job = Job(name, job_definitions[name].queue, to_jsonable_python(arguments), delay_seconds)
-    session.info["side_effects"].jobs.append(job)
+    buffered_jobs = session.info["side_effects"].jobs
+    if job not in buffered_jobs:
+        buffered_jobs.append(job)
 
 
 async def _dispatch_side_effects(context: AppContext, side_effects: SideEffects) -> None:
