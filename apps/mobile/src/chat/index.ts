@@ -1,11 +1,12 @@
 export { ChatProvider } from "./ChatProvider";
 export { Composer } from "./composer/Composer";
 export { SavedReplyButton } from "./composer/SavedReplyButton";
+export { SendProductButton } from "./composer/SendProductButton";
 export { useComposerText } from "./composer/useComposerText";
-export { ConversationTitle } from "./ConversationTitle";
 export { useStoreMessage } from "./history/useStoreMessage";
 export { MessageList } from "./list/MessageList";
 export { useSendMessage, useUnsentMessageCount } from "./outbox/hooks";
 export { ReplyNotice } from "./ReplyNotice";
+export { useConversationHeader } from "./useConversationHeader";
 export { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 export { useReplyLock } from "./useReplyLock";

@@ -2,6 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 
 import { InboxListener } from "../inbox";
+import { CatalogueProviders, createProductPage } from "../products/testing";
 import type { MessagePage, MessageResponse } from "../protocol";
 import { ConversationScreen } from "../screens/ConversationScreen";
 import {
@@ -80,10 +81,12 @@ interface ConversationOptions extends RenderOptions {
 
 function ConversationProviders({ children }: { children: ReactNode }) {
   return (
-    <ChatProvider>
-      <InboxListener />
-      {children}
-    </ChatProvider>
+    <CatalogueProviders>
+      <ChatProvider>
+        <InboxListener />
+        {children}
+      </ChatProvider>
+    </CatalogueProviders>
   );
 }
 
@@ -99,6 +102,7 @@ export async function renderConversation({
     routes: {
       "GET /conversations": createConversationPage([]),
       "GET /conversations/{conversation_id}": conversation,
+      "GET /products": createProductPage([]),
       "GET /saved-replies": { items: [] },
       "POST /media": ({ body }) => ({ id: body.id, url: "https://media.test/upload/original" }),
       [LIST_ROUTE]: createMessagePage(messages),

@@ -1,19 +1,23 @@
-import { useNavigation } from "@react-navigation/native";
-import Plus from "lucide-react-native/icons/plus";
-import { useLayoutEffect } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import {
   Composer,
-  ConversationTitle,
   MessageList,
   ReplyNotice,
   SavedReplyButton,
+  SendProductButton,
+  useConversationHeader,
+  useIsKeyboardVisible,
   useReplyLock,
 } from "../chat";
-import { Button, ChipBar, Screen, Separator } from "../design";
+import { CustomerSheet } from "../customers";
+import { ChipBar, Screen, Separator } from "../design";
+import { DraftButton, DraftCard } from "../drafts";
 import { useConversation } from "../inbox";
 import type { ScreenProps } from "../navigation";
+import { OpenOrderBar } from "../orders";
 import type { ConversationResponse } from "../protocol";
 import { OfflineBanner, QueryFallback } from "../state";
 
@@ -24,47 +28,54 @@ interface LoadedConversationProps {
 
 function LoadedConversation({ conversation, initialMessageId }: LoadedConversationProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const lock = useReplyLock(conversation);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [isEditingDraft, setIsEditingDraft] = useState(false);
+  const [isCustomerVisible, setIsCustomerVisible] = useState(false);
+  const showCustomer = useCallback(() => setIsCustomerVisible(true), []);
+  useConversationHeader(conversation, showCustomer);
 
-  useLayoutEffect(() => {
-    const orderParams = { conversationId: conversation.id, customerId: conversation.customerId };
-    navigation.setOptions({
-      headerRight: () => (
-        <Button
-          accessibilityLabel={t("chat.createOrder")}
-          icon={Plus}
-          isCompact
-          label={t("chat.createOrderShort")}
-          onPress={() => navigation.navigate("OrderEditor", orderParams)}
-          variant="ghost"
-        />
-      ),
-      headerTitle: () => <ConversationTitle conversation={conversation} onPress={() => {}} />,
-    });
-  }, [conversation, navigation, t]);
+  // Above the keyboard, a small phone has room only for the messages and the text being typed.
+  const isDraftCollapsed = isKeyboardVisible && !isEditingDraft;
 
   return (
     <Screen layout="list">
       <Separator />
       <OfflineBanner message={t("common.offlineMessages")} />
+      {!isKeyboardVisible && <OpenOrderBar conversation={conversation} />}
       <MessageList conversation={conversation} initialMessageId={initialMessageId} />
+      <View
+        aria-hidden={isDraftCollapsed}
+        style={isDraftCollapsed ? styles.collapsed : styles.draft}
+      >
+        <DraftCard
+          conversation={conversation}
+          isLocked={lock !== null}
+          onEditingChange={setIsEditingDraft}
+        />
+      </View>
       <ReplyNotice conversation={conversation} lock={lock} />
-      {lock === null && (
+      {lock === null && !isEditingDraft && (
         <>
           <ChipBar>
+            <DraftButton conversation={conversation} />
             <SavedReplyButton conversationId={conversation.id} />
+            <SendProductButton conversationId={conversation.id} />
           </ChipBar>
           <Composer conversation={conversation} />
         </>
       )}
+      <CustomerSheet
+        conversation={conversation}
+        isVisible={isCustomerVisible}
+        onClose={() => setIsCustomerVisible(false)}
+      />
     </Screen>
   );
 }
 
-export function ConversationScreen({ route }: ScreenProps<"Conversation">) {
-  const { conversationId, messageId } = route.params;
-  const query = useConversation(conversationId);
+export function ConversationScreen({ route: { params } }: ScreenProps<"Conversation">) {
+  const query = useConversation(params.conversationId);
   if (!query.data) {
     return (
       <Screen layout="list">
@@ -72,11 +83,11 @@ export function ConversationScreen({ route }: ScreenProps<"Conversation">) {
       </Screen>
     );
   }
-  return (
-    <LoadedConversation
-      conversation={query.data}
-      initialMessageId={messageId}
-      key={conversationId}
-    />
-  );
+  return <LoadedConversation conversation={query.data} initialMessageId={params.messageId} />;
 }
+
+const styles = StyleSheet.create({
+  // `display: "none"` would also hide a sheet that the draft card has opened.
+  collapsed: { height: 0, overflow: "hidden" },
+  draft: { flexShrink: 1 },
+});

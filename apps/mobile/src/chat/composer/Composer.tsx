@@ -19,6 +19,7 @@ import {
 import { PermissionBanner, PhotoSourceSheet, useVoiceRecorder } from "../../media";
 import type { ConversationResponse } from "../../protocol";
 import { useIsOnline } from "../../state";
+import { normalizeInput } from "../../text";
 import { useSendMessage } from "../outbox/hooks";
 import { RecordButton } from "./RecordButton";
 import { useComposerText } from "./useComposerText";
@@ -26,8 +27,6 @@ import { useComposerText } from "./useComposerText";
 const MAX_PHOTO_COUNT = 10;
 const MAX_VISIBLE_LINE_COUNT = 4;
 const INPUT_PADDING = 10;
-// A Khmer keyboard's space bar types U+200B, which String.trim keeps.
-const VISIBLE_CHARACTER_PATTERN = /[^\s\u200B]/;
 
 interface ComposerProps {
   conversation: ConversationResponse;
@@ -47,7 +46,8 @@ export function Composer({ conversation: { id, maxTextLength } }: ComposerProps)
   });
 
   const trimmedText = text.trim();
-  const hasText = VISIBLE_CHARACTER_PATTERN.test(text);
+  // A Khmer keyboard's space bar types U+200B, which String.trim keeps.
+  const hasText = normalizeInput(text) !== "";
   const isTooLong = trimmedText.length > maxTextLength;
   const hasRecordButton = recorder.isRecording || (isOnline && !hasText);
 

@@ -17,7 +17,12 @@ export type ChatParamList = {
 export function renderChatRoutes(t: TFunction) {
   return (
     <Stack.Group>
-      <Stack.Screen component={ConversationScreen} name="Conversation" options={{ title: "" }} />
+      <Stack.Screen
+        component={ConversationScreen}
+        getId={({ params }) => params.conversationId}
+        name="Conversation"
+        options={{ title: "" }}
+      />
       <Stack.Screen
         component={PhotoViewerScreen}
         name="PhotoViewer"
