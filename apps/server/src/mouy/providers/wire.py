@@ -1,11 +1,15 @@
 """Parsing of the channel providers' JSON."""
 
 import json
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, Field
 
 from mouy.core.text import remove_unstorable_characters
+
+# The ranges of the columns that store these values.
+Integer = Annotated[int, Field(ge=0, lt=2**31)]
+BigInteger = Annotated[int, Field(ge=0, lt=2**63)]
 
 
 class WireModel(BaseModel):

@@ -2,7 +2,7 @@
 
 from pydantic import AliasChoices, AwareDatetime, Field
 
-from mouy.providers.wire import WireModel
+from mouy.providers.wire import BigInteger, WireModel
 
 
 class Party(WireModel):
@@ -59,7 +59,7 @@ class Message(WireModel):
 class MessageEdit(WireModel):
     mid: str
     text: str
-    num_edit: int
+    num_edit: BigInteger
 
 
 class Postback(WireModel):

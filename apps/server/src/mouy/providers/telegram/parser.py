@@ -57,7 +57,9 @@ def _convert_message(message: Message) -> NewMessage:
     return NewMessage(
         external_user_id=message.chat.id,
         external_id=message.message_id,
-        sent_at=message.date,
+        # `date` is truncated to seconds. The end of that second keeps a quick answer after the
+        # seller's message of the same second.
+        sent_at=message.date.replace(microsecond=999_999),
         parts=(_convert_content(message),),
         customer_name=(message.sender or message.chat).full_name or None,
         reply_to_external_id=quoted_message.message_id if quoted_message else None,

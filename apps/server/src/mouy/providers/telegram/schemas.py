@@ -4,7 +4,7 @@ from typing import Generic, TypeVar
 
 from pydantic import AwareDatetime, ConfigDict, Field
 
-from mouy.providers.wire import WireModel
+from mouy.providers.wire import BigInteger, Integer, WireModel
 
 ResultT = TypeVar("ResultT")
 
@@ -54,7 +54,7 @@ class File(WireModel):
     file_id: str
     file_name: str | None = None
     file_path: str | None = None
-    duration: int | None = None
+    duration: Integer | None = None
 
 
 class PhotoSize(File):
@@ -94,7 +94,7 @@ class Message(WireModel):
 
     message_id: str
     date: AwareDatetime
-    edit_date: int = 0
+    edit_date: BigInteger = 0
     chat: Chat
     sender: User | None = Field(default=None, alias="from")
     reply_to_message: SentMessage | None = None
