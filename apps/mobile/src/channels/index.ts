@@ -1,0 +1,11 @@
+export { BotFatherSteps } from "./BotFatherSteps";
+export { ChannelErrorBanner } from "./ChannelErrorBanner";
+export { ChannelIcon } from "./ChannelIcon";
+export { ChannelPanel } from "./ChannelPanel";
+export { ChannelsListener } from "./ChannelsListener";
+export { type LoginResult, parseLoginResult } from "./loginResult";
+export { PagePicker } from "./PagePicker";
+export { StepList } from "./StepList";
+export { useChannels } from "./useChannels";
+export { useFacebookLogin } from "./useFacebookLogin";
+export { createBotTokenSchema, useLinkBot } from "./useLinkBot";

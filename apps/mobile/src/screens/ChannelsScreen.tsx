@@ -1,0 +1,47 @@
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import Send from "lucide-react-native/icons/send";
+import { useTranslation } from "react-i18next";
+
+import { ChannelPanel, useChannels } from "../channels";
+import { Button, EmptyState, Screen } from "../design";
+import type { ScreenProps } from "../navigation";
+import { OfflineBanner, QueryFallback, usePullToRefresh } from "../state";
+
+export function ChannelsScreen({ navigation }: ScreenProps<"Channels">) {
+  const { t } = useTranslation();
+  const channels = useChannels();
+  return (
+    <Screen
+      {...usePullToRefresh(channels.refetch)}
+      footer={
+        <>
+          <Button
+            icon={MessageCircle}
+            label={t("channels.linkPage")}
+            onPress={() => navigation.navigate("LinkMessenger")}
+          />
+          <Button
+            icon={Send}
+            label={t("channels.linkBot")}
+            onPress={() => navigation.navigate("LinkTelegram")}
+            variant="secondary"
+          />
+        </>
+      }
+      header={<OfflineBanner />}
+    >
+      {channels.data === undefined && <QueryFallback query={channels} />}
+      {channels.data?.length === 0 && (
+        <EmptyState
+          icon={MessagesSquare}
+          message={t("channels.emptyHint")}
+          title={t("channels.empty")}
+        />
+      )}
+      {channels.data?.map((channel) => (
+        <ChannelPanel channel={channel} key={channel.id} />
+      ))}
+    </Screen>
+  );
+}
