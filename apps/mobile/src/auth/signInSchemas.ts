@@ -6,7 +6,7 @@ import { normalizeInput } from "../text";
 export const CODE_LENGTH = 6;
 
 export function createEmailSchema(t: TFunction) {
-  const email = z.string().overwrite(normalizeInput).trim().toLowerCase();
+  const email = z.string().overwrite(normalizeInput);
   return z.object({ email: email.pipe(z.email(t("auth.emailInvalid"))) });
 }
 

@@ -1,13 +1,11 @@
-import {
-  NavigationContainer,
-  StackActions,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AccountScreen } from "../screens/AccountScreen";
+import { SearchScreen } from "../screens/SearchScreen";
 import { useSession } from "../state";
+import { openDeepLink } from "./openDeepLink";
 import { renderCatalogueRoutes } from "./routes/catalogue";
 import { renderChannelsRoutes } from "./routes/channels";
 import { renderChatRoutes } from "./routes/chat";
@@ -17,19 +15,18 @@ import { renderPaymentsRoutes } from "./routes/payments";
 import { Stack } from "./Stack";
 import { Tabs } from "./Tabs";
 import type { RootParamList } from "./types";
-import type { ConversationLink } from "./useConversationLink";
+import type { DeepLink } from "./useDeepLink";
 import { useNavigationTheme } from "./useNavigationTheme";
 import { useStackOptions } from "./useStackOptions";
 
 const NEW_SHOP_STATE = { routes: [{ name: "Tabs" }, { name: "Channels" }] };
 
 interface ShopNavigatorProps {
-  conversationLink: ConversationLink;
+  link: DeepLink | null;
+  onLinkOpened: () => void;
 }
 
-export function ShopNavigator({
-  conversationLink: { clearLink, conversationId },
-}: ShopNavigatorProps) {
+export function ShopNavigator({ link, onLinkOpened }: ShopNavigatorProps) {
   const { t } = useTranslation();
   const { isNewShop } = useSession();
   const theme = useNavigationTheme();
@@ -38,18 +35,11 @@ export function ShopNavigator({
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (!isReady || conversationId === null) {
-      return;
+    if (isReady && link !== null) {
+      openDeepLink(navigationRef, link);
+      onLinkOpened();
     }
-    const route = navigationRef.getCurrentRoute();
-    const isOpen =
-      route?.name === "Conversation" && route.params?.conversationId === conversationId;
-    if (!isOpen) {
-      // A push keeps an editor with unsaved changes on the stack.
-      navigationRef.dispatch(StackActions.push("Conversation", { conversationId }));
-    }
-    clearLink();
-  }, [clearLink, conversationId, isReady, navigationRef]);
+  }, [isReady, link, navigationRef, onLinkOpened]);
 
   return (
     <NavigationContainer
@@ -64,6 +54,11 @@ export function ShopNavigator({
           component={AccountScreen}
           name="Account"
           options={{ title: t("account.title") }}
+        />
+        <Stack.Screen
+          component={SearchScreen}
+          name="Search"
+          options={{ title: t("common.search") }}
         />
         {renderCatalogueRoutes(t)}
         {renderChannelsRoutes(t)}

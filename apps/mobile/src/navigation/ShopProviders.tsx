@@ -1,7 +1,10 @@
 import type { ReactNode } from "react";
 
+import { ChannelsListener } from "../channels";
 import { ChatProvider } from "../chat";
+import { DraftsListener } from "../drafts";
 import { InboxListener } from "../inbox";
+import { OrdersListener } from "../orders";
 import { CatalogueListener } from "../products";
 import { ShopListener } from "../settings";
 import { RealtimeProvider } from "../state";
@@ -17,7 +20,10 @@ export function ShopProviders({ children }: ShopProvidersProps) {
     <RealtimeProvider>
       <SyncProvider>
         <CatalogueListener />
+        <ChannelsListener />
+        <DraftsListener />
         <InboxListener />
+        <OrdersListener />
         <ShopListener />
         <ChatProvider>{children}</ChatProvider>
       </SyncProvider>

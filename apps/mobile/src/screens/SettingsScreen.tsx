@@ -7,47 +7,42 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import Truck from "lucide-react-native/icons/truck";
 import { useTranslation } from "react-i18next";
 
-import { ListPanel, ListRow, Screen } from "../design";
+import { useChannels } from "../channels";
+import { Badge, ListPanel, Screen } from "../design";
 import type { TabScreenProps } from "../navigation";
-import { ProfileRow } from "../settings";
-
-const SETTING_GROUPS = [
-  [
-    { icon: Link, route: "Channels" },
-    { icon: Bell, route: "Alerts" },
-    { icon: Sparkles, route: "AiSettings" },
-    { icon: MessageSquareText, route: "SavedReplies" },
-  ],
-  [
-    { icon: Truck, route: "DeliveryZones" },
-    { icon: QrCode, route: "Payments" },
-  ],
-  [{ icon: RefreshCw, route: "Sync" }],
-] as const;
+import { ProfileRow, SettingRow } from "../settings";
+import { useQueuedOperations } from "../sync";
 
 export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
   const { t } = useTranslation();
+  const hasChannelError = useChannels().data?.some(({ status }) => status === "error");
+  const unsyncedCount = useQueuedOperations().length;
   return (
     <Screen>
       <ListPanel>
         <ProfileRow onPress={() => navigation.navigate("Account")} />
       </ListPanel>
-      {SETTING_GROUPS.map((settings) => (
-        <ListPanel key={settings[0].route}>
-          {settings.map(({ icon, route }) => (
-            <ListRow
-              accessibilityHint={t(`settings.hints.${route}`)}
-              aria-label={t(`settings.titles.${route}`)}
-              hasChevron
-              icon={icon}
-              key={route}
-              onPress={() => navigation.navigate(route)}
-              subtitle={t(`settings.hints.${route}`)}
-              title={t(`settings.titles.${route}`)}
-            />
-          ))}
-        </ListPanel>
-      ))}
+      <ListPanel>
+        <SettingRow
+          badge={hasChannelError && <Badge label={t("settings.channelError")} tone="danger" />}
+          icon={Link}
+          route="Channels"
+          title={t("channels.title")}
+        />
+        <SettingRow icon={Bell} route="Alerts" title={t("settings.titles.Alerts")} />
+        <SettingRow icon={Sparkles} route="AiSettings" title={t("settings.titles.AiSettings")} />
+        <SettingRow icon={MessageSquareText} route="SavedReplies" title={t("savedReplies.title")} />
+      </ListPanel>
+      <ListPanel>
+        <SettingRow icon={Truck} route="DeliveryZones" title={t("delivery.title")} />
+        <SettingRow icon={QrCode} route="Payments" title={t("payments.title")} />
+        <SettingRow
+          badge={unsyncedCount > 0 && <Badge label={String(unsyncedCount)} tone="warning" />}
+          icon={RefreshCw}
+          route="Sync"
+          title={t("sync.title")}
+        />
+      </ListPanel>
     </Screen>
   );
 }

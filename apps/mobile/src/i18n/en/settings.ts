@@ -1,5 +1,6 @@
 export const settings = {
   accountHint: "Account, shop name and language",
+  channelError: "Error",
   hints: {
     AiSettings: "Tone, language and instructions",
     Alerts: "New messages while Mouy is closed",
@@ -12,10 +13,5 @@ export const settings = {
   titles: {
     AiSettings: "AI Settings",
     Alerts: "Alerts",
-    Channels: "Channels",
-    DeliveryZones: "Delivery zones",
-    Payments: "Payments",
-    SavedReplies: "Saved replies",
-    Sync: "Sync",
   },
 };

@@ -2,6 +2,7 @@ import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
   accountHint: "គណនី ឈ្មោះហាង និងភាសា",
+  channelError: "មានបញ្ហា",
   hints: {
     AiSettings: "របៀបនិយាយ ភាសា និងការណែនាំ",
     Alerts: "ដឹងពីសារថ្មី ពេលបិទកម្មវិធី",
@@ -14,10 +15,5 @@ export const settings: typeof english = {
   titles: {
     AiSettings: "ការកំណត់ AI",
     Alerts: "ការជូនដំណឹង",
-    Channels: "បណ្តាញ",
-    DeliveryZones: "តំបន់ដឹកជញ្ជូន",
-    Payments: "ការទូទាត់",
-    SavedReplies: "ចម្លើយដែលបានរក្សាទុក",
-    Sync: "ការបញ្ជូនទិន្នន័យ",
   },
 };

@@ -1,0 +1,67 @@
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
+
+import {
+  createConversation,
+  createErrorResponse,
+  createFakeLinks,
+  type FakeRoutes,
+} from "../testing";
+import { renderApp, renderSignedInApp } from "../testing/renderApp";
+
+const CONVERSATION_ID = "0b6f1c52-3a0e-4d0c-9a57-5c1f6f3f8e21";
+const CONVERSATION_LINK = `mouy://conversations/${CONVERSATION_ID}`;
+const routes: FakeRoutes = {
+  "GET /conversations/{conversation_id}": createConversation({ id: CONVERSATION_ID }),
+  "POST /auth/code": null,
+  "POST /auth/verify": { token: "token-1" },
+};
+
+test("a link that launches the app opens its conversation", async () => {
+  await renderSignedInApp({
+    routes,
+    services: { links: createFakeLinks({ initialUrl: CONVERSATION_LINK }) },
+  });
+
+  expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
+});
+
+test("a repeated link opens its conversation once", async () => {
+  const { services } = await renderSignedInApp({ routes });
+  await act(async () => services.links.emitUrl(CONVERSATION_LINK));
+  await screen.findByLabelText("Message");
+
+  await act(async () => services.links.emitUrl(CONVERSATION_LINK));
+
+  expect(screen.getAllByLabelText("Message", { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("a link that arrives before sign-in opens afterwards", async () => {
+  await renderApp({
+    routes,
+    services: { links: createFakeLinks({ initialUrl: CONVERSATION_LINK }) },
+  });
+
+  await fireEventAsync.changeText(screen.getByLabelText("Email"), "dara@example.com");
+  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
+  await fireEventAsync.changeText(await screen.findByLabelText("Six-digit code"), "123456");
+
+  expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
+});
+
+test("a link to another shop's conversation says that it was not found", async () => {
+  await renderSignedInApp({
+    routes: { "GET /conversations/{conversation_id}": createErrorResponse(404, "not_found") },
+    services: { links: createFakeLinks({ initialUrl: CONVERSATION_LINK }) },
+  });
+
+  expect(await screen.findByText("We couldn't find this in your shop.")).toBeOnTheScreen();
+});
+
+test.each(["mouy://unknown", "mouy://conversations/", "mouy://conversations/../shop"])(
+  "%s ends on the Inbox",
+  async (initialUrl) => {
+    await renderSignedInApp({ routes, services: { links: createFakeLinks({ initialUrl }) } });
+
+    expect(await screen.findByRole("heading", { name: "Inbox" })).toBeOnTheScreen();
+  },
+);

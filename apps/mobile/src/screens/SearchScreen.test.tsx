@@ -1,0 +1,80 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+import type { SearchResult } from "../protocol";
+import {
+  createConversation,
+  createFakeNetwork,
+  type RenderOptions,
+  renderScreen,
+} from "../testing";
+import { SearchScreen } from "./SearchScreen";
+
+const MESSAGE_RESULT: SearchResult = {
+  conversation: createConversation(),
+  id: "message-1",
+  kind: "message",
+  message: {
+    createdAt: "2026-06-01T03:00:00Z",
+    direction: "in",
+    id: "message-1",
+    kind: "text",
+    snippet: "ក្រមាសូត្រថ្លៃប៉ុន្មាន?",
+    thumbnailUrl: null,
+  },
+  order: null,
+};
+const ORDER_RESULT: SearchResult = {
+  conversation: null,
+  id: "order-1",
+  kind: "order",
+  message: null,
+  order: { id: "order-1", number: 12, total: "23.10" },
+};
+
+async function searchFor(text: string, items: SearchResult[], options?: RenderOptions) {
+  const result = await renderScreen(SearchScreen, {
+    routes: { "GET /search": { items, nextCursor: null } },
+    ...options,
+  });
+  await fireEventAsync.changeText(screen.getByLabelText("Name, phone, order or message"), text);
+  return result;
+}
+
+test("sends the Khmer text without the spaces around it", async () => {
+  const { api } = await searchFor(" ក្រមា ", [MESSAGE_RESULT]);
+
+  await screen.findByText("Sokha");
+
+  expect(api.getRequests("GET /search")[0]?.query).toEqual({ query: "ក្រមា" });
+});
+
+test("a message result opens its conversation", async () => {
+  const { getCurrentRoute } = await searchFor("ក្រមា", [MESSAGE_RESULT]);
+
+  await fireEventAsync.press(await screen.findByText("ក្រមាសូត្រថ្លៃប៉ុន្មាន?"));
+
+  expect(getCurrentRoute()).toEqual({
+    name: "Conversation",
+    params: { conversationId: "conversation-1", messageId: "message-1" },
+  });
+});
+
+test("an order result opens the order", async () => {
+  const { getCurrentRoute } = await searchFor("12", [ORDER_RESULT]);
+
+  await fireEventAsync.press(await screen.findByText("Order #12"));
+
+  expect(getCurrentRoute()).toEqual({ name: "OrderDetail", params: { orderId: "order-1" } });
+});
+
+test("says when nothing is found", async () => {
+  await searchFor("nobody", []);
+
+  expect(await screen.findByText("Nothing found")).toBeOnTheScreen();
+});
+
+test("says that searching needs the internet", async () => {
+  await searchFor("Sokha", [], { services: { network: createFakeNetwork({ isOnline: false }) } });
+
+  expect(await screen.findByText("Connect to the internet to search.")).toBeOnTheScreen();
+});
