@@ -9,11 +9,11 @@ const CURRENCY_MARKERS: Record<Currency, RegExp> = {
   KHR: /៛|រៀល|khr|riels?|\br\b|(?<=\d)r$/g,
   USD: /(us)?\$|ដុល្លារ?|usd|dollars?/g,
 };
-const MINUS_SIGN = /^[-−] */;
+const SIGN = /^[-−+]\s*/;
 // Cambodians use both "." and "," for either purpose, so a separator is told by its position.
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const UNGROUPED_NUMBER = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/;
-const GROUP_OR_FRACTION = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const GROUP_OR_FRACTION = /^[1-9]\d*[.,]\d{3}$/;
 
 export type AmountError =
   | "ambiguous"
@@ -35,14 +35,14 @@ export interface AmountOptions {
 
 interface NumberParts {
   hasFraction: boolean;
-  /** The only separator precedes three digits. `value` reads it as a group separator. */
+  /** The only separator precedes three digits, so it can separate a group or a fraction. */
   isAmbiguous: boolean;
   value: Big;
 }
 
 function parseNumberParts(text: string): NumberParts | null {
-  const sign = MINUS_SIGN.test(text) ? "-" : "";
-  const unsignedText = text.replace(MINUS_SIGN, "");
+  const sign = /^[-−]/.test(text) ? "-" : "";
+  const unsignedText = text.replace(SIGN, "");
   const match = GROUPED_NUMBER.exec(unsignedText) ?? UNGROUPED_NUMBER.exec(unsignedText);
   if (match === null) {
     return null;
@@ -60,14 +60,15 @@ function findAmountError(
   { hasFraction, isAmbiguous, value }: NumberParts,
   currency: Currency,
 ): AmountError | null {
-  if (currency === "USD" && isAmbiguous) {
+  // Riel has no fraction, so a well-formed group such as "44.000" has one reading.
+  if (isAmbiguous && currency === "USD") {
     return "ambiguous";
   }
   if (!value.round(FRACTION_DIGITS[currency]).eq(value)) {
     return currency === "USD" ? "tooPrecise" : "fractionalRiel";
   }
   // "44,00" is a mistyped 44,000, whereas "44,000.00" is how bank apps print riel.
-  if (currency === "KHR" && hasFraction && value.abs().lt(1000)) {
+  if (currency === "KHR" && hasFraction && (isAmbiguous || value.abs().lt(1000))) {
     return "fractionalRiel";
   }
   return value.abs().gt(MAX_AMOUNT) ? "tooLarge" : null;
@@ -86,7 +87,8 @@ export function parseAmount(
   if (input.match(CURRENCY_MARKERS[getOtherCurrency(currency)])) {
     return { error: "wrongCurrency" };
   }
-  const parts = parseNumberParts(input.replace(CURRENCY_MARKERS[currency], " ").trim());
+  // Unlike a space, a tab cannot separate groups, so a marker between digits is invalid.
+  const parts = parseNumberParts(input.replace(CURRENCY_MARKERS[currency], "\t").trim());
   if (parts === null) {
     return { error: "invalid" };
   }

@@ -1,0 +1,78 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { createErrorResponse, createFakePhotoPicker } from "../../testing";
+import { createProduct } from "../testing";
+import { fillFields, pressButton, renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
+
+const product = createProduct({ photoIds: ["front", "back"] });
+
+async function pickPhotos() {
+  await pressButton("Add photo");
+  await pressButton("Choose from library");
+}
+
+test("uploads a new photo under the id that the product lists", async () => {
+  const { api } = await renderEditor({ product });
+
+  await pickPhotos();
+
+  const body = await saveProduct(api, UPDATE_ROUTE);
+  expect(body).toEqual({ photoIds: ["front", "back", api.getRequests("POST /media")[0]?.body.id] });
+});
+
+test("uploads the copy in the documents directory", async () => {
+  const { api } = await renderEditor({ product });
+
+  await pickPhotos();
+  await saveProduct(api, UPDATE_ROUTE);
+
+  expect(api.getRequests("POST /media")[0]?.body.file).toBe(
+    "file:///documents/shop-1/1-photo-1.jpg",
+  );
+});
+
+test("moves the chosen cover to the front", async () => {
+  const { api } = await renderEditor({ product });
+
+  await pressButton("Photo 2");
+  await pressButton("Use as cover");
+
+  expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({ photoIds: ["back", "front"] });
+});
+
+test("removes a photo", async () => {
+  const { api } = await renderEditor({ product });
+
+  await pressButton("Photo 1, cover");
+  await pressButton("Remove photo");
+
+  expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({ photoIds: ["back"] });
+});
+
+test("stops at eight photos", async () => {
+  await renderEditor({
+    product,
+    services: { photoPicker: createFakePhotoPicker({ photoCount: 10 }) },
+  });
+
+  await pickPhotos();
+
+  await screen.findByText("8/8");
+  expect(screen.queryByRole("button", { name: "Add photo" })).not.toBeOnTheScreen();
+});
+
+test("a correction sends a blocked edit without the rejected photo", async () => {
+  const rejected = await renderEditor({
+    product,
+    routes: { "POST /media": createErrorResponse(413, "payload_too_large") },
+  });
+  await pickPhotos();
+  await fillFields({ Price: "15" });
+  await pressButton("Save");
+  await waitFor(() => expect(rejected.api.getRequests("POST /media")).toHaveLength(1));
+  await rejected.unmount();
+
+  const { api } = await renderEditor({ product, services: rejected.services });
+
+  expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({ price: "15.00" });
+});
