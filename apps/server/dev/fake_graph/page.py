@@ -121,6 +121,9 @@ class FakePage(FakeChannel):
         return await self._http_client.send(self.build_webhook_request(events, field))
 
     async def deliver_echo(self, received: ReceivedMessage) -> httpx.Response:
+        return await self.deliver_events([self.build_echo(received)])
+
+    def build_echo(self, received: ReceivedMessage) -> JsonObject:
         content = {
             "mid": received.external_id,
             "text": received.text,
@@ -128,8 +131,7 @@ class FakePage(FakeChannel):
             "app_id": int(get_meta_app(self.settings).id),
             "metadata": received.parameters["message"].get("metadata"),
         }
-        event = {**self.build_event(self.id, content), "recipient": {"id": received.customer_id}}
-        return await self.deliver_events([event])
+        return {**self.build_event(self.id, content), "recipient": {"id": received.customer_id}}
 
     async def send_text(self, customer_id: str, text: str, sent_at: datetime | None = None) -> str:
         return await self._send_content(customer_id, {"text": text}, sent_at)
