@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Date, func, select
+from sqlalchemy import Date, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.conversations.models import Message
@@ -39,13 +39,24 @@ async def list_top_products(
     session: AsyncSession, shop_id: UUID, start_time: datetime
 ) -> list[ProductSales]:
     """Rank by paid amount. A renamed product appears once, under its current name."""
-    total = func.sum(OrderLine.unit_price * OrderLine.qty).label("total")
-    ranking = (
-        select(OrderLine.product_id, func.sum(OrderLine.qty).label("qty"), total)
-        .join(Order)
-        .where(Order.shop_id == shop_id, Order.paid_at >= start_time)
+    # With a plain join, PostgreSQL scans the lines of every order instead of using the index.
+    order_sales = (
+        select(
+            OrderLine.product_id,
+            func.sum(OrderLine.qty).label("qty"),
+            func.sum(OrderLine.unit_price * OrderLine.qty).label("total"),
+        )
+        .where(OrderLine.order_id == Order.id)
         .group_by(OrderLine.product_id)
-        .order_by(total.desc(), OrderLine.product_id)
+        .lateral()
+    )
+    total = func.sum(order_sales.c.total).label("total")
+    ranking = (
+        select(order_sales.c.product_id, func.sum(order_sales.c.qty).label("qty"), total)
+        .join_from(Order, order_sales, true())
+        .where(Order.shop_id == shop_id, Order.paid_at >= start_time)
+        .group_by(order_sales.c.product_id)
+        .order_by(total.desc(), order_sales.c.product_id)
         .limit(TOP_PRODUCT_COUNT)
         .subquery()
     )
