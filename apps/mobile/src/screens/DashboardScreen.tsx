@@ -1,5 +1,59 @@
-import { Screen } from "../design";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
-export function DashboardScreen() {
-  return <Screen>{null}</Screen>;
+import {
+  ActivityPanel,
+  type DashboardPeriod,
+  OrderCountsPanel,
+  SalesPanel,
+  TopProductsPanel,
+  useDashboard,
+} from "../dashboard";
+import { Column, Screen, SegmentedControl, Text } from "../design";
+import { formatDateTime } from "../i18n";
+import type { TabScreenProps } from "../navigation";
+import { ErrorBanner, QueryFallback, usePullToRefresh } from "../state";
+import { SyncBanner } from "../sync";
+
+const PERIODS: DashboardPeriod[] = ["today", "7d", "30d"];
+
+export function DashboardScreen({ navigation }: TabScreenProps<"Dashboard">) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<DashboardPeriod>("7d");
+  const query = useDashboard(period);
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const dashboard = query.data;
+
+  return (
+    <Screen {...pullToRefresh} header={<SyncBanner />}>
+      <SegmentedControl
+        isLabelHidden
+        label={t("dashboard.period")}
+        onChange={setPeriod}
+        options={PERIODS.map((value) => ({ label: t(`dashboard.periods.${value}`), value }))}
+        value={period}
+      />
+      {dashboard === undefined ? (
+        <QueryFallback query={query} />
+      ) : (
+        <>
+          <ErrorBanner error={query.error} />
+          <Column gap="xs">
+            <SalesPanel dashboard={dashboard} key={period} />
+            <Text align="right" color="textMuted" variant="caption">
+              {t("dashboard.updatedAt", { time: formatDateTime(t, dashboard.generatedAt) })}
+            </Text>
+          </Column>
+          <OrderCountsPanel
+            counts={dashboard.orderCounts}
+            onSelect={(status) =>
+              navigation.navigate("Tabs", { params: { status }, screen: "Orders" })
+            }
+          />
+          <TopProductsPanel products={dashboard.topProducts} />
+          <ActivityPanel dashboard={dashboard} />
+        </>
+      )}
+    </Screen>
+  );
 }
