@@ -5,7 +5,8 @@ import { normalizeInput } from "../text";
 
 const CAMBODIAN_E164 = /^\+855(\d{2})(\d{3})(\d{3,4})$/;
 const SEPARATORS = /[ .()-]/g;
-const DIALLABLE_NUMBER = /\+?\d{8,}/;
+// The lookahead ends a number where the digits end or a second national number starts.
+const DIALLABLE_NUMBER = /\+?\d{8,15}?(?=(0[1-9]\d{7,8})?(?!\d))/;
 
 /** Formats a Cambodian E.164 number as `012 345 678`, and returns other text unchanged. */
 export function formatPhone(phone: string): string {

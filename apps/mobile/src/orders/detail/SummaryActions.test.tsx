@@ -1,0 +1,133 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { useComposerText } from "../../chat";
+import { TextField } from "../../design";
+import { createKhqrCode } from "../../payments/testing";
+import {
+  createConversation,
+  failConnection,
+  neverRespond,
+  type RenderOptions,
+} from "../../testing";
+import {
+  createOrder,
+  createPage,
+  fillField,
+  pressButton,
+  pressControl,
+  renderOrderScreen,
+} from "../testing";
+import { OrderDetail } from "./OrderDetail";
+
+const KHQR_ROUTE = "POST /orders/{order_id}/khqr-code";
+const SEND_ROUTE = "POST /conversations/{conversation_id}/messages";
+const KHQR = {
+  amount: "23.10",
+  currency: "USD",
+  expiresAt: null,
+  id: "media-1",
+  payeeName: "SOKHA CHAN",
+  url: "https://example.com/qr.png",
+};
+
+function DetailWithComposer() {
+  const { setText, text } = useComposerText("conversation-1");
+  return (
+    <>
+      <TextField label="Composer" onChangeText={setText} value={text} />
+      <OrderDetail order={createOrder({ exchangeRate: "4100" })} />
+    </>
+  );
+}
+
+function renderActions(options: RenderOptions = {}) {
+  const codes = [createKhqrCode(), createKhqrCode({ currency: "KHR", id: "code-2" })];
+  return renderOrderScreen(DetailWithComposer, {
+    ...options,
+    routes: {
+      "GET /shop/khqr-codes": createPage(codes),
+      [KHQR_ROUTE]: KHQR,
+      [SEND_ROUTE]: ({ body }) => ({ ...body, conversationId: "conversation-1" }),
+      ...options.routes,
+    },
+  });
+}
+
+test("adds the summary after the text that the seller has typed", async () => {
+  await renderActions();
+  await fillField("Composer", "Here you go");
+
+  await pressButton("Send summary to customer");
+
+  expect(screen.getByLabelText("Composer")).toHaveDisplayValue(
+    /^Here you go\s+Dara Silk · Order #7/,
+  );
+});
+
+test("writes the summary in the shop's language", async () => {
+  await renderActions({ shop: { language: "km" } });
+
+  await pressButton("ផ្ញើវិក្កយបត្រទៅអតិថិជន");
+
+  expect(screen.getByLabelText("Composer")).toHaveDisplayValue(/សរុប: \$23\.10/);
+});
+
+test("opens the chat with the summary", async () => {
+  const { getCurrentRoute } = await renderActions();
+
+  await pressButton("Send summary to customer");
+
+  expect(getCurrentRoute()).toEqual({
+    name: "Conversation",
+    params: { conversationId: "conversation-1" },
+  });
+});
+
+test("sends the summary, then the QR", async () => {
+  const { api } = await renderActions();
+
+  await pressButton("Send summary and QR");
+  await pressButton("Send");
+
+  await waitFor(() =>
+    expect(api.getRequests(SEND_ROUTE)).toMatchObject([
+      { body: { kind: "text", text: expect.stringContaining("Order #7") } },
+      { body: { kind: "image", mediaId: "media-1" } },
+    ]),
+  );
+});
+
+test("requests the QR in the chosen currency", async () => {
+  const { api } = await renderActions();
+  await pressButton("Send summary and QR");
+
+  await pressControl("radio", "94,700៛");
+  await pressButton("Send");
+
+  await waitFor(() => expect(api.getRequests(KHQR_ROUTE)[0]?.query).toEqual({ currency: "KHR" }));
+});
+
+test("sends nothing when the QR cannot be created", async () => {
+  const { api } = await renderActions({ routes: { [KHQR_ROUTE]: failConnection } });
+
+  await pressButton("Send summary and QR");
+  await pressButton("Send");
+  await screen.findByText("Can't reach server");
+
+  expect(api.getRequests(SEND_ROUTE)).toEqual([]);
+});
+
+test("disables sending until the order has synced", async () => {
+  await renderActions({ routes: { "POST /orders/{order_id}/status": neverRespond } });
+
+  await pressButton("Confirm");
+
+  expect(await screen.findByRole("button", { name: "Send summary and QR" })).toBeDisabled();
+});
+
+test("disables sending after the reply window has closed", async () => {
+  const conversation = createConversation({ replyWindowEndsAt: "2020-01-01T00:00:00Z" });
+  await renderActions({ routes: { "GET /conversations/{conversation_id}": conversation } });
+
+  expect(await screen.findByRole("button", { name: "Send summary to customer" })).toBeDisabled();
+});
