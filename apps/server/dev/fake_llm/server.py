@@ -40,6 +40,7 @@ class FakeLlm:
     def __init__(self, settings: Settings) -> None:
         self.requests: deque[CompletionRequest] = deque(maxlen=MAX_RECORDED_REQUEST_COUNT)
         self.pending_request_count = 0
+        self.request_received = asyncio.Event()
         self._settings = settings
         self._behaviour = LlmBehaviour()
         self._behaviour_changed = asyncio.Event()
@@ -49,6 +50,7 @@ class FakeLlm:
 
     def reset(self) -> None:
         self.requests.clear()
+        self.request_received.clear()
         self.set_behaviour(LlmBehaviour())
 
     def set_behaviour(self, behaviour: LlmBehaviour) -> None:
@@ -68,6 +70,7 @@ class FakeLlm:
         if request.model != self._settings.llm_model:
             return _create_error_response(404, "model_not_found")
         self.requests.append(request)
+        self.request_received.set()
         behaviour = self._behaviour
         await self._delay_response(
             HANG_SECONDS if behaviour.outcome == "hang" else behaviour.delay_seconds

@@ -64,7 +64,7 @@ NUMBER = (
     rf"|{DIGITS}"
     rf"|{WORDS}(?:\s?{MULTIPLIER}(?:\s?{WORDS})?){{0,4}}(?:{HALF})?)"
 )
-TOKEN = regex.compile(f"{DIGITS}|{NUMBER_WORD}|{MULTIPLIER}|{HALF}")
+TOKEN = regex.compile(f"[0-9]+(?:[., ][0-9]+)*|{NUMBER_WORD}|{MULTIPLIER}|{HALF}")
 
 
 def parse_number(text: str) -> Decimal:

@@ -1,4 +1,5 @@
 import itertools
+import re
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
 
@@ -68,9 +69,10 @@ def _find_named_products(reply: str, candidates: Sequence[Product]) -> list[Prod
     remainder = build_search_key(reply)
     named_products = []
     for product in sorted(candidates, key=lambda product: len(product.search_key), reverse=True):
-        if product.search_key in remainder:
+        pattern = rf"(?<![a-z]){re.escape(product.search_key)}s?(?![a-z0-9])"
+        remainder, match_count = re.subn(pattern, " ", remainder)
+        if match_count:
             named_products.append(product)
-            remainder = remainder.replace(product.search_key, " ")
     return named_products
 
 

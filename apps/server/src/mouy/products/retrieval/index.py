@@ -75,4 +75,6 @@ class ProductIndex:
 
     def _weigh_feature(self, feature: Feature) -> float:
         kind, _ = feature
-        return KIND_WEIGHTS[kind] * math.log1p(len(self._product_ids) / len(self._postings[feature]))
+        return KIND_WEIGHTS[kind] * math.log1p(
+            len(self._product_ids) / len(self._postings[feature])
+        )

@@ -1,0 +1,59 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { SEND_ROUTE as SEND_MESSAGE_ROUTE } from "../chat/testing";
+import { createConversation, createFakeDialogs, failConnection } from "../testing";
+import { createDraft, pressButton, renderDraftCard, SEND_ROUTE } from "./testing";
+
+async function editDraft(text: string) {
+  await pressButton("Edit");
+  fireEvent.changeText(screen.getByLabelText("Reply text"), text);
+}
+
+test("sends the edited text", async () => {
+  const { api } = await renderDraftCard();
+  await editDraft("For you, $10");
+
+  await pressButton("Send");
+
+  expect(api.getRequests(SEND_ROUTE)).toMatchObject([{ body: { text: "For you, $10" } }]);
+});
+
+test("keeps the edited text when sending fails", async () => {
+  await renderDraftCard({ routes: { [SEND_ROUTE]: failConnection } });
+  await editDraft("For you, $10");
+
+  await pressButton("Send");
+  await screen.findByText("Can't reach server");
+
+  expect(screen.getByLabelText("Reply text")).toHaveDisplayValue("For you, $10");
+});
+
+test("keeps the edited text when discarding is declined", async () => {
+  await renderDraftCard({ services: { dialogs: createFakeDialogs({ isConfirmed: false }) } });
+  await editDraft("For you, $10");
+
+  await pressButton("Cancel");
+
+  expect(screen.getByLabelText("Reply text")).toHaveDisplayValue("For you, $10");
+});
+
+test("sends the edited text as a message if another draft replaced it", async () => {
+  const { api, socket } = await renderDraftCard();
+  await editDraft("For you, $10");
+  await socket.emitEvent({ data: createDraft({ id: "draft-2" }), type: "draft.ready" });
+  await screen.findByText("The customer wrote again after this draft.");
+
+  await pressButton("Send");
+
+  await waitFor(() =>
+    expect(api.getRequests(SEND_MESSAGE_ROUTE)).toMatchObject([{ body: { text: "For you, $10" } }]),
+  );
+});
+
+test("states the channel's limit when the text is too long", async () => {
+  await renderDraftCard({ conversation: createConversation({ maxTextLength: 30 }) });
+
+  await editDraft("a".repeat(31));
+
+  expect(screen.getByText("Too long. Use at most 30 characters.")).toBeOnTheScreen();
+});

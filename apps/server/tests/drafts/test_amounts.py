@@ -1,0 +1,59 @@
+import pytest
+from hypothesis import given, seed, settings
+from hypothesis import strategies as st
+
+from mouy.core.money import format_amount
+from mouy.drafts.price_check.amounts import Money, extract_amounts
+from mouy.drafts.price_check.quantities import extract_quantities
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_amounts"),
+    [
+        ("2 x $10.80 = $21.60", ["USD 10.80", "USD 21.60"]),
+        ("$10.80 (44,300៛)", ["USD 10.80", "KHR 44300"]),
+        ("តម្លៃ១២,៥០\u200bដុល្លារ", ["USD 12.50"]),
+        ("44 500 riel", ["KHR 44500"]),
+        ("2ម៉ឺន5", ["KHR 25000"]),
+        ("ពីរម៉ឺនប្រាំពាន់រៀល", ["KHR 25000"]),
+        ("2-3ម៉ឺន", ["KHR 20000", "KHR 30000"]),
+        ("2ម៉ឺន 2ដប", ["KHR 20000"]),
+        ("3ដុល្លារកន្លះ", ["USD 3.50"]),
+        ("size 38 $12", ["USD 12.00"]),
+        ("size 38-12$", ["USD 12.00"]),
+        ("$12 500ml", ["USD 12.00"]),
+        ("$5 100% cotton", ["USD 5.00"]),
+        ("A12, size 38, 10% off, call 012 345 678", []),
+    ],
+)
+def test_extract_amounts(text, expected_amounts):
+    amounts = [f"{money.currency} {money.amount}" for money in extract_amounts(text)]
+
+    assert amounts == expected_amounts
+
+
+@seed(7)
+@settings(deadline=None)
+@given(
+    st.builds(Money, st.just("USD"), st.decimals(0, 10**9, places=2))
+    | st.builds(Money, st.just("KHR"), st.decimals(0, 10**9, places=0))
+)
+def test_formatted_amount_round_trips(money):
+    assert extract_amounts(f"It is {format_amount(money.amount, money.currency)}.") == [money]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_quantities"),
+    [
+        ("I'll take 2", [2]),
+        ("x3 please", [3]),
+        ("size 38, two pairs", [2]),
+        ("A12 យកពីរ", [2]),
+        ("យក៣", [3]),
+        ("yok pi", [2]),
+        ("012 345 678", []),
+        ("10% off, $8 ok? I am 55kg", []),
+    ],
+)
+def test_extract_quantities(text, expected_quantities):
+    assert extract_quantities(text) == expected_quantities
