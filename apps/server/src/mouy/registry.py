@@ -11,24 +11,13 @@ import mouy.channels.tasks
 import mouy.conversations.models
 import mouy.conversations.tasks
 import mouy.customers.models
-import mouy.customers.tasks
-import mouy.dashboard.models
-import mouy.dashboard.tasks
 import mouy.drafts.models
 import mouy.drafts.tasks
 import mouy.media.models
 import mouy.media.tasks
 import mouy.orders.models
-import mouy.orders.tasks
 import mouy.payments.models
-import mouy.payments.tasks
 import mouy.products.models
-import mouy.products.tasks
 import mouy.saved_replies.models
-import mouy.saved_replies.tasks
-import mouy.search.models
-import mouy.search.tasks
 import mouy.shops.models
-import mouy.shops.tasks
-import mouy.webhooks.models
-import mouy.webhooks.tasks  # noqa: F401
+import mouy.shops.tasks  # noqa: F401
