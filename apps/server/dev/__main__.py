@@ -21,12 +21,11 @@ from dev.prerequisites import check_prerequisites
 from dev.processes import BACKGROUND_COMMANDS, run_processes, wait_until_ready
 from dev.restore_channels import restore_channels
 from dev.serving import serve_app
-from dev.stack import MEDIA_DIRECTORY, PORTS, PREVIEW_PORT, build_dev_environment
+from dev.stack import API_URL, MEDIA_DIRECTORY, PORTS, PREVIEW_PORT, build_dev_environment
 from mouy.cli import KEEP_ALIVE_SECONDS, initialize_process
 from mouy.core.context import create_context
 from mouy.core.settings import Settings
 
-API_URL = f"http://{HOST}:{PORTS.api}"
 API_COMMAND = (
     sys.executable,
     "-m",
