@@ -67,6 +67,7 @@ class Settings(BaseSettings):
         "https://*.fbcdn.net",
         "https://cdn.fbsbx.com",
         "https://lookaside.fbsbx.com",
+        "https://platform-lookaside.fbsbx.com",
     ]
 
     @field_validator(
