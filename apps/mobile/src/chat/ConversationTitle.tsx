@@ -7,7 +7,6 @@ import type { ConversationResponse } from "../protocol";
 
 /** The width of the header's two buttons. A native header does not shrink a custom title. */
 const HEADER_BUTTONS_WIDTH = 176;
-const CHANNEL_NAMES = { messenger: "Messenger", telegram: "Telegram" };
 
 interface ConversationTitleProps {
   conversation: ConversationResponse;
@@ -36,7 +35,7 @@ export function ConversationTitle({ conversation, onPress }: ConversationTitlePr
           style={styles.channel}
           variant="caption"
         >
-          {CHANNEL_NAMES[conversation.channelType]}
+          {t(`channels.types.${conversation.channelType}`)}
         </Text>
       </View>
     </Pressable>

@@ -2,6 +2,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ChannelErrorBanner } from "../channels";
 import {
   Composer,
   MessageList,
@@ -42,6 +43,7 @@ function LoadedConversation({ conversation, initialMessageId }: LoadedConversati
     <Screen layout="list">
       <Separator />
       <OfflineBanner message={t("common.offlineMessages")} />
+      {!isKeyboardVisible && <ChannelErrorBanner channelId={conversation.channelId} />}
       {!isKeyboardVisible && <OpenOrderBar conversation={conversation} />}
       <MessageList conversation={conversation} initialMessageId={initialMessageId} />
       <View
