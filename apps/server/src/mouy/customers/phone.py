@@ -65,7 +65,7 @@ def extract_phone_digits(query: str) -> str:
 
 def _read_leading_number(text: str, start: int, end: int) -> str | None:
     """Add one digit group at a time, because a house number can follow after a space."""
-    digits = ""
+    digits = "" if text[start] == "0" else "+"
     for group in DIGIT_GROUP.finditer(text, start):
         if group.end() > end:
             break

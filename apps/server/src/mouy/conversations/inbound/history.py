@@ -1,4 +1,4 @@
-"""Imports the conversations that a channel had before it was linked, one page at a time."""
+"""Imports a channel's recent conversations after linking or after a gap in its webhooks."""
 
 import asyncio
 from datetime import datetime, timedelta
@@ -13,7 +13,11 @@ from mouy.conversations.changes import refresh_last_message
 from mouy.conversations.due_rows import process_due_rows
 from mouy.conversations.inbound.channels import InboundChannel, find_active_channel
 from mouy.conversations.inbound.lookups import match_conversation
-from mouy.conversations.inbound.messages import add_message_parts, create_conversation
+from mouy.conversations.inbound.messages import (
+    add_message_parts,
+    create_conversation,
+    store_customer_message,
+)
 from mouy.conversations.models import Conversation, Message
 from mouy.conversations.service import lock_conversation
 from mouy.core.clock import get_current_time
@@ -27,7 +31,6 @@ from mouy.providers.errors import BrokenChannelError, ProviderError, RetryableEr
 from mouy.providers.events import NewMessage
 
 RETRY_DELAY = timedelta(minutes=1)
-RETRY_PERIOD = timedelta(hours=6)
 MAX_SEND_DURATION = timedelta(minutes=2)
 
 semaphore = asyncio.Semaphore(4)
@@ -45,20 +48,29 @@ async def _import_page(context: AppContext, channel: Channel) -> None:
         await _record_failure(context, channel, error)
         return
 
-    # Later messages arrive by webhook. Imported first, they would not count as unread.
-    earlier_messages = [event for event in page.messages if event.sent_at <= channel.linked_at]
-    earlier_messages.sort(key=lambda event: (event.external_user_id, event.sent_at))
+    messages = sorted(page.messages, key=lambda event: (event.external_user_id, event.sent_at))
     async with begin_transaction(context) as session:
         active_channel = await find_active_channel(session, channel.id)
         if active_channel is None:
             return
         due_at = get_current_time() if page.next_cursor else None
         await _save_progress(session, channel, page.next_cursor, due_at)
-        for _, events in groupby(earlier_messages, key=lambda event: event.external_user_id):
-            await _import_conversation(session, context.settings, active_channel, list(events))
+        for (_, is_unread), events in groupby(
+            messages, key=lambda event: (event.external_user_id, _is_unread(channel, event))
+        ):
+            if is_unread:
+                for event in events:
+                    await store_customer_message(session, context.settings, active_channel, event)
+            else:
+                await _import_messages(session, context.settings, active_channel, list(events))
 
 
-async def _import_conversation(
+def _is_unread(channel: Channel, event: NewMessage) -> bool:
+    """A customer's message from after the link is one whose webhook is late or was lost."""
+    return event.direction == "in" and event.sent_at > channel.linked_at
+
+
+async def _import_messages(
     session: AsyncSession, settings: Settings, channel: InboundChannel, events: list[NewMessage]
 ) -> None:
     await create_conversation(session, channel, events[0])
@@ -80,26 +92,25 @@ async def _import_conversation(
 
 async def _is_stored(session: AsyncSession, conversation: Conversation, event: NewMessage) -> bool:
     is_same_message = Message.external_id == event.external_id
-    if event.direction == "out" and (text := event.parts[0].text):
-        # The provider lists the caption of our photo as a second message with an id of its own.
-        is_our_caption = and_(
-            Message.direction == "out",
-            Message.media_id.is_not(None),
-            Message.text == text,
+    if event.direction == "out":
+        # We do not know the provider's id of an unconfirmed send, or of a caption, which the
+        # provider lists as a second message.
+        has_caption = and_(Message.media_id.is_not(None), Message.text.is_not(None))
+        is_our_send = and_(
+            or_(Message.external_id.is_(None), has_caption),
+            Message.text.is_not_distinct_from(event.parts[0].text),
             Message.created_at.between(
                 event.sent_at - MAX_SEND_DURATION, event.sent_at + MAX_SEND_DURATION
             ),
         )
-        is_same_message = or_(is_same_message, is_our_caption)
+        is_same_message = or_(is_same_message, is_our_send)
     is_stored = exists().where(Message.conversation_id == conversation.id, is_same_message)
     return bool(await session.scalar(select(is_stored)))
 
 
 async def _record_failure(context: AppContext, channel: Channel, error: ProviderError) -> None:
-    now = get_current_time()
-    can_retry = isinstance(error, RetryableError) and now < channel.linked_at + RETRY_PERIOD
+    due_at = get_current_time() + RETRY_DELAY if isinstance(error, RetryableError) else None
     async with begin_transaction(context) as session:
-        due_at = now + RETRY_DELAY if can_retry else None
         await _save_progress(session, channel, channel.history_cursor, due_at)
         if isinstance(error, BrokenChannelError):
             await mark_channel_error(session, channel, error.channel_reason)

@@ -74,7 +74,9 @@ def _build_append_statement() -> Executable:
     )
 
     current = conversations.c
-    is_newest = inserted.c.created_at >= current.last_message_at
+    is_newest = current.last_message_id.is_(None) | (
+        inserted.c.created_at >= current.last_message_at
+    )
     last_message_values = {
         "last_message_id": inserted.c.id,
         "last_message_at": inserted.c.created_at,

@@ -84,7 +84,7 @@ def build_message_values(event: NewMessage, reply_to_id: UUID | None) -> list[Me
             "external_id": event.external_id,
             "attachment_index": index,
             "reply_to_id": reply_to_id if index == 0 else None,
-            "created_at": _estimate_send_time(event.sent_at, now),
+            "created_at": min(event.sent_at, now),
             "updated_at": now,
         }
         for index, part in enumerate(event.parts)
@@ -107,13 +107,3 @@ def build_customer_values(channel: InboundChannel, event: NewMessage) -> Custome
         "profile_due_at": now,
         "created_at": min(event.sent_at, now),
     }
-
-
-def _estimate_send_time(sent_at: datetime, received_at: datetime) -> datetime:
-    """Take the end of the second for a time that the provider truncated to seconds.
-
-    Otherwise a quick answer would sort before the seller's message of the same second.
-    """
-    if sent_at.microsecond == 0:
-        sent_at = sent_at.replace(microsecond=999_999)
-    return min(sent_at, received_at)
