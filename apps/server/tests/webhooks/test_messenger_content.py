@@ -1,0 +1,114 @@
+import pytest
+
+from dev.sample_media import create_image
+
+
+@pytest.fixture
+def deliver_event(page):
+    """Deliver a customer's event that has `fields` in place of a new message."""
+
+    async def deliver_event(**fields):
+        event = {**page.build_event("1001", {}), "message": None, **fields}
+        (await page.deliver_events([event])).raise_for_status()
+
+    return deliver_event
+
+
+async def test_text_and_attachments_of_one_message_keep_their_order(
+    page, run_jobs, find_conversation, list_messages
+):
+    attachments = [
+        {"type": "image", "payload": {"url": page.add_file(create_image(100, 60))}},
+        {"type": "sticker", "payload": {"url": page.add_file(create_image(200, 60))}},
+    ]
+
+    await page.deliver_events(
+        [page.build_event("1001", {"text": "Hi", "attachments": attachments})]
+    )
+    await run_jobs()
+
+    messages = await list_messages(await find_conversation(page))
+    assert [(item["kind"], item["width"]) for item in messages] == [
+        ("text", None),
+        ("image", 100),
+        ("image", 200),
+    ]
+
+
+async def test_shared_post_is_a_link(page, get_last_message):
+    post = {"type": "post", "payload": {"url": "https://example.com/post", "title": "New scarves"}}
+
+    await page.deliver_events([page.build_event("1001", {"attachments": [post]})])
+
+    message = await get_last_message()
+    assert message["link"] == {"url": "https://example.com/post", "title": "New scarves"}
+
+
+async def test_postback_is_an_inbound_message(deliver_event, get_last_message):
+    await deliver_event(postback={"title": "Get Started", "payload": "START"})
+
+    message = await get_last_message()
+    assert (message["direction"], message["text"]) == ("in", "Get Started")
+
+
+async def test_postback_opens_the_reply_window(page, deliver_event, find_conversation, post_reply):
+    await deliver_event(postback={"title": "Get Started", "payload": "START"})
+
+    response = await post_reply(await find_conversation(page))
+
+    assert response.status_code == 201
+
+
+async def test_ad_referral_names_the_ad(deliver_event, get_last_message):
+    await deliver_event(referral={"source": "ADS", "ads_context_data": {"ad_title": "Silk scarf"}})
+
+    assert (await get_last_message())["link"]["title"] == "Silk scarf"
+
+
+async def test_highest_edit_wins(page, deliver_event, get_last_message):
+    mid = await page.send_text("1001", "Size S")
+
+    await deliver_event(message_edit={"mid": mid, "text": "Size L", "num_edit": "2"})
+    await deliver_event(message_edit={"mid": mid, "text": "Size M", "num_edit": 1})
+
+    assert (await get_last_message())["text"] == "Size L"
+
+
+async def test_edit_that_precedes_its_message_wins(
+    page, deliver_event, find_conversation, list_messages
+):
+    await deliver_event(message_edit={"mid": "m_1", "text": "Size L", "num_edit": 1})
+
+    await deliver_event(message={"mid": "m_1", "text": "Size S"})
+
+    messages = await list_messages(await find_conversation(page))
+    assert [item["text"] for item in messages] == ["Size L"]
+
+
+async def test_unsend_erases_text_and_media(
+    page, deliver_event, run_jobs, find_conversation, list_messages
+):
+    mid = await page.send_photo("1001", create_image(), caption="Wrong chat")
+    await run_jobs()
+
+    await deliver_event(message={"mid": mid, "is_deleted": True})
+
+    messages = await list_messages(await find_conversation(page))
+    contents = [(item["isDeleted"], item["text"], item["mediaUrl"]) for item in messages]
+    assert contents == [(True, None, None), (True, None, None)]
+
+
+async def test_unsend_erases_the_snippet(page, deliver_event, find_conversation):
+    mid = await page.send_text("1001", "Wrong chat")
+
+    await deliver_event(message={"mid": mid, "is_deleted": True})
+
+    assert (await find_conversation(page))["lastSnippet"] == ""
+
+
+async def test_unsent_text_is_not_searchable(page, deliver_event, client):
+    mid = await page.send_text("1001", "Wrong chat")
+
+    await deliver_event(message={"mid": mid, "is_deleted": True})
+
+    assert (await client.get("/search", params={"query": "wrong"})).json()["items"] == []
