@@ -6,6 +6,7 @@ are ordered as in Unicode document L2/22-290, because NFKC unifies no Khmer spel
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from mouy.core.text import convert_khmer_digits
 
@@ -26,11 +27,9 @@ MARK_CLASSES_IN_ORDER = (
 )
 # The index of the group that matched is the mark's sort key.
 MARK = re.compile("|".join(f"({pattern})" for pattern in MARK_CLASSES_IN_ORDER))
-SYLLABLE_MARKS = re.compile(
-    f"(?<={BASE})(?<!\u17d2{BASE})(?:{'|'.join(MARK_CLASSES_IN_ORDER)}){{2,}}"
-)
+SYLLABLE_MARKS = re.compile(f"(?<={BASE})(?<!\u17d2{BASE})(?:{'|'.join(MARK_CLASSES_IN_ORDER)})+")
 
-LOOKALIKE_REPLACEMENTS = (
+SYLLABLE_REPLACEMENTS = (
     # A two-part vowel typed as its parts.
     (re.compile("\u17c1([\u17bb-\u17bd]?)\u17b8"), "\u17be\\1"),
     (re.compile("\u17c1([\u17bb-\u17bd]?)\u17b6"), "\u17c4\\1"),
@@ -38,11 +37,12 @@ LOOKALIKE_REPLACEMENTS = (
     # Subscript ro is stored last, and subscript da is drawn as subscript ta.
     (re.compile("(\u17d2\u179a)(\u17d2[\u1780-\u17b3])"), "\\2\\1"),
     (re.compile("\u17d2\u178a"), "\u17d2\u178f"),
-    # Under a vowel above, both register shifters are drawn as the vowel u.
-    (re.compile("\u17ca|\u17bb(?=[\u17b7-\u17ba\u17be\u17bf\u17d0\u17dd]|\u17b6\u17c6)"), "\u17c9"),
-    # A mark typed twice.
-    (re.compile("([\u17b6-\u17d3])\\1+"), "\\1"),
 )
+# Under a vowel above, both register shifters are drawn as the vowel u.
+SHIFTER_LOOKALIKE = re.compile(
+    "\u17ca|\u17bb(?=[\u17b7-\u17ba\u17be\u17bf\u17d0\u17dd]|\u17b6\u17c6)"
+)
+REPEATED_MARK = re.compile("([\u17b6-\u17d3])\\1+")
 
 
 def build_search_key(text: str) -> str:
@@ -52,10 +52,8 @@ def build_search_key(text: str) -> str:
     """
     key = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).lower())
     key = SPACE_BESIDE_KHMER.sub("", " ".join(convert_khmer_digits(key).split()))
-    key = SYLLABLE_MARKS.sub(_sort_marks, key)
-    for pattern, replacement in LOOKALIKE_REPLACEMENTS:
-        key = pattern.sub(replacement, key)
-    return key
+    key = SYLLABLE_MARKS.sub(lambda marks: _normalize_marks(marks[0]), key)
+    return REPEATED_MARK.sub("\\1", SHIFTER_LOOKALIKE.sub("\u17c9", key))
 
 
 def build_search_terms(query: str) -> list[str]:
@@ -63,6 +61,10 @@ def build_search_terms(query: str) -> list[str]:
     return [term for word in query.split() if (term := build_search_key(word))]
 
 
-def _sort_marks(syllable_marks: re.Match[str]) -> str:
-    marks = sorted(MARK.finditer(syllable_marks[0]), key=lambda mark: mark.lastindex or 0)
-    return "".join(mark[0] for mark in marks)
+@lru_cache(maxsize=1024)
+def _normalize_marks(marks: str) -> str:
+    ordered_marks = sorted(MARK.finditer(marks), key=lambda mark: mark.lastindex or 0)
+    normalized = "".join(mark[0] for mark in ordered_marks)
+    for pattern, replacement in SYLLABLE_REPLACEMENTS:
+        normalized = pattern.sub(replacement, normalized)
+    return normalized
