@@ -112,9 +112,9 @@ module.exports = {
     },
     ...layerOverrides,
     {
-      // Playwright's expect takes a second argument and has matchers that Jest's lacks.
+      // Playwright's `expect` is not Jest's, and a fixture's `use` is not React's.
       files: ["e2e/**"],
-      rules: { "jest/valid-expect": "off" },
+      rules: { "jest/valid-expect": "off", "react-hooks/rules-of-hooks": "off" },
     },
   ],
 };

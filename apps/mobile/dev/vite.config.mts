@@ -36,6 +36,8 @@ export default defineConfig({
   plugins: [react()],
   resolve: { alias: { "react-native": "react-native-web" }, extensions },
   optimizeDeps: {
+    // With a cached scan, a newly imported icon makes Vite reload the page in the middle of a test.
+    force: true,
     rolldownOptions: {
       moduleTypes: { ".js": "jsx" },
       resolve: { extensions },

@@ -19,6 +19,8 @@ async function restartWithSavedInbox(options: EnvironmentOptions) {
   await renderApp({ ...options, services: { ...savedServices, ...options.services } });
 }
 
+jest.useFakeTimers();
+
 describe("a cold start", () => {
   test("shows the saved inbox without a network", async () => {
     await restartWithSavedInbox({ services: { network: createFakeNetwork({ isOnline: false }) } });

@@ -31,6 +31,8 @@ async function saveLargeShop() {
   return services;
 }
 
+jest.useFakeTimers();
+
 describe("with 2,000 conversations and 5,000 products", () => {
   test("no stored value exceeds 1 MB", async () => {
     const { keyValueStorage } = await saveLargeShop();

@@ -2,6 +2,7 @@ import "intl-pluralrules";
 
 import { createInstance, type i18n as I18n } from "i18next";
 
+import type { ErrorCode } from "../protocol";
 import { en } from "./en";
 import { km } from "./km";
 
@@ -31,7 +32,7 @@ function buildTranslation(namespaces: typeof en) {
     ...namespaces.products.errors,
     ...namespaces.savedReplies.errors,
     ...namespaces.sync.errors,
-  };
+  } satisfies Record<ErrorCode, string>;
   return { ...namespaces, errors };
 }
 

@@ -15,12 +15,7 @@ interface ConversationRowProps {
   onPress: (conversationId: string) => void;
 }
 
-export const ConversationRow = memo(function ConversationRow({
-  conversation,
-  now,
-  onLongPress,
-  onPress,
-}: ConversationRowProps) {
+function ConversationRowView({ conversation, now, onLongPress, onPress }: ConversationRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { channelType, customer, unreadCount } = conversation;
@@ -76,7 +71,9 @@ export const ConversationRow = memo(function ConversationRow({
       </Column>
     </Pressable>
   );
-});
+}
+
+export const ConversationRow = memo(ConversationRowView);
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({

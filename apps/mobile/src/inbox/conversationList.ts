@@ -24,12 +24,26 @@ export function listConversations(list: ConversationList): ConversationResponse[
   return list.pages.flatMap((page) => page.items);
 }
 
+// Pages are immutable, so each is indexed once, and a lookup costs one step per page, not per row.
+const pageIndexes = new WeakMap<ConversationPage, Map<string, ConversationResponse>>();
+
+function getPageIndex(page: ConversationPage): Map<string, ConversationResponse> {
+  let index = pageIndexes.get(page);
+  if (index === undefined) {
+    index = new Map(page.items.map((item) => [item.id, item]));
+    pageIndexes.set(page, index);
+  }
+  return index;
+}
+
 export function findConversation(
   list: ConversationList,
   conversationId: string,
 ): ConversationResponse | undefined {
-  const hasId = ({ id }: ConversationResponse) => id === conversationId;
-  return list.pages.find((page) => page.items.some(hasId))?.items.find(hasId);
+  return list.pages
+    .map(getPageIndex)
+    .find((index) => index.has(conversationId))
+    ?.get(conversationId);
 }
 
 function replaceRow(
@@ -38,7 +52,7 @@ function replaceRow(
   replacements: ConversationResponse[],
 ): ConversationPage[] {
   return pages.map((page) =>
-    page.items.includes(row)
+    getPageIndex(page).has(row.id)
       ? { ...page, items: page.items.flatMap((item) => (item === row ? replacements : item)) }
       : page,
   );

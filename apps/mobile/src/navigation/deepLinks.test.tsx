@@ -16,6 +16,8 @@ const routes: FakeRoutes = {
   "POST /auth/verify": { token: "token-1" },
 };
 
+jest.useFakeTimers();
+
 test("a link that launches the app opens its conversation", async () => {
   await renderSignedInApp({
     routes,

@@ -27,6 +27,8 @@ async function submitDeletion(typedName: string) {
   await pressButton("Delete everything");
 }
 
+jest.useFakeTimers();
+
 test("shows the account's email", async () => {
   await openAccount({ routes: { "GET /account": { email: "dara@example.com" } } });
 

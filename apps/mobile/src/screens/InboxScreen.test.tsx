@@ -40,6 +40,8 @@ async function selectRowAction(rowName: RegExp, actionName: string) {
   await fireEventAsync.press(screen.getByRole("button", { name: actionName }));
 }
 
+jest.useFakeTimers();
+
 test("a row gives the customer, unread count, snippet, channel and time", async () => {
   await renderInbox();
 

@@ -40,6 +40,8 @@ async function searchFor(text: string, items: SearchResult[], options?: RenderOp
   return result;
 }
 
+jest.useFakeTimers();
+
 test("sends the Khmer text without the spaces around it", async () => {
   const { api } = await searchFor(" ក្រមា ", [MESSAGE_RESULT]);
 

@@ -26,6 +26,8 @@ async function submitShopName(name: string) {
   await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
 }
 
+jest.useFakeTimers();
+
 test("creates the shop with the typed name, the currency and the language", async () => {
   const { api } = await renderShopSetup();
   await fireEventAsync.press(await screen.findByRole("radio", { name: "Riel (៛)" }));

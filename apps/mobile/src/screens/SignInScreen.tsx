@@ -11,7 +11,7 @@ import { ErrorBanner, useSession } from "../state";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
-  const { isExpired, language, setLanguage } = useSession();
+  const { endReason, language, setLanguage } = useSession();
   const requestCode = useRequestCode();
   const { control, handleSubmit } = useForm({
     defaultValues: { email: "" },
@@ -41,7 +41,12 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         </View>
       </Row>
       <Introduction message={t("auth.tagline")} title={t("auth.appName")} />
-      {isExpired && <Banner isRounded message={t("auth.sessionExpired")} tone="warning" />}
+      {endReason === "deleted" && (
+        <Banner isRounded message={t("account.deleted")} tone="success" />
+      )}
+      {endReason === "expired" && (
+        <Banner isRounded message={t("auth.sessionExpired")} tone="warning" />
+      )}
       <FormTextField
         autoCapitalize="none"
         autoComplete="email"

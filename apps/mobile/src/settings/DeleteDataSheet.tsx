@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, Sheet, showToast, TextField } from "../design";
+import { Banner, Button, Sheet, TextField } from "../design";
 import { useErrorMessage } from "../i18n";
 import { useOnlineMutation, useSession, useShop } from "../state";
 
@@ -19,10 +19,7 @@ export function DeleteDataSheet({ onClose }: DeleteDataSheetProps) {
     hasErrorToast: false,
     mutationFn: (shopName: string) => api.POST("/account/deletion", { body: { shopName } }),
     // Also runs if the server has closed the socket first, which unmounts this sheet.
-    async onSuccess() {
-      await signOut(shop.id);
-      showToast(t("account.deleted"));
-    },
+    onSuccess: () => signOut(shop.id, "deleted"),
   });
 
   return (

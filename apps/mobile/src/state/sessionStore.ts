@@ -18,7 +18,8 @@ const DATA_OWNER_KEY = "dataOwnerShopId";
 
 export interface Session {
   api: ApiClient;
-  isExpired: boolean;
+  /** Why the previous session ended, unless the seller signed out. */
+  endReason: "deleted" | "expired" | null;
   isNewShop: boolean;
   language: Language;
   queryClient: QueryClient;
@@ -33,7 +34,7 @@ export interface Session {
   setLanguage(language: Language): Promise<void>;
   signIn(token: string): Promise<void>;
   /** Ends the session and erases the cache, queue and files of `shopId` from the device. */
-  signOut(shopId?: string): Promise<void>;
+  signOut(shopId?: string, endReason?: "deleted"): Promise<void>;
   updateShop(shop: ShopResponse): Promise<void>;
 }
 
@@ -72,7 +73,7 @@ function createSessionStore(
       const api = createApiClient({ baseUrl: apiBaseUrl, fetch, onUnauthorized, token });
       return {
         api,
-        isExpired: false,
+        endReason: null,
         isNewShop: false,
         queryClient: createQueryClient(),
         shop: null,
@@ -81,9 +82,9 @@ function createSessionStore(
       };
     }
 
-    async function endSession({ isExpired }: { isExpired: boolean }) {
+    async function endSession(endReason: Session["endReason"]) {
       const { shopStorage } = get();
-      set({ ...createTokenState(null), isExpired });
+      set({ ...createTokenState(null), endReason });
       await shopStorage?.close();
       await secureStorage.removeItem(TOKEN_KEY);
       await keyValueStorage.removeItem(SHOP_KEY);
@@ -96,7 +97,7 @@ function createSessionStore(
       async expireSession() {
         const { shop, token } = get();
         if (token !== null) {
-          await endSession({ isExpired: true });
+          await endSession("expired");
         }
         if (shop !== null) {
           await eraseQueries(createShopStorage(keyValueStorage, shop.id));
@@ -121,12 +122,12 @@ function createSessionStore(
         await secureStorage.setItem(TOKEN_KEY, token);
         set(createTokenState(token));
       },
-      async signOut(shopId) {
+      async signOut(shopId, endReason) {
         // The phone is cleared even if the server cannot be told to revoke the token.
         get()
           .api.POST("/auth/sign-out")
           .catch(() => {});
-        await endSession({ isExpired: false });
+        await endSession(endReason ?? null);
         if (shopId !== undefined) {
           await eraseShopData(services, shopId);
           await keyValueStorage.removeItem(DATA_OWNER_KEY);

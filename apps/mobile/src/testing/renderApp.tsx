@@ -7,6 +7,8 @@ import { createEnvironment, createSignedInSession, type EnvironmentOptions } fro
 export async function renderApp(options?: EnvironmentOptions) {
   const environment = createEnvironment(options);
   const { unmountAsync } = await renderAsync(<App services={environment.services} />);
+  // The providers that mount with the session then load their own stored data.
+  await act(async () => {});
   return { ...environment, unmount: unmountAsync };
 }
 

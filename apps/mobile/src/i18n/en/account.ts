@@ -12,7 +12,6 @@ export const account = {
   shopName: "Shop name",
   shopNameRequired: "Enter your shop's name",
   shopNameTooLong: "Use at most {{maxLength}} characters",
-  shopSince: "Selling with Mouy since {{date}}",
   signOut: "Sign out",
   signOutMessage:
     "Your shop's data is removed from this phone. It comes back when you sign in again.",

@@ -14,7 +14,6 @@ export const account: typeof english = {
   shopName: "ឈ្មោះហាង",
   shopNameRequired: "សូមបញ្ចូលឈ្មោះហាង",
   shopNameTooLong: "ប្រើបានច្រើនបំផុត {{maxLength}} តួអក្សរ",
-  shopSince: "លក់ជាមួយម៉ូយតាំងពីថ្ងៃទី {{date}}",
   signOut: "ចាកចេញ",
   signOutMessage: "ទិន្នន័យហាងនឹងត្រូវដកចេញពីទូរសព្ទនេះ ហើយនឹងមានវិញនៅពេលអ្នកចូលម្តងទៀត។",
   signOutTitle: "ចាកចេញពីគណនី?",
