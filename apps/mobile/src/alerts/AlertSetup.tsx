@@ -1,6 +1,7 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
-import Circle from "lucide-react-native/icons/circle";
+import Bot from "lucide-react-native/icons/bot";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 
 import { Banner, Button, EmptyState, Icon, ListPanel, ListRow, Screen } from "../design";
@@ -37,7 +38,7 @@ export function AlertSetup({ botUsername, onLinkBot }: AlertSetupProps) {
           leading={
             <Icon
               color={botUsername ? "success" : "textMuted"}
-              icon={botUsername ? CircleCheck : Circle}
+              icon={botUsername ? CircleCheck : Bot}
             />
           }
           numberOfLines={0}
@@ -45,7 +46,7 @@ export function AlertSetup({ botUsername, onLinkBot }: AlertSetupProps) {
           title={t("alerts.botStep")}
         />
         <ListRow
-          leading={<Icon color="textMuted" icon={Circle} />}
+          leading={<Icon color="textMuted" icon={UserRound} />}
           numberOfLines={0}
           subtitle={t("alerts.pairStepHint")}
           title={t("alerts.pairStep")}

@@ -77,6 +77,14 @@ export function AiSettingsForm({ onSaved, settings }: AiSettingsFormProps) {
     >
       <Banner isRounded message={t("drafts.settings.privacy")} />
       <Panel>
+        <SwitchRow
+          description={t("drafts.settings.automaticHint", { max: maxAutomaticDraftsPerDay })}
+          label={t("drafts.settings.automatic")}
+          onValueChange={automaticDrafts.onChange}
+          value={automaticDrafts.value}
+        />
+      </Panel>
+      <Panel>
         <SegmentedControl
           label={t("drafts.settings.tone")}
           onChange={tone.onChange}
@@ -104,14 +112,6 @@ export function AiSettingsForm({ onSaved, settings }: AiSettingsFormProps) {
           multiline
           name="instructions"
           placeholder={t("drafts.settings.instructionsPlaceholder")}
-        />
-      </Panel>
-      <Panel>
-        <SwitchRow
-          description={t("drafts.settings.automaticHint", { max: maxAutomaticDraftsPerDay })}
-          label={t("drafts.settings.automatic")}
-          onValueChange={automaticDrafts.onChange}
-          value={automaticDrafts.value}
         />
       </Panel>
     </Screen>

@@ -47,7 +47,7 @@ test("names the unverified amounts", async () => {
 
   await renderDraftCard({ draft: createDraft({ unverifiedAmounts }) });
 
-  expect(await screen.findByText(/Check \$9\.00, 36,000៛ before you send/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Check \$9\.00 · 36,000៛ before you send/)).toBeOnTheScreen();
 });
 
 test("sends with one press even if an amount is unverified", async () => {
@@ -83,7 +83,7 @@ test("says when a newer customer message arrives", async () => {
 
   await socket.emitEvent({ data: createMessage({ sequence: 2 }), type: "message.new" });
 
-  expect(await screen.findByText("The customer wrote again after this draft.")).toBeOnTheScreen();
+  expect(await screen.findByText("A newer message has arrived.")).toBeOnTheScreen();
 });
 
 test("requests a new draft for the picked product", async () => {

@@ -41,7 +41,7 @@ test("sends the edited text as a message if another draft replaced it", async ()
   const { api, socket } = await renderDraftCard();
   await editDraft("For you, $10");
   await socket.emitEvent({ data: createDraft({ id: "draft-2" }), type: "draft.ready" });
-  await screen.findByText("The customer wrote again after this draft.");
+  await screen.findByText("A newer message has arrived.");
 
   await pressButton("Send");
 

@@ -18,7 +18,7 @@ export function DraftWarnings({ draft }: DraftWarningsProps) {
       {amounts.length > 0 && (
         <Banner
           isRounded
-          message={t("drafts.unverifiedAmounts", { amounts: amounts.join(", ") })}
+          message={t("drafts.unverifiedAmounts", { amounts: amounts.join(" · ") })}
           tone="warning"
         />
       )}

@@ -3,8 +3,8 @@ export const drafts = {
   editing: "Edit reply",
   failed: "Assistant unavailable, type a reply",
   generating: "Writing a reply…",
-  needsProduct: "The assistant can't see photos or hear voice.",
-  outdated: "The customer wrote again after this draft.",
+  needsProduct: "The assistant only reads text.",
+  outdated: "A newer message has arrived.",
   pickerTitle: "Which product is it about?",
   pickProduct: "Pick product",
   regenerate: "Write again",
@@ -13,7 +13,7 @@ export const drafts = {
   text: "Reply text",
   title: "Suggested reply",
   tooLong: "Too long. Use at most {{max}} characters.",
-  unverifiedAmounts: "Check {{amounts}} before you send. We couldn't match this to your prices.",
+  unverifiedAmounts: "Check {{amounts}} before you send. Not found in your prices.",
   settings: {
     automatic: "Prepare drafts automatically",
     automaticHint:
