@@ -1,5 +1,7 @@
 import pytest
 
+from dev.sample_media import 
+
 
 @pytest.fixture(autouse=True)
 def pair_seller(used_pairing_command):
@@ -46,7 +48,7 @@ async def test_messenger_message_raises_an_alert(bot, page, receive_message, sen
 
 async def test_photo_is_labelled_in_the_shop_language(client, bot, send_due_alerts):
     await client.patch("/shop", json={"language": "km"})
-    await bot.send_photo("1001", b"photo")
+    await bot.send_photo("1001", ())
 
     await send_due_alerts()
 

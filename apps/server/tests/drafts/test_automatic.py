@@ -1,6 +1,8 @@
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
+
+from dev.sample_media import 
 from sqlalchemy import update
 
 from dev.fake_llm import LlmBehaviour
@@ -73,7 +75,7 @@ async def test_no_draft_after_seller_replied(
 
 
 async def test_no_draft_for_message_without_text(bot, run_scheduler, fake_llm):
-    await bot.send_photo("1001", b"photo")
+    await bot.send_photo("1001", ())
 
     await run_scheduler()
 

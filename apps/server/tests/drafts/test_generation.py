@@ -3,12 +3,14 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from dev.sample_media import 
+
 from dev.fake_llm import LlmBehaviour
 
 
 @pytest.fixture
 async def photo_conversation(bot, find_conversation):
-    await bot.send_photo("1001", b"photo")
+    await bot.send_photo("1001", ())
     return await find_conversation(bot)
 
 

@@ -1,18 +1,23 @@
 """Maps English, Khmer and romanised terms to shared concepts."""
 
+import re
 import tomllib
 from collections import defaultdict
+from collections.abc import Iterable
 from importlib.resources import files
-
-import regex
 
 from mouy.core.search_key import build_search_key
 
 # A Khmer term must not start or end inside a syllable: ដប (bottle) is not in ដប់ (ten).
+# The enclosing lookahead lets matches overlap.
 TERM_PATTERN = (
-    r"(?<![a-z])(?<term>\L<latin_terms>)(?:e?s)?(?![a-z])"
-    r"|(?<!\u17d2)(?<term>\L<khmer_terms>)(?!\p{Mark})"
+    r"(?=(?<![a-z])({latin_terms})(?:e?s)?(?![a-z])"
+    r"|(?<!\u17d2)(?=[\u1780-\u17b3])({khmer_terms})(?![\u17b6-\u17d3]))"
 )
+
+
+def _join_longest_first(terms: Iterable[str]) -> str:
+    return "|".join(map(re.escape, sorted(terms, key=len, reverse=True)))
 
 
 class Glossary:
@@ -27,15 +32,19 @@ class Glossary:
         for term in khmer_terms:
             for length in range(1, len(term)):
                 self._concepts_by_term[term] |= self._concepts_by_term.get(term[:length], set())
-        self._pattern = regex.compile(
-            TERM_PATTERN,
-            latin_terms=[term for term in self._concepts_by_term if term.isascii()],
-            khmer_terms=khmer_terms,
+        self._pattern = re.compile(
+            TERM_PATTERN.format(
+                latin_terms=_join_longest_first(filter(str.isascii, self._concepts_by_term)),
+                khmer_terms=_join_longest_first(khmer_terms),
+            )
         )
 
     def find_concepts(self, search_key: str) -> set[str]:
-        terms = self._pattern.findall(search_key, overlapped=True)
-        return {concept for term in terms for concept in self._concepts_by_term[term]}
+        return {
+            concept
+            for latin_term, khmer_term in self._pattern.findall(search_key)
+            for concept in self._concepts_by_term[latin_term or khmer_term]
+        }
 
 
 _sections = tomllib.loads(files(__package__).joinpath("glossary.toml").read_text("utf-8"))
