@@ -39,24 +39,15 @@ async def list_top_products(
     session: AsyncSession, shop_id: UUID, start_time: datetime
 ) -> list[ProductSales]:
     """Rank by paid amount. A renamed product appears once, under its current name."""
-    # With a plain join, PostgreSQL scans the lines of every order instead of using the index.
-    order_sales = (
-        select(
-            OrderLine.product_id,
-            func.sum(OrderLine.qty).label("qty"),
-            func.sum(OrderLine.unit_price * OrderLine.qty).label("total"),
-        )
-        .where(OrderLine.order_id == Order.id)
-        .group_by(OrderLine.product_id)
-        .lateral()
-    )
-    total = func.sum(order_sales.c.total).label("total")
+    # OFFSET 0 keeps one index lookup per order. With a plain join, PostgreSQL scans all lines.
+    lines = select(OrderLine).where(OrderLine.order_id == Order.id).offset(0).lateral()
+    total = func.sum(lines.c.unit_price * lines.c.qty).label("total")
     ranking = (
-        select(order_sales.c.product_id, func.sum(order_sales.c.qty).label("qty"), total)
-        .join_from(Order, order_sales, true())
+        select(lines.c.product_id, func.sum(lines.c.qty).label("qty"), total)
+        .join_from(Order, lines, true())
         .where(Order.shop_id == shop_id, Order.paid_at >= start_time)
-        .group_by(order_sales.c.product_id)
-        .order_by(total.desc(), order_sales.c.product_id)
+        .group_by(lines.c.product_id)
+        .order_by(total.desc(), lines.c.product_id)
         .limit(TOP_PRODUCT_COUNT)
         .subquery()
     )
