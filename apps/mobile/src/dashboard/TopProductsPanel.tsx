@@ -15,11 +15,6 @@ export function TopProductsPanel({ products }: TopProductsPanelProps) {
   const { currency } = useShop();
   return (
     <Panel title={t("dashboard.topProducts")}>
-      {products.length === 0 && (
-        <Text color="textMuted" variant="secondary">
-          {t("dashboard.noSales")}
-        </Text>
-      )}
       {products.map((product, index) => (
         <Row accessible align="flex-start" gap="md" key={product.productId}>
           <Text color="textMuted" style={styles.rank} variant="label">

@@ -39,7 +39,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<"Dashboard">) {
         <>
           <ErrorBanner error={query.error} />
           <Column gap="xs">
-            <SalesPanel dashboard={dashboard} key={period} />
+            <SalesPanel dashboard={dashboard} />
             <Text align="right" color="textMuted" variant="caption">
               {t("dashboard.updatedAt", { time: formatDateTime(t, dashboard.generatedAt) })}
             </Text>
@@ -50,7 +50,9 @@ export function DashboardScreen({ navigation }: TabScreenProps<"Dashboard">) {
               navigation.navigate("Tabs", { params: { status }, screen: "Orders" })
             }
           />
-          <TopProductsPanel products={dashboard.topProducts} />
+          {dashboard.topProducts.length > 0 && (
+            <TopProductsPanel products={dashboard.topProducts} />
+          )}
           <ActivityPanel dashboard={dashboard} />
         </>
       )}

@@ -3,7 +3,7 @@ export const dashboard = {
   conversations: "Conversations",
   messagesReceived: "Messages received",
   nextDay: "Next day",
-  noSales: "Products appear here once their orders are marked paid.",
+  noSales: "A sale shows here once you mark its order paid.",
   orderCount_one: "{{count}} order",
   orderCount_other: "{{count}} orders",
   orders: "Orders made",

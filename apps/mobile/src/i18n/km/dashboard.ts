@@ -5,7 +5,7 @@ export const dashboard: typeof english = {
   conversations: "ការសន្ទនា",
   messagesReceived: "សារដែលបានទទួល",
   nextDay: "ថ្ងៃបន្ទាប់",
-  noSales: "ទំនិញនឹងបង្ហាញនៅទីនេះ ពេលការបញ្ជាទិញបានបង់ប្រាក់រួច។",
+  noSales: "ការលក់នឹងបង្ហាញនៅទីនេះ ពេលអ្នកកត់ថាការបញ្ជាទិញបានបង់ប្រាក់។",
   orderCount_one: "ការបញ្ជាទិញ {{count}}",
   orderCount_other: "ការបញ្ជាទិញ {{count}}",
   orders: "ការបញ្ជាទិញដែលបានបង្កើត",
