@@ -1,6 +1,6 @@
 import pytest
 
-from dev.sample_media import 
+from dev.sample_media import create_image
 
 
 @pytest.fixture(autouse=True)
@@ -48,7 +48,7 @@ async def test_messenger_message_raises_an_alert(bot, page, receive_message, sen
 
 async def test_photo_is_labelled_in_the_shop_language(client, bot, send_due_alerts):
     await client.patch("/shop", json={"language": "km"})
-    await bot.send_photo("1001", ())
+    await bot.send_photo("1001", create_image())
 
     await send_due_alerts()
 

@@ -1,11 +1,10 @@
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
-
-from dev.sample_media import 
 from sqlalchemy import update
 
 from dev.fake_llm import LlmBehaviour
+from dev.sample_media import create_image
 from mouy.core.transaction import begin_transaction
 from mouy.drafts.models import AiSettings
 
@@ -75,7 +74,7 @@ async def test_no_draft_after_seller_replied(
 
 
 async def test_no_draft_for_message_without_text(bot, run_scheduler, fake_llm):
-    await bot.send_photo("1001", ())
+    await bot.send_photo("1001", create_image())
 
     await run_scheduler()
 

@@ -3,14 +3,13 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.sample_media import 
-
 from dev.fake_llm import LlmBehaviour
+from dev.sample_media import create_image
 
 
 @pytest.fixture
 async def photo_conversation(bot, find_conversation):
-    await bot.send_photo("1001", ())
+    await bot.send_photo("1001", create_image())
     return await find_conversation(bot)
 
 
