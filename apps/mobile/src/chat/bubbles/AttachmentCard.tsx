@@ -1,6 +1,7 @@
+import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { createThemedStyles, Icon, radii, spacing, Text } from "../../design";
+import { createThemedStyles, Icon, radii, Row, spacing, Text } from "../../design";
 import type { ChatMessage } from "../chatMessage";
 import { BUBBLE_COLORS } from "./bubbleColors";
 import type { Attachment } from "./describeAttachment";
@@ -10,26 +11,36 @@ interface AttachmentCardProps {
   attachment: Attachment;
   direction: ChatMessage["direction"];
   onCopy: (text: string) => void;
+  /** Rendered opposite the subtitle. */
+  trailing: ReactNode;
 }
 
-export function AttachmentCard({ attachment, direction, onCopy }: AttachmentCardProps) {
+export function AttachmentCard({ attachment, direction, onCopy, trailing }: AttachmentCardProps) {
   const styles = useStyles();
   const openUrl = useOpenUrl();
   const { copyText, icon, subtitle, title, url } = attachment;
   const content = (
     <>
       <View style={styles.iconFrame}>
-        <Icon color={url ? "accent" : "textMuted"} icon={icon} />
+        <Icon color={url ? "accent" : "textMuted"} icon={icon} size={24} />
       </View>
       <View style={styles.body}>
         <Text color={BUBBLE_COLORS[direction].text} numberOfLines={2} variant="label">
           {title}
         </Text>
-        {!!subtitle && (
-          <Text color={BUBBLE_COLORS[direction].muted} numberOfLines={2} variant="caption">
-            {subtitle}
-          </Text>
-        )}
+        <Row align="flex-end" style={styles.details} wrap>
+          {!!subtitle && (
+            <Text
+              color={BUBBLE_COLORS[direction].muted}
+              numberOfLines={2}
+              style={styles.subtitle}
+              variant="caption"
+            >
+              {subtitle}
+            </Text>
+          )}
+          {trailing}
+        </Row>
       </View>
     </>
   );
@@ -50,19 +61,21 @@ export function AttachmentCard({ attachment, direction, onCopy }: AttachmentCard
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    body: { flexShrink: 1 },
+    body: { flex: 1 },
     card: {
       alignItems: "center",
       flexDirection: "row",
       gap: spacing.md,
-      paddingHorizontal: spacing.md,
-      paddingTop: spacing.md,
+      padding: spacing.sm,
+      paddingRight: spacing.md,
     },
+    details: { rowGap: 0 },
     iconFrame: {
       backgroundColor: colors.accentSoft,
       borderRadius: radii.pill,
       padding: spacing.md,
     },
     pressed: { opacity: 0.7 },
+    subtitle: { maxWidth: "100%" },
   }),
 );

@@ -29,8 +29,8 @@ export function Bubble({ messages, onQuotePress }: BubbleProps) {
   const isPhoto = isDisplayablePhoto(message);
   const singlePhotoSize = isPhoto && messages.length === 1 ? calculatePhotoSize(message) : null;
   const voiceUri = kind === "voice" ? mediaUrl : null;
-  const hasMedia = isPhoto || !!voiceUri;
-  const attachment = hasMedia ? null : describeAttachment(t, message);
+  const attachment = isPhoto || voiceUri ? null : describeAttachment(t, message);
+  const isPlainText = !isPhoto && !voiceUri && !attachment;
   // An album is sent in order, so its last photo has the state of the whole.
   const meta = <MessageMeta isOverPhoto={isPhoto && !text} message={messages.at(-1) ?? message} />;
 
@@ -47,7 +47,7 @@ export function Bubble({ messages, onQuotePress }: BubbleProps) {
       style={[
         styles.bubble,
         styles[direction],
-        hasMedia && { width: singlePhotoSize?.width ?? MEDIA_WIDTH },
+        !isPlainText && { width: singlePhotoSize?.width ?? MEDIA_WIDTH },
       ]}
       tabIndex={-1}
     >
@@ -78,13 +78,16 @@ export function Bubble({ messages, onQuotePress }: BubbleProps) {
         </View>
       )}
       {attachment && (
-        <AttachmentCard attachment={attachment} direction={direction} onCopy={copyText} />
+        <AttachmentCard
+          attachment={attachment}
+          direction={direction}
+          onCopy={copyText}
+          trailing={!text && meta}
+        />
       )}
-      {(!!text || !hasMedia) && (
-        <Row align="flex-end" style={[styles.footer, !text && styles.metaOnly]} wrap>
-          {!!text && (
-            <MessageText direction={direction} onCopy={() => copyText(text)} text={text} />
-          )}
+      {!!text && (
+        <Row align="flex-end" style={styles.footer} wrap>
+          <MessageText direction={direction} onCopy={() => copyText(text)} text={text} />
           {meta}
         </Row>
       )}
@@ -107,7 +110,6 @@ const useStyles = createThemedStyles((colors) =>
       borderColor: colors.border,
       borderWidth: 1,
     },
-    metaOnly: { paddingTop: 0 },
     out: { backgroundColor: colors.accent, borderBottomRightRadius: spacing.xs },
     photos: {
       backgroundColor: colors.background,

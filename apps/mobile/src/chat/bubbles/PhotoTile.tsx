@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import ImageIcon from "lucide-react-native/icons/image";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Image, Pressable, StyleSheet, View } from "react-native";
 
 import { createThemedStyles, Icon, spacing, Text, useTheme } from "../../design";
 import type { PhotoSize } from "../../native";
 import type { ChatMessage } from "../chatMessage";
+
+const RELOAD_DELAY_MS = 10_000;
 
 interface PhotoTileProps {
   message: ChatMessage;
@@ -21,6 +23,17 @@ export function PhotoTile({ message, size }: PhotoTileProps) {
   const { height, mediaUrl, thumbnailUrl, width } = message;
   // A sent photo keeps its local image until the server's thumbnail has loaded above it.
   const [initialUri] = useState(thumbnailUrl);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  // An Image loads only once, so a failed one is removed and mounted again later.
+  useEffect(() => {
+    if (failedUri === null) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setFailedUri(null), RELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [failedUri]);
 
   if (!mediaUrl) {
     return (
@@ -39,7 +52,9 @@ export function PhotoTile({ message, size }: PhotoTileProps) {
     uri: mediaUrl,
     width: width ?? size.width,
   };
-  const layerUris = new Set([initialUri ?? photo.thumbnailUri, photo.thumbnailUri]);
+  const layerUris = [...new Set([initialUri ?? photo.thumbnailUri, photo.thumbnailUri])].filter(
+    (uri) => uri !== failedUri,
+  );
   return (
     <Pressable
       aria-label={t("chat.openPhoto")}
@@ -47,9 +62,16 @@ export function PhotoTile({ message, size }: PhotoTileProps) {
       role="button"
       style={({ pressed }) => [styles.tile, size, pressed && styles.pressed]}
     >
-      <Icon color="textMuted" icon={ImageIcon} size={28} />
-      {[...layerUris].map((uri) => (
-        <Image key={uri} resizeMethod="resize" source={{ uri }} style={StyleSheet.absoluteFill} />
+      {!isLoaded && <Icon color="textMuted" icon={ImageIcon} size={28} />}
+      {layerUris.map((uri) => (
+        <Image
+          key={uri}
+          onError={() => setFailedUri(uri)}
+          onLoad={() => setIsLoaded(true)}
+          resizeMethod="resize"
+          source={{ uri }}
+          style={StyleSheet.absoluteFill}
+        />
       ))}
     </Pressable>
   );

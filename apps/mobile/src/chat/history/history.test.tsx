@@ -5,6 +5,7 @@ import {
   createConversationPage,
   createFakeAppState,
   createFakeNetwork,
+  failConnection,
   type FakeRequest,
 } from "../../testing";
 import { createMessage, createMessagePage, LIST_ROUTE, renderConversation } from "../testing";
@@ -119,5 +120,22 @@ test("marks nothing as read while the app is in the background", async () => {
     services: { appState: createFakeAppState({ isForeground: false }) },
   });
 
+  expect(api.getRequests(READ_ROUTE)).toEqual([]);
+});
+
+test("marks nothing as read while saved messages may have a gap", async () => {
+  const { services, unmount } = await renderConversation();
+  await act(async () => services.appState.setForeground(false));
+  await unmount();
+  const { api, socket } = await renderConversation({
+    conversation: { unreadCount: 5, version: 2 },
+    routes: { [LIST_ROUTE]: failConnection },
+    services: { ...services, appState: createFakeAppState() },
+  });
+  await screen.findByText("Some messages couldn't be loaded.");
+
+  await socket.emitEvent({ data: FOLLOW_UP, type: "message.new" });
+
+  await screen.findByText("And in red?");
   expect(api.getRequests(READ_ROUTE)).toEqual([]);
 });

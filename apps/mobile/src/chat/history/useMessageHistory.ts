@@ -1,7 +1,6 @@
 import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
-import { isTransientError } from "../../api";
 import { useApi, useCatchUp } from "../../state";
 import { catchUpHistory, createHistoryOptions, dropOlderPages } from "./historyCache";
 
@@ -15,10 +14,14 @@ export function useMessageHistory(conversationId: string) {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     ...createHistoryOptions(api, conversationId),
-    refetchInterval: ({ state }) => isTransientError(state.error) && ERROR_REFETCH_INTERVAL_MS,
+    // A failed fetch invalidates the query. Unlike the error, that survives a merged event.
+    refetchInterval: ({ state }) => state.isInvalidated && ERROR_REFETCH_INTERVAL_MS,
+    refetchOnMount: "always",
     // Both events reopen the socket, and the catch-up then fetches only the changes.
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
+    // `isStale` then means that the history may have a gap.
+    staleTime: Infinity,
   });
   useCatchUp(() => catchUpHistory(queryClient, api, conversationId));
   useEffect(() => () => dropOlderPages(queryClient, conversationId), [conversationId, queryClient]);

@@ -33,7 +33,7 @@ export function MessageList({ conversation, initialMessageId }: MessageListProps
   useReadReceipt(conversation.id, conversation.unreadCount > 0, query);
 
   // Fetching the next page would cancel a pending refetch, or hide a failed one.
-  const canLoadOlder = query.hasNextPage && query.fetchStatus === "idle" && !query.isError;
+  const canLoadOlder = query.hasNextPage && query.fetchStatus === "idle" && !query.isStale;
   const loadOlderMessages = canLoadOlder ? query.fetchNextPage : undefined;
   const jump = useMessageJump({ initialMessageId, listRef, loadOlderMessages, rows });
 

@@ -11,7 +11,7 @@ export function useReadReceipt(conversationId: string, hasUnread: boolean, query
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   // Until its refetch succeeds, a cached history can lack some of the unread messages.
-  const isCurrent = query.fetchStatus === "idle" && !query.isRefetchError;
+  const isCurrent = query.fetchStatus === "idle" && !query.isStale;
   const shouldMarkRead = hasUnread && isCurrent && isFocused && isForeground;
   const newestMessageId = query.data?.pages[0]?.items[0]?.id;
 

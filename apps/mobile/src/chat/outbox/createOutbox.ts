@@ -103,7 +103,9 @@ export function createOutbox({ api, files, onAccepted, shopId, storage }: Outbox
       file: message.file && { ...message.file, ...(await files.persistFile(shopId, message.file)) },
       id: createUuid(),
     };
-    store.setState(({ entries }) => ({ entries: [...entries, entry] }));
+    const write = store.setState(({ entries }) => ({ entries: [...entries, entry] }));
+    // The entry is stored before its request starts, but a full disk does not prevent sending.
+    await Promise.allSettled([write]);
     void sendWaitingEntries(conversationId);
   }
 

@@ -63,7 +63,9 @@ export const chat = {
   statuses: { failed: "Failed", sending: "Sending", sent: "Sent" },
   textTooLong: "Too long to send: {{length}} of {{limit}} characters.",
   unsent: "This message was unsent",
-  unsupportedHint: "Mouy can't show this type",
+  unsentBanner: "A reply of yours wasn't sent.",
+  unsupportedHint: "Can't be shown",
+  view: "View",
   windowClosed:
     "Messenger only allows replies within 24 hours of the customer's last message. You can reply when they write again.",
   windowClosing: "{{duration}} left to reply",

@@ -65,7 +65,9 @@ export const chat: typeof english = {
   statuses: { failed: "ផ្ញើបរាជ័យ", sending: "កំពុងផ្ញើ", sent: "បានផ្ញើ" },
   textTooLong: "សារវែងពេក៖ {{length}} តួអក្សរ លើសកំណត់ {{limit}}។",
   unsent: "សារនេះត្រូវបានដកវិញ",
-  unsupportedHint: "Mouy មិនអាចបង្ហាញបានទេ",
+  unsentBanner: "មានសារឆ្លើយតបមិនទាន់បានផ្ញើ។",
+  unsupportedHint: "មិនអាចបង្ហាញបានទេ",
+  view: "មើល",
   windowClosed:
     "Messenger អនុញ្ញាតឱ្យឆ្លើយតបតែក្នុង 24 ម៉ោង ក្រោយសារចុងក្រោយរបស់អតិថិជន។ អ្នកអាចឆ្លើយបាន ពេលគាត់ផ្ញើសារមកម្តងទៀត។",
   windowClosing: "នៅសល់ {{duration}} ដើម្បីឆ្លើយតប",
