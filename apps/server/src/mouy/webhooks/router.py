@@ -1,47 +1,38 @@
 """A provider redelivers an event until it receives a 2xx, which here follows the commit."""
 
+from functools import cache, partial
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, FastAPI, Request, Response
 from fastapi.responses import PlainTextResponse
 
-from mouy.conversations.inbound.channels import find_active_channel, list_active_channels
-from mouy.core.dependencies import Context
-from mouy.core.errors import NotFoundError
-from mouy.core.transaction import begin_transaction
-from mouy.providers import messenger, telegram
+from mouy.core.dependencies import Context, get_context
+from mouy.providers import messenger
+from mouy.webhooks import service
+from mouy.webhooks.batching import Batcher
 from mouy.webhooks.errors import WebhookForbiddenError
-from mouy.webhooks.service import store_events
+from mouy.webhooks.service import EventsByPageId, TelegramWebhook
 
 router = APIRouter(tags=["webhooks"])
 
 
 @router.post("/webhooks/telegram/{channel_id}", response_class=Response)
-async def receive_telegram_update(channel_id: UUID, request: Request, context: Context) -> Response:
-    body = await request.body()
+async def receive_telegram_update(channel_id: UUID, request: Request) -> Response:
     secret_token = request.headers.get("X-Telegram-Bot-Api-Secret-Token", "")
-    async with begin_transaction(context) as session:
-        channel = await find_active_channel(session, channel_id)
-        if channel is None:
-            raise NotFoundError(f"Telegram channel {channel_id} does not exist")
-        if not telegram.verify_secret_token(secret_token, channel.webhook_secret_hash):
-            raise WebhookForbiddenError("X-Telegram-Bot-Api-Secret-Token is missing or wrong")
-        await store_events(session, context.settings, channel, telegram.parse_update(body))
+    webhook = TelegramWebhook(channel_id, secret_token, await request.body())
+    await _get_telegram_batcher(request.app).submit_item(webhook)
     # Telegram executes a `method` in the response body, so the body is empty.
     return Response()
 
 
 @router.post("/webhooks/messenger", response_class=Response)
-async def receive_messenger_events(request: Request, context: Context) -> Response:
+async def receive_messenger_events(request: Request) -> Response:
+    settings = (await get_context(request)).settings
     body = await request.body()
     signature = request.headers.get("X-Hub-Signature-256", "")
-    if not messenger.verify_signature(context.settings, body, signature):
+    if not messenger.verify_signature(settings, body, signature):
         raise WebhookForbiddenError("X-Hub-Signature-256 is missing or wrong")
-    events_by_page_id = messenger.parse_webhook(context.settings, body)
-    async with begin_transaction(context) as session:
-        for channel in await list_active_channels(session, "messenger", events_by_page_id):
-            events = events_by_page_id[channel.external_id]
-            await store_events(session, context.settings, channel, events)
+    await _get_messenger_batcher(request.app).submit_item(messenger.parse_webhook(settings, body))
     return Response()
 
 
@@ -52,3 +43,13 @@ async def verify_messenger_subscription(request: Request, context: Context) -> s
     if not messenger.verify_subscription(context.settings, mode, verify_token):
         raise WebhookForbiddenError("hub.mode or hub.verify_token is wrong")
     return query.get("hub.challenge", "")
+
+
+@cache
+def _get_telegram_batcher(app: FastAPI) -> Batcher[TelegramWebhook]:
+    return Batcher(partial(service.store_telegram_webhooks, app.state.context))
+
+
+@cache
+def _get_messenger_batcher(app: FastAPI) -> Batcher[EventsByPageId]:
+    return Batcher(partial(service.store_messenger_webhooks, app.state.context))

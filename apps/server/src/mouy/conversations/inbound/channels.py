@@ -1,6 +1,6 @@
 """Lookup of the channel that a webhook addresses. An unlinked channel is not found."""
 
-from collections.abc import Collection
+from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
@@ -19,24 +19,23 @@ class InboundChannel(NamedTuple):
     webhook_secret_hash: str | None
 
 
-SELECT_ACTIVE_CHANNELS = select(*[channels.c[name] for name in InboundChannel._fields]).where(
-    channels.c.status != "disconnected"
+# Ordered, so that concurrent transactions lock conversations in the same order.
+SELECT_ACTIVE_CHANNELS = (
+    select(*[channels.c[name] for name in InboundChannel._fields])
+    .where(channels.c.status != "disconnected")
+    .order_by(channels.c.id)
 )
-SELECT_BY_ID = SELECT_ACTIVE_CHANNELS.where(channels.c.id == bindparam("id"))
-SELECT_BY_EXTERNAL_IDS = SELECT_ACTIVE_CHANNELS.where(
-    channels.c.type == bindparam("type"),
-    channels.c.external_id == any_(bindparam("external_ids")),
-).order_by(channels.c.external_id)
+SELECT_BY_IDS = SELECT_ACTIVE_CHANNELS.where(channels.c.id == any_(bindparam("ids")))
+SELECT_BY_PAGE_IDS = SELECT_ACTIVE_CHANNELS.where(
+    channels.c.type == "messenger", channels.c.external_id == any_(bindparam("page_ids"))
+)
 
 
-async def find_active_channel(session: AsyncSession, channel_id: UUID) -> InboundChannel | None:
-    row = (await session.execute(SELECT_BY_ID, {"id": channel_id})).first()
-    return InboundChannel(*row) if row else None
+async def list_active_channels(session: AsyncSession, ids: Iterable[UUID]) -> list[InboundChannel]:
+    rows = await session.execute(SELECT_BY_IDS, {"ids": list(ids)})
+    return [InboundChannel(*row) for row in rows]
 
 
-async def list_active_channels(
-    session: AsyncSession, channel_type: ChannelType, external_ids: Collection[str]
-) -> list[InboundChannel]:
-    parameters = {"type": channel_type, "external_ids": list(external_ids)}
-    rows = await session.execute(SELECT_BY_EXTERNAL_IDS, parameters)
+async def list_active_pages(session: AsyncSession, page_ids: Iterable[str]) -> list[InboundChannel]:
+    rows = await session.execute(SELECT_BY_PAGE_IDS, {"page_ids": list(page_ids)})
     return [InboundChannel(*row) for row in rows]

@@ -11,7 +11,7 @@ from mouy.channels.models import Channel
 from mouy.channels.service import get_provider, mark_channel_error
 from mouy.conversations.changes import refresh_last_message
 from mouy.conversations.due_rows import process_due_rows
-from mouy.conversations.inbound.channels import InboundChannel, find_active_channel
+from mouy.conversations.inbound.channels import InboundChannel, list_active_channels
 from mouy.conversations.inbound.lookups import match_conversation
 from mouy.conversations.inbound.messages import (
     add_message_parts,
@@ -29,6 +29,7 @@ from mouy.customers.models import Customer
 from mouy.customers.service import replace_placeholder_name
 from mouy.providers.errors import BrokenChannelError, ProviderError, RetryableError
 from mouy.providers.events import NewMessage
+from mouy.providers.protocol import HistoryPage
 
 RETRY_DELAY = timedelta(minutes=1)
 MAX_SEND_DURATION = timedelta(minutes=2)
@@ -48,26 +49,32 @@ async def _import_page(context: AppContext, channel: Channel) -> None:
         await _record_failure(context, channel, error)
         return
 
-    messages = sorted(page.messages, key=lambda event: (event.external_user_id, event.sent_at))
     async with begin_transaction(context) as session:
-        active_channel = await find_active_channel(session, channel.id)
-        if active_channel is None:
-            return
         due_at = get_current_time() if page.next_cursor else None
         await _save_progress(session, channel, page.next_cursor, due_at)
-        for (_, is_unread), events in groupby(
-            messages, key=lambda event: (event.external_user_id, _is_unread(channel, event))
-        ):
-            if is_unread:
-                for event in events:
-                    await store_customer_message(session, context.settings, active_channel, event)
-            else:
-                await _import_messages(session, context.settings, active_channel, list(events))
+        for active_channel in await list_active_channels(session, [channel.id]):
+            await _store_page(session, context.settings, active_channel, page, channel.linked_at)
 
 
-def _is_unread(channel: Channel, event: NewMessage) -> bool:
-    """A customer's message from after the link is one whose webhook is late or was lost."""
-    return event.direction == "in" and event.sent_at > channel.linked_at
+async def _store_page(
+    session: AsyncSession,
+    settings: Settings,
+    channel: InboundChannel,
+    page: HistoryPage,
+    linked_at: datetime,
+) -> None:
+    def get_group_key(event: NewMessage) -> tuple[str, bool]:
+        # A customer's message from after the link is one whose webhook is late or was lost.
+        is_unread = event.direction == "in" and event.sent_at > linked_at
+        return event.external_user_id, is_unread
+
+    messages = sorted(page.messages, key=lambda event: (event.external_user_id, event.sent_at))
+    for (_, is_unread), events in groupby(messages, get_group_key):
+        if is_unread:
+            for event in events:
+                await store_customer_message(session, settings, channel, event)
+        else:
+            await _import_messages(session, settings, channel, list(events))
 
 
 async def _import_messages(

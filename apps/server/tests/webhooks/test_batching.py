@@ -1,0 +1,54 @@
+import asyncio
+
+import pytest
+
+from mouy.webhooks.batching import Batcher
+
+
+@pytest.fixture
+def processed_batches():
+    return []
+
+
+@pytest.fixture
+def batcher(processed_batches):
+    async def parse_numbers(texts):
+        processed_batches.append([int(text) for text in texts])
+
+    return Batcher(parse_numbers)
+
+
+async def test_concurrent_items_share_a_batch(batcher, processed_batches):
+    await asyncio.gather(*map(batcher.submit_item, "123"))
+
+    assert processed_batches == [[1, 2, 3]]
+
+
+async def test_batch_size_is_limited(batcher, processed_batches):
+    await asyncio.gather(*map(batcher.submit_item, "1" * 220))
+
+    assert [len(batch) for batch in processed_batches] == [50, 50, 50, 50, 20]
+
+
+async def test_error_reaches_only_the_item_that_caused_it(batcher):
+    results = await asyncio.gather(*map(batcher.submit_item, "1x3"), return_exceptions=True)
+
+    assert [isinstance(result, ValueError) for result in results] == [False, True, False]
+
+
+async def test_other_items_of_a_failed_batch_are_processed(batcher, processed_batches):
+    await asyncio.gather(*map(batcher.submit_item, "1x3"), return_exceptions=True)
+
+    assert processed_batches == [[1], [3]]
+
+
+async def test_each_update_of_a_batch_needs_the_secret(bot, anonymous_client, list_conversations):
+    genuine = bot.build_webhook_request(bot.build_update("1001", {"text": "With the secret"}))
+    unauthenticated_update = bot.build_update("1002", {"text": "Without the secret"})
+
+    await asyncio.gather(
+        anonymous_client.send(genuine),
+        anonymous_client.post(bot.webhook.url, json=unauthenticated_update),
+    )
+
+    assert [item["lastSnippet"] for item in await list_conversations()] == ["With the secret"]
