@@ -44,6 +44,7 @@ async def test_unlinked_conversation_needs_no_reply(client, conversation, list_c
     await client.delete(f"/channels/{conversation['channelId']}")
 
     assert await list_conversations(filter="needs_reply") == []
+    assert (await list_conversations())[0]["needsReply"] is False
 
 
 async def test_unlinked_conversation_stays_readable(client, conversation, get_last_message):

@@ -107,6 +107,7 @@ class Message(SearchableRow):
             name="uq_messages_external_id",
         ),
         Index(None, "conversation_id", "created_at", "sequence"),
+        Index(None, "conversation_id", "updated_at"),
         # The included columns let the dashboard count messages from the index alone.
         Index(
             None, "shop_id", "created_at", "id", postgresql_include=["direction", "conversation_id"]

@@ -17,7 +17,7 @@ def build_snippet(text: str | None) -> str:
 
 
 def build_conversation_response(settings: Settings, row: InboxRow) -> ConversationResponse:
-    return ConversationResponse(
+    response = ConversationResponse(
         **row._asdict(),
         customer=CustomerSummary(
             id=row.customer_id,
@@ -28,6 +28,9 @@ def build_conversation_response(settings: Settings, row: InboxRow) -> Conversati
         reply_window_ends_at=calculate_reply_window_end(row),
         max_text_length=CHANNEL_LIMITS[row.channel_type].max_text_length,
     )
+    if response.channel_status == "disconnected":
+        response.needs_reply = False
+    return response
 
 
 def build_message_response(settings: Settings, message: Message) -> MessageResponse:

@@ -6,7 +6,8 @@ from string import ascii_lowercase, digits
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import FromClause, Index, select, tuple_
+from sqlalchemy import ColumnElement, FromClause, Index, any_, select, true, tuple_
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column, raiseload
 
@@ -88,12 +89,17 @@ async def search_rows(
     matches = await load_matches(recent_rows.subquery())
     if len(matches) == limit:
         return matches
-    indexed_rows = candidates.where(
-        *[
-            model.search_signature.contains(build_search_signature(term))
-            for term in terms
-            if len(term) >= TRIGRAM_LENGTH
-        ]
-    )
+    indexed_rows = candidates.where(*[_match_signature(model, term) for term in terms])
     # OFFSET 0 keeps the planner from merging the subquery and scanning in time order instead.
     return await load_matches(indexed_rows.offset(0).subquery())
+
+
+def _match_signature(model: type[SearchableRow], term: str) -> ColumnElement[bool]:
+    signature = build_search_signature(term)
+    if len(signature) >= TRIGRAM_LENGTH:
+        return model.search_signature.contains(signature)
+    if len(signature) == 1:
+        return true()
+    # Two characters make a trigram with each possible next one, and with the end of the text.
+    patterns = [f"%{signature}{character}%" for character in SIGNATURE_ALPHABET]
+    return model.search_signature.like(any_(array([*patterns, f"%{signature}"])))

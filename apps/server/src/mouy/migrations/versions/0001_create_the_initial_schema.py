@@ -732,6 +732,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_messages_conversation_id_updated_at"),
+        "messages",
+        ["conversation_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_messages_download_due_at"),
         "messages",
         ["download_due_at"],
