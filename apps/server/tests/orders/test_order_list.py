@@ -1,5 +1,10 @@
 import asyncio
 
+from sqlalchemy import delete
+
+from mouy.core.transaction import begin_transaction
+from mouy.customers.models import Customer
+
 
 def get_numbers(response):
     return [order["number"] for order in response.json()["items"]]
@@ -34,6 +39,15 @@ async def test_new_order_does_not_shift_the_next_page(client, create_product, cr
     await create_order()
 
     assert get_numbers(await client.get("/orders", params={"cursor": cursor})) == [2, 1]
+
+
+async def test_order_outlives_its_erased_customer(context, client, create_order, conversation):
+    await create_order(source="chat", customerId=conversation["customerId"])
+
+    async with begin_transaction(context) as session:
+        await session.execute(delete(Customer))
+
+    assert get_numbers(await client.get("/orders")) == [1]
 
 
 async def test_another_shop_sees_no_orders(other_client, create_order):

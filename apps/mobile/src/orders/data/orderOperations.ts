@@ -63,16 +63,19 @@ export function buildCreateOperation(t: TFunction, order: Order): OperationInput
   };
 }
 
-/** Sends the fields that differ from `previousOrder`, or every field without it. */
+/** Sends the fields that differ from `previousOrder`, or all without it. Null if none differs. */
 export function buildUpdateOperation(
   t: TFunction,
   order: Order,
   previousOrder?: Order,
-): OperationInput {
+): OperationInput | null {
   const previous: Record<string, unknown> = previousOrder ? getEditableFields(previousOrder) : {};
   const changes = Object.entries(getEditableFields(order)).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(previous[name]),
   );
+  if (changes.length === 0) {
+    return null;
+  }
   return {
     ...getWriteProperties(order),
     metadata: { order } satisfies OrderMetadata,

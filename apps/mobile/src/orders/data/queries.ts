@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
@@ -33,7 +34,12 @@ export function createListOptions(api: ApiClient, filter: OrderFilter) {
 
 /** The loaded orders that match `filter`, newest first, with queued operations applied. */
 function useOrders(filter: OrderFilter, enabled = true) {
-  const query = useInfiniteQuery({ ...createListOptions(useApi(), filter), enabled });
+  const query = useInfiniteQuery({
+    ...createListOptions(useApi(), filter),
+    enabled,
+    // Returning to the screen refetches a stale list, which another phone may have changed.
+    subscribed: useIsFocused(),
+  });
   const operations = useQueuedOperations();
   const orders = useMemo(
     () =>

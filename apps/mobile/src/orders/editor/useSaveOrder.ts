@@ -31,7 +31,10 @@ export function useSaveOrder(initialOrder: Order, isNew: boolean) {
       const editedOrder = applyFields(initialOrder, fields, currency);
       const order = isNew ? applyInitialStatus(editedOrder, fields.isPaid) : editedOrder;
       const replacedIds = blockedWrites.map(({ id }) => id);
-      await queue.enqueueOperations([buildOperation(order)], replacedIds);
+      const operation = buildOperation(order);
+      if (operation) {
+        await queue.enqueueOperations([operation], replacedIds);
+      }
       return order;
     },
     onError: () => showToast(t("sync.storageFailed"), "danger"),
