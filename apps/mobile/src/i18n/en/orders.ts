@@ -50,8 +50,8 @@ export const orders = {
     decreaseQuantity: "One less {{name}}",
     removeLine: "Remove {{name}}",
     unitPrice: "Price of {{name}}",
-    quantityLabel: "Quantity",
-    unitPriceLabel: "Price each",
+    quantityHint: "Quantity",
+    unitPriceHint: "Price each",
     noteHint: "Shown in the courier note, not to the customer.",
     includesDelivery: "Includes {{fee}} delivery",
     saleRecorded: "Sale recorded",
@@ -60,7 +60,6 @@ export const orders = {
     isPaidHint: "Saves the sale as paid and reduces stock. It can't be changed afterwards.",
     linesRequired: "Add at least one product.",
     tooManyLines: "An order can have up to {{maximum}} lines.",
-    invalidQuantity: "Enter a quantity from 1 to {{maximum}}.",
     invalidFields: "Check the fields marked in red.",
   },
   stock: {

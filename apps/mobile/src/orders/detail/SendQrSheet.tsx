@@ -9,7 +9,7 @@ import { formatKhqrCaption, useCreateOrderKhqr, useKhqrCurrencies } from "../../
 import type { ConversationResponse, OrderKhqrResponse } from "../../protocol";
 import { useShop } from "../../state";
 import type { Order } from "../order";
-import { splitMessage } from "./orderTexts";
+import { formatSummary, splitMessage } from "./orderTexts";
 
 interface SendQrSheetProps {
   conversation: ConversationResponse;
@@ -17,7 +17,6 @@ interface SendQrSheetProps {
   onClose: () => void;
   onSent: () => void;
   order: Order;
-  summary: string;
 }
 
 /** Sends nothing unless the QR image is created while the sheet is still open. */
@@ -27,7 +26,6 @@ export function SendQrSheet({
   onClose,
   onSent,
   order,
-  summary,
 }: SendQrSheetProps) {
   const { i18n, t } = useTranslation();
   const shop = useShop();
@@ -35,6 +33,13 @@ export function SendQrSheet({
   const [currency, setCurrency] = useState(defaultCurrency);
   const createKhqr = useCreateOrderKhqr();
   const sendMessage = useSendMessage(conversation.id);
+  const translateForCustomer = i18n.getFixedT(shop.language);
+  // Paying by QR is a bank transfer, so "Payment: Cash" above it would contradict it.
+  const summary = formatSummary(
+    translateForCustomer,
+    { ...order, paymentMethod: "bank_transfer" },
+    shop,
+  );
 
   function formatTotal(qrCurrency: Currency): string {
     return qrCurrency !== shop.currency && order.exchangeRate !== null
@@ -44,7 +49,7 @@ export function SendQrSheet({
 
   function sendMessages(khqr: OrderKhqrResponse) {
     const texts = splitMessage(summary, conversation.maxTextLength);
-    const caption = formatKhqrCaption(khqr, i18n.getFixedT(shop.language));
+    const caption = formatKhqrCaption(khqr, translateForCustomer);
     const textMessages = texts.map((text) => ({ kind: "text" as const, text }));
     void sendMessage(...textMessages, { kind: "image", media: khqr, text: caption });
     onSent();

@@ -29,10 +29,9 @@ export function SummaryActions({ conversation, onOpenChat, order }: SummaryActio
   // The summary needs the order's number, and the server builds the QR from its own total.
   const isQueued = useQueuedOperations().some(({ entityId }) => entityId === order.id);
   const isPayable = isOpenOrder(order) && Number(order.total) > 0;
-  const summary = formatSummary(i18n.getFixedT(shop.language), order, shop);
 
   function composeSummary() {
-    appendText(summary);
+    appendText(formatSummary(i18n.getFixedT(shop.language), order, shop));
     onOpenChat();
   }
 
@@ -71,7 +70,6 @@ export function SummaryActions({ conversation, onOpenChat, order }: SummaryActio
           onClose={() => setIsSheetVisible(false)}
           onSent={finishSending}
           order={order}
-          summary={summary}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Row } from "../../design";
+import { spacing } from "../../design";
 
 interface ChipGroupProps {
   children: ReactNode;
@@ -11,13 +11,13 @@ interface ChipGroupProps {
 
 export function ChipGroup({ children, label }: ChipGroupProps) {
   return (
-    <Row aria-label={label} role="radiogroup" style={styles.group} wrap>
+    <View aria-label={label} role="radiogroup" style={styles.group}>
       {children}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // A chip's touch target already separates the rows.
-  group: { rowGap: 0 },
+  group: { columnGap: spacing.sm, flexDirection: "row", flexWrap: "wrap" },
 });

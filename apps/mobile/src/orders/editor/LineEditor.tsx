@@ -34,7 +34,7 @@ export function LineEditor({ index, onChangeOptions, onRemove, onStep, product }
     <Column gap="xs">
       <Row>
         <Column flex={1}>
-          <Text>{name}</Text>
+          <Text variant="title">{name}</Text>
           {stock !== null && stock > 0 && stock < line.qty ? (
             <Text color="warning" variant="caption" weight="semibold">
               {t("orders.stock.insufficient", { stock })}
@@ -66,10 +66,11 @@ export function LineEditor({ index, onChangeOptions, onRemove, onStep, product }
       <Row align="flex-start" gap="md">
         <QuantityField index={index} onStep={onStep} productName={name} qty={line.qty} />
         <FormAmountField
-          aria-label={t("orders.editor.unitPrice", { name })}
           containerStyle={styles.priceField}
           control={control}
-          label={t("orders.editor.unitPriceLabel")}
+          hint={t("orders.editor.unitPriceHint")}
+          isLabelHidden
+          label={t("orders.editor.unitPrice", { name })}
           name={`lines.${index}.unitPrice`}
           selectTextOnFocus
         />

@@ -19,11 +19,12 @@ export function QuantityField({ index, onStep, productName: name, qty }: Quantit
   const { control } = useFormContext<OrderFormValues>();
   return (
     <FormTextField
-      aria-label={t("orders.editor.quantity", { name })}
       containerStyle={styles.field}
       control={control}
       keyboardType="number-pad"
-      label={t("orders.editor.quantityLabel")}
+      hint={t("orders.editor.quantityHint")}
+      isLabelHidden
+      label={t("orders.editor.quantity", { name })}
       leading={
         <IconButton
           disabled={qty <= 1}

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { EmptyState, Separator } from "../../design";
 import { getPaginationProps, QueryFallback, usePullToRefresh } from "../../state";
@@ -27,6 +28,7 @@ export function OrderList({ onSelect, status }: OrderListProps) {
     <FlashList
       {...usePullToRefresh(query.refetch)}
       {...getPaginationProps(query)}
+      contentContainerStyle={styles.content}
       data={orders}
       ItemSeparatorComponent={Separator}
       keyExtractor={(order) => order.id}
@@ -37,3 +39,7 @@ export function OrderList({ onSelect, status }: OrderListProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
