@@ -14,7 +14,7 @@ import {
   useReplyLock,
 } from "../chat";
 import { CustomerSheet } from "../customers";
-import { ChipBar, Screen, Separator } from "../design";
+import { Screen, Separator } from "../design";
 import { DraftButton, DraftCard } from "../drafts";
 import { useConversation } from "../inbox";
 import type { ScreenProps } from "../navigation";
@@ -58,14 +58,11 @@ function LoadedConversation({ conversation, initialMessageId }: LoadedConversati
       </View>
       <ReplyNotice conversation={conversation} lock={lock} />
       {lock === null && !isEditingDraft && (
-        <>
-          <ChipBar>
-            <DraftButton conversation={conversation} />
-            <SavedReplyButton conversationId={conversation.id} />
-            <SendProductButton conversationId={conversation.id} />
-          </ChipBar>
-          <Composer conversation={conversation} />
-        </>
+        <Composer conversation={conversation}>
+          <DraftButton conversation={conversation} />
+          <SavedReplyButton conversationId={conversation.id} />
+          <SendProductButton conversationId={conversation.id} />
+        </Composer>
       )}
       <CustomerSheet
         conversation={conversation}

@@ -1,11 +1,12 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import {
   Banner,
+  ChipBar,
   createThemedStyles,
   IconButton,
   radii,
@@ -29,10 +30,12 @@ const MAX_VISIBLE_LINE_COUNT = 4;
 const INPUT_PADDING = 10;
 
 interface ComposerProps {
+  /** The chips above the input. */
+  children: ReactNode;
   conversation: ConversationResponse;
 }
 
-export function Composer({ conversation: { id, maxTextLength } }: ComposerProps) {
+export function Composer({ children, conversation: { id, maxTextLength } }: ComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -67,6 +70,7 @@ export function Composer({ conversation: { id, maxTextLength } }: ComposerProps)
       {hasRecordButton && recorder.isMicrophoneDenied && (
         <PermissionBanner permission="microphone" />
       )}
+      <ChipBar>{children}</ChipBar>
       <Row align="flex-end" gap="xs" style={styles.row}>
         <IconButton
           color="accent"
@@ -132,6 +136,6 @@ const useStyles = createThemedStyles((colors) =>
       paddingHorizontal: spacing.md,
       paddingTop: INPUT_PADDING,
     },
-    row: { paddingLeft: spacing.xs, paddingRight: spacing.md, paddingVertical: spacing.sm },
+    row: { marginBottom: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.md },
   }),
 );
