@@ -1,7 +1,9 @@
+import asyncio
+
 import pytest
 from sqlalchemy import func, select
 
-from dev.sample_media import create_image
+from dev.sample_media import create_image, create_ogg_recording
 from mouy.core.transaction import begin_transaction
 from mouy.customers.models import Customer
 
@@ -54,5 +56,24 @@ async def test_queued_download_and_lookup_store_no_file(
 
     await run_job("conversations.download_media")
     await run_job("conversations.fetch_profiles")
+
+    assert list(media_directory.glob(f"{shop_id}/*")) == []
+
+
+async def test_import_in_progress_stores_nothing(context, page, delete_account, run_job):
+    page.add_history("1001", "Hello")
+
+    await asyncio.gather(run_job("conversations.import_history"), delete_account())
+
+    assert await count_customers(context) == 0
+
+
+async def test_download_in_progress_leaves_no_file(
+    bot, shop_id, delete_account, run_job, run_jobs, media_directory
+):
+    await bot.send_voice("1001", create_ogg_recording(60))
+
+    await asyncio.gather(run_job("conversations.download_media"), delete_account())
+    await run_jobs()
 
     assert list(media_directory.glob(f"{shop_id}/*")) == []

@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.conversations.events import (
@@ -26,6 +26,8 @@ from mouy.core.transaction import publish_event
 from mouy.customers.models import Customer
 from mouy.customers.service import get_customer
 
+SELECT_INBOX_ROW = SELECT_INBOX_ROWS.where(Conversation.id == bindparam("id"))
+
 
 def publish_message_change(
     session: AsyncSession,
@@ -43,7 +45,7 @@ async def publish_conversation_change(
 ) -> ConversationResponse:
     conversation.version += 1
     await session.flush()
-    result = await session.execute(SELECT_INBOX_ROWS.where(Conversation.id == conversation.id))
+    result = await session.execute(SELECT_INBOX_ROW, {"id": conversation.id})
     response = build_conversation_response(settings, result.one())
     publish_event(session, conversation.shop_id, ConversationUpdatedEvent(data=response))
     return response
@@ -54,33 +56,27 @@ async def refresh_last_message(
 ) -> None:
     """Recompute and publish the fields of `conversation` that describe its newest messages."""
     select_newest = (
-        select(
-            Message.id,
-            Message.created_at,
-            Message.kind,
-            Message.direction,
-            Message.status,
-            Message.text,
-        )
+        select(Message)
         .where(Message.conversation_id == conversation.id)
         .order_by(*NEWEST_FIRST)
         .limit(1)
     )
-    newest = (await session.execute(select_newest)).one()
-    last_direction = newest.direction
+    newest = (await session.scalars(select_newest)).one()
+    set_last_message(conversation, newest)
     if newest.status == "failed":
-        last_direction = await session.scalar(
-            select_newest.with_only_columns(Message.direction).where(Message.status != "failed")
-        )
-
-    conversation.last_message_id = newest.id
-    conversation.last_message_at = newest.created_at
-    conversation.last_message_kind = newest.kind
-    conversation.last_message_direction = newest.direction
-    conversation.is_last_message_failed = newest.status == "failed"
-    conversation.last_snippet = build_snippet(newest.text)
-    conversation.needs_reply = last_direction == "in"
+        previous = await session.scalar(select_newest.where(Message.status != "failed"))
+        conversation.needs_reply = previous is not None and previous.direction == "in"
     await publish_conversation_change(session, settings, conversation)
+
+
+def set_last_message(conversation: Conversation, message: Message) -> None:
+    conversation.last_message_id = message.id
+    conversation.last_message_at = message.created_at
+    conversation.last_message_kind = message.kind
+    conversation.last_message_direction = message.direction
+    conversation.is_last_message_failed = message.status == "failed"
+    conversation.last_snippet = build_snippet(message.text)
+    conversation.needs_reply = message.direction == "in"
 
 
 @asynccontextmanager

@@ -6,7 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.channels.limits import CHANNEL_LIMITS
 from mouy.channels.models import Channel
-from mouy.conversations.changes import publish_message_change, refresh_last_message
+from mouy.conversations.changes import (
+    publish_conversation_change,
+    publish_message_change,
+    refresh_last_message,
+    set_last_message,
+)
 from mouy.conversations.errors import (
     ConversationReadOnlyError,
     MessageNotRetryableError,
@@ -68,7 +73,8 @@ async def create_outbound_message(
     session.add(message)
     await session.flush()
     publish_event(session, shop_id, MessageNewEvent(data=build_message_response(settings, message)))
-    await refresh_last_message(session, settings, conversation)
+    set_last_message(conversation, message)
+    await publish_conversation_change(session, settings, conversation)
     enqueue_job(session, "conversations.send_messages", conversation_id=conversation.id)
     return message
 
