@@ -5,6 +5,7 @@ export { ChannelPanel } from "./ChannelPanel";
 export { ChannelsListener } from "./ChannelsListener";
 export { type LoginResult, parseLoginResult } from "./loginResult";
 export { PagePicker } from "./PagePicker";
+export { sortChannels } from "./sortChannels";
 export { StepList } from "./StepList";
 export { useChannels } from "./useChannels";
 export { useFacebookLogin } from "./useFacebookLogin";

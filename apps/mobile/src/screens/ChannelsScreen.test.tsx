@@ -22,6 +22,17 @@ test("shows the empty state", async () => {
   expect(await screen.findByText("No channels yet. Link a Page or bot.")).toBeOnTheScreen();
 });
 
+test("lists a broken channel first", async () => {
+  await renderChannels([
+    createChannel({ displayName: "Working" }),
+    createChannel({ displayName: "Broken", id: "channel-2", status: "error" }),
+  ]);
+
+  const [firstName] = await screen.findAllByText(/Working|Broken/);
+
+  expect(firstName).toHaveTextContent("Broken");
+});
+
 test("explains why a channel is in error", async () => {
   await renderChannels([createChannel({ lastError: "webhook_replaced", status: "error" })]);
 

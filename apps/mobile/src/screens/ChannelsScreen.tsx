@@ -3,7 +3,7 @@ import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Send from "lucide-react-native/icons/send";
 import { useTranslation } from "react-i18next";
 
-import { ChannelPanel, useChannels } from "../channels";
+import { ChannelPanel, sortChannels, useChannels } from "../channels";
 import { Button, EmptyState, Screen } from "../design";
 import type { ScreenProps } from "../navigation";
 import { OfflineBanner, QueryFallback, usePullToRefresh } from "../state";
@@ -39,7 +39,7 @@ export function ChannelsScreen({ navigation }: ScreenProps<"Channels">) {
           title={t("channels.empty")}
         />
       )}
-      {channels.data?.map((channel) => (
+      {sortChannels(channels.data ?? []).map((channel) => (
         <ChannelPanel channel={channel} key={channel.id} />
       ))}
     </Screen>

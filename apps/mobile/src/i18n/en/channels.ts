@@ -1,7 +1,7 @@
 export const channels = {
   title: "Channels",
   empty: "No channels yet. Link a Page or bot.",
-  emptyHint: "Customers keep writing on Messenger and Telegram. You answer them all here.",
+  emptyHint: "Customers keep writing on Messenger and Telegram. You answer here.",
   linkPage: "Link Facebook Page",
   linkBot: "Link Telegram bot",
   linked: "{{name}} is connected",
@@ -27,7 +27,7 @@ export const channels = {
   telegram: {
     createTitle: "Get a token from BotFather",
     openStep: "Open BotFather in Telegram.",
-    createStep: "Send /newbot and choose a name. If you already have a bot, send /token.",
+    createStep: "Send /newbot and choose a name. Have a bot already? Send /token.",
     relinkStep: "Send /token and choose @{{username}}.",
     pasteStep: "Copy BotFather's last message and paste it below.",
     openBotFather: "Open BotFather",
