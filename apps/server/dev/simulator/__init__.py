@@ -9,6 +9,8 @@ from dev.fake_graph import FakeGraph
 from dev.fake_telegram import FakeTelegram
 from dev.simulator.router import create_router
 
+# The app's font, because a developer's system may have none for Khmer.
+FONT_DIRECTORY = Path(__file__).parents[3] / "mobile/assets/fonts"
 # The accounts that the fake Facebook login offers.
 PAGE_NAMES_BY_USER = {
     "Bopha": ["Bopha Beauty", "ហាងខោអាវ បុប្ផា"],
@@ -21,6 +23,7 @@ def create_simulator(telegram: FakeTelegram, graph: FakeGraph) -> FastAPI:
     _create_facebook_users(graph)
     app = FastAPI(openapi_url=None)
     app.include_router(create_router(telegram, graph))
+    app.mount("/fonts", StaticFiles(directory=FONT_DIRECTORY, check_dir=False))
     app.mount("/", StaticFiles(directory=Path(__file__).with_name("page"), html=True))
     return app
 

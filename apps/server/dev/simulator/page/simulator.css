@@ -1,3 +1,7 @@
+@font-face {
+  font-family: "Kantumruy Pro";
+  src: url("fonts/KantumruyPro-Regular.ttf");
+}
 :root {
   color-scheme: light dark;
   --background: light-dark(#f6f8f8, #101418);
@@ -11,7 +15,7 @@
 }
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 [hidden] { display: none; }
-body { background: var(--background); color: var(--text); display: flex; flex-wrap: wrap; font: 15px/1.6 system-ui, sans-serif; gap: 16px; margin: 0 auto; max-width: 1100px; padding: 16px; }
+body { background: var(--background); color: var(--text); display: flex; flex-wrap: wrap; font: 15px/1.6 "Kantumruy Pro", sans-serif; gap: 16px; margin: 0 auto; max-width: 1100px; padding: 16px; }
 h1 { font-size: 20px; }
 aside, section, main, label:not([hidden]), #messages { display: flex; flex-direction: column; gap: 8px; }
 aside { flex: 1 1 300px; gap: 16px; }
