@@ -1,8 +1,11 @@
+from datetime import timedelta
+
 from cryptography.fernet import Fernet
 from pydantic import SecretStr
 from sqlalchemy import select
 
 from mouy.channels.models import Channel
+from mouy.core.clock import get_current_time
 
 NEW_KEY = SecretStr(Fernet.generate_key().decode())
 
@@ -44,3 +47,15 @@ async def test_token_under_a_missing_key_is_kept(
     await run_job("channels.reencrypt_tokens")
 
     assert await read_ciphertext(context) == ciphertext
+
+
+async def test_missing_key_does_not_set_the_channel_to_error(
+    settings, link_telegram, list_channels, run_job, monkeypatch, time_machine
+):
+    await link_telegram()
+    monkeypatch.setattr(settings, "token_encryption_keys", [NEW_KEY])
+    time_machine.move_to(get_current_time() + timedelta(minutes=11))
+
+    await run_job("channels.check_due_channels")
+
+    assert (await list_channels())[0]["status"] == "connected"

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dev.fake_telegram.bot import Webhook
 from mouy.channels.models import Channel
+from mouy.channels.service import disconnect_shop_channels
 
 
 async def unlink_channel(client, fake_channel):
@@ -125,3 +126,14 @@ async def test_linking_a_new_token_unlinks_the_shop_with_the_revoked_one(
     await link_each_channel(fake_channel, other_client)
 
     assert (await list_channels())[0]["status"] == "disconnected"
+
+
+async def test_disconnecting_a_shop_unlinks_every_channel(
+    context, shop_id, link_telegram, link_messenger, list_channels
+):
+    await link_telegram()
+    (await link_messenger()).inject_fault("server_error")
+
+    await disconnect_shop_channels(context, shop_id)
+
+    assert [channel["status"] for channel in await list_channels()] == ["disconnected"] * 2

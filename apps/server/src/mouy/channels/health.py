@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 import structlog
+from cryptography.fernet import InvalidToken
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -36,7 +37,7 @@ async def claim_due_channels(session: AsyncSession, limit: int) -> Sequence[Chan
 
 
 async def check_channel(context: AppContext, channel: Channel) -> None:
-    """Record the channel's health. An unreachable provider changes nothing."""
+    """Record the channel's health. An outage or a missing encryption key changes nothing."""
     try:
         async with asyncio.timeout(HEALTH_CHECK_TIMEOUT_SECONDS):
             result = await get_provider(context, channel).check_health()
@@ -44,7 +45,7 @@ async def check_channel(context: AppContext, channel: Channel) -> None:
         async with begin_transaction(context) as session:
             await mark_channel_error(session, channel, error.channel_reason)
         return
-    except (ProviderError, TimeoutError):
+    except (ProviderError, TimeoutError, InvalidToken):
         logger.warning("health_check_inconclusive", channel_id=str(channel.id), exc_info=True)
         return
 

@@ -104,7 +104,7 @@ async def unlink_channel(context: AppContext, shop_id: UUID, channel_id: UUID) -
 async def disconnect_shop_channels(context: AppContext, shop_id: UUID) -> None:
     async with begin_transaction(context) as session:
         channels = await list_channels(session, shop_id)
-    await asyncio.gather(*(_disconnect_provider(context, channel) for channel in channels))
+    await asyncio.gather(*(unlink_channel(context, shop_id, channel.id) for channel in channels))
 
 
 async def _disconnect_provider(context: AppContext, channel: Channel) -> None:
