@@ -48,3 +48,9 @@ test("is read-only on an unlinked channel", async () => {
   expect(screen.getByText(/the chat is read-only/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("Message")).toBeNull();
 });
+
+test("warns that the customer has blocked the shop", async () => {
+  await renderConversation({ conversation: { isBlocked: true } });
+
+  expect(screen.getByText(/This customer has blocked your shop/)).toBeOnTheScreen();
+});

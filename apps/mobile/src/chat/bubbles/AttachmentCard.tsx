@@ -28,7 +28,7 @@ export function AttachmentCard({ attachment, direction, onCopy, trailing }: Atta
         <Text color={BUBBLE_COLORS[direction].text} numberOfLines={2} variant="label">
           {title}
         </Text>
-        <Row align="flex-end" style={styles.details} wrap>
+        <Row align="flex-end">
           {!!subtitle && (
             <Text
               color={BUBBLE_COLORS[direction].muted}
@@ -69,13 +69,12 @@ const useStyles = createThemedStyles((colors) =>
       padding: spacing.sm,
       paddingRight: spacing.md,
     },
-    details: { rowGap: 0 },
     iconFrame: {
       backgroundColor: colors.accentSoft,
       borderRadius: radii.pill,
       padding: spacing.md,
     },
     pressed: { opacity: 0.7 },
-    subtitle: { maxWidth: "100%" },
+    subtitle: { flex: 1 },
   }),
 );

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 
-import { createThemedStyles, radii, Row, showToast, spacing } from "../../design";
+import { createThemedStyles, radii, showToast, spacing } from "../../design";
 import { VoicePlayer } from "../../media";
 import { useServices } from "../../native";
 import { isDisplayablePhoto } from "../chatMessage";
@@ -86,10 +86,10 @@ export function Bubble({ messages, onQuotePress }: BubbleProps) {
         />
       )}
       {!!text && (
-        <Row align="flex-end" style={styles.footer} wrap>
+        <View style={styles.footer}>
           <MessageText direction={direction} onCopy={() => copyText(text)} text={text} />
           {meta}
-        </Row>
+        </View>
       )}
     </Pressable>
   );
@@ -103,7 +103,14 @@ const useStyles = createThemedStyles((colors) =>
       maxWidth: "86%",
       overflow: "hidden",
     },
-    footer: { paddingHorizontal: spacing.md, paddingVertical: 6, rowGap: 0 },
+    footer: {
+      alignItems: "flex-end",
+      columnGap: spacing.sm,
+      flexDirection: "row",
+      flexWrap: "wrap",
+      paddingHorizontal: spacing.md,
+      paddingVertical: 6,
+    },
     in: {
       backgroundColor: colors.surface,
       borderBottomLeftRadius: spacing.xs,

@@ -62,8 +62,8 @@ export const chat = {
   slideToCancel: "Slide to cancel",
   statuses: { failed: "Failed", sending: "Sending", sent: "Sent" },
   textTooLong: "Too long to send: {{length}} of {{limit}} characters.",
-  unsent: "This message was unsent",
-  unsentBanner: "A reply of yours wasn't sent.",
+  unsent: "Message unsent",
+  unsentBanner: "A reply wasn't sent.",
   unsupportedHint: "Can't be shown",
   view: "View",
   windowClosed:
