@@ -6,7 +6,12 @@ async function openConnection() {
     services,
     socket: { sockets },
   } = createEnvironment();
-  const listeners = { onEvent: jest.fn(), onOpen: jest.fn(), onSessionEnded: jest.fn() };
+  const listeners = {
+    onClose: jest.fn(),
+    onEvent: jest.fn(),
+    onOpen: jest.fn(),
+    onSessionEnded: jest.fn(),
+  };
   const stopSocket = maintainSocket({ ...listeners, services, token: "token-1" });
   await jest.advanceTimersByTimeAsync(0);
   sockets[0]?.acceptHandshake();

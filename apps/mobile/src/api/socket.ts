@@ -11,6 +11,7 @@ const MAX_RECONNECTION_DELAY_MS = 20_000;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
 export interface SocketOptions {
+  onClose: () => void;
   onEvent: (event: RealtimeEvent) => void;
   onOpen: () => void;
   onSessionEnded: () => void;
@@ -19,7 +20,7 @@ export interface SocketOptions {
 }
 
 /** Reconnects with backoff until the returned function is called. */
-function openSocket({ onEvent, onOpen, onSessionEnded, services, token }: SocketOptions) {
+function openSocket({ onClose, onEvent, onOpen, onSessionEnded, services, token }: SocketOptions) {
   // Spreads out the phones that a server restart disconnects at the same moment.
   const jitterFactor = 0.5 + Math.random();
   const socket = new ReconnectingWebSocket(`${services.apiBaseUrl.replace(/^http/, "ws")}/ws`, [], {
@@ -52,6 +53,7 @@ function openSocket({ onEvent, onOpen, onSessionEnded, services, token }: Socket
   };
   socket.onclose = ({ code }) => {
     clearTimeout(heartbeatTimer);
+    onClose();
     if (code === SESSION_ENDED_CLOSE_CODE) {
       onSessionEnded();
     }
@@ -59,10 +61,13 @@ function openSocket({ onEvent, onOpen, onSessionEnded, services, token }: Socket
 
   return function closeSocket() {
     clearTimeout(heartbeatTimer);
-    // A pong that is already in flight would restart the heartbeat and then reopen the socket.
+    // Closing takes time. A late pong would restart the heartbeat and then reopen the socket, and
+    // a late close event would be attributed to the next socket.
+    socket.onclose = null;
     socket.onmessage = null;
     socket.onopen = null;
     socket.close();
+    onClose();
   };
 }
 

@@ -22,7 +22,6 @@ function buildTranslation(namespaces: typeof en) {
     ...namespaces.chat.errors,
     ...namespaces.common.errors,
     ...namespaces.customers.errors,
-    ...namespaces.dashboard.errors,
     ...namespaces.delivery.errors,
     ...namespaces.drafts.errors,
     ...namespaces.media.errors,

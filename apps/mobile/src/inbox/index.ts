@@ -1,3 +1,4 @@
+export { ConnectionBanner } from "./ConnectionBanner";
 export type { InboxFilter } from "./conversationList";
 export { CustomerAvatar } from "./CustomerAvatar";
 export { InboxEmptyState } from "./InboxEmptyState";

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import {
   createConversation,
@@ -57,6 +57,18 @@ test("a link to another shop's conversation says that it was not found", async (
   });
 
   expect(await screen.findByText("We couldn't find this in your shop.")).toBeOnTheScreen();
+});
+
+test("a Facebook login that launches the app continues with its link token", async () => {
+  const links = createFakeLinks({ initialUrl: "mouy://channels/messenger?linkToken=token-7" });
+
+  const { api } = await renderSignedInApp({ services: { links } });
+
+  await waitFor(() =>
+    expect(api.getRequests("POST /channels/messenger/pages")[0]?.body).toEqual({
+      linkToken: "token-7",
+    }),
+  );
 });
 
 test.each(["mouy://unknown", "mouy://conversations/", "mouy://conversations/../shop"])(

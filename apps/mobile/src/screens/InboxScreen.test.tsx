@@ -136,6 +136,12 @@ test("shows the offline banner above the saved rows", async () => {
   expect(screen.getByText("Sokha")).toBeOnTheScreen();
 });
 
+test("offers Relink for a channel with an error", async () => {
+  await renderInbox(createChannelRoutes(createChannel({ status: "error" })));
+
+  expect(await screen.findByRole("button", { name: "Relink" })).toBeOnTheScreen();
+});
+
 test("Retry loads the list after a failure", async () => {
   const { api } = await renderInbox({ "GET /conversations": failConnection });
   const retryButton = await screen.findByRole("button", { name: "Retry" });

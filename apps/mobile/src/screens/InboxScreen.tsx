@@ -5,10 +5,15 @@ import { useTranslation } from "react-i18next";
 
 import { ChannelErrorBanner, useChannels } from "../channels";
 import { Banner, IconButton, Screen } from "../design";
-import { InboxEmptyState, type InboxFilter, InboxFilterBar, InboxList } from "../inbox";
+import {
+  ConnectionBanner,
+  InboxEmptyState,
+  type InboxFilter,
+  InboxFilterBar,
+  InboxList,
+} from "../inbox";
 import type { TabScreenProps } from "../navigation";
 import { useCatalogue } from "../products";
-import { OfflineBanner } from "../state";
 
 export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
   const { t } = useTranslation();
@@ -36,7 +41,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
 
   return (
     <Screen layout="list">
-      <OfflineBanner message={t("common.offlineMessages")} />
+      <ConnectionBanner />
       <ChannelErrorBanner />
       {hasChannel && hasNoProducts && (
         <Banner

@@ -19,6 +19,7 @@ type Notification = RealtimeEvent | { type: "socket.open" };
 type Listener = (notification: Notification) => void;
 
 const ListenersContext = createContext<Set<Listener> | null>(null);
+const IsSocketOpenContext = createContext(false);
 
 interface RealtimeProviderProps {
   children: ReactNode;
@@ -28,6 +29,7 @@ export function RealtimeProvider({ children }: RealtimeProviderProps) {
   const services = useServices();
   const { expireSession, token } = useSession();
   const [listeners] = useState(() => new Set<Listener>());
+  const [isOpen, setIsOpen] = useState(false);
 
   useEffect(() => {
     if (token === null) {
@@ -36,15 +38,27 @@ export function RealtimeProvider({ children }: RealtimeProviderProps) {
     const notifyListeners: Listener = (notification) =>
       listeners.forEach((listener) => listener(notification));
     return maintainSocket({
+      onClose: () => setIsOpen(false),
       onEvent: notifyListeners,
-      onOpen: () => notifyListeners({ type: "socket.open" }),
+      onOpen() {
+        setIsOpen(true);
+        notifyListeners({ type: "socket.open" });
+      },
       onSessionEnded: expireSession,
       services,
       token,
     });
   }, [expireSession, listeners, services, token]);
 
-  return <ListenersContext value={listeners}>{children}</ListenersContext>;
+  return (
+    <ListenersContext value={listeners}>
+      <IsSocketOpenContext value={isOpen}>{children}</IsSocketOpenContext>
+    </ListenersContext>
+  );
+}
+
+export function useIsSocketOpen(): boolean {
+  return useContext(IsSocketOpenContext);
 }
 
 function useNotifications(listener: Listener): void {

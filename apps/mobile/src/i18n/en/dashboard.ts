@@ -14,5 +14,4 @@ export const dashboard = {
   quantitySold: "{{qty}} sold",
   topProducts: "Top products",
   updatedAt: "Updated: {{time}}",
-  errors: {},
 };

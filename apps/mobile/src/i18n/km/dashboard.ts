@@ -16,5 +16,4 @@ export const dashboard: typeof english = {
   quantitySold: "លក់បាន {{qty}}",
   topProducts: "ទំនិញលក់ដាច់",
   updatedAt: "ទិន្នន័យគិតត្រឹម {{time}}",
-  errors: {},
 };

@@ -1,0 +1,32 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { useState } from "react";
+
+import { renderWithProviders } from "../testing";
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { showToast } from "./toasts";
+
+function SavingSheet() {
+  const [isVisible, setIsVisible] = useState(false);
+  function saveAndClose() {
+    showToast("Saved");
+    setIsVisible(false);
+  }
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsVisible(true)} />
+      <Sheet isVisible={isVisible} onClose={() => setIsVisible(false)} title="Customer">
+        <Button label="Save" onPress={saveAndClose} />
+      </Sheet>
+    </>
+  );
+}
+
+test("a toast outlives the sheet that showed it", async () => {
+  await renderWithProviders(<SavingSheet />);
+  await fireEventAsync.press(screen.getByRole("button", { name: "Open" }));
+
+  await fireEventAsync.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(screen.getByText("Saved")).toBeOnTheScreen();
+});
