@@ -16,7 +16,7 @@ export { Sheet } from "./Sheet";
 export { EmptyState, ErrorState, LoadingState } from "./states";
 export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
-export { TextField, type TextFieldProps } from "./TextField";
+export { TextField } from "./TextField";
 export { createThemedStyles, useTheme } from "./theme";
 export { Thumbnail } from "./Thumbnail";
 export { showToast, ToastHost } from "./toasts";

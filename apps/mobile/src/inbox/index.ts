@@ -6,5 +6,5 @@ export { InboxFilterBar } from "./InboxFilterBar";
 export { InboxList } from "./InboxList";
 export { InboxListener } from "./InboxListener";
 export { useConversation, useConversations, useUnreadBadge } from "./queries";
-export { useMarkRead, useMarkUnread } from "./readState";
+export { useMarkRead } from "./readState";
 export { formatSnippet } from "./rowContent";

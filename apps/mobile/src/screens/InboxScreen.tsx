@@ -4,6 +4,7 @@ import { useCallback, useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChannelErrorBanner, useChannels } from "../channels";
+import { UnsentMessageBanner } from "../chat";
 import { Banner, IconButton, Screen } from "../design";
 import {
   ConnectionBanner,
@@ -43,6 +44,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
     <Screen layout="list">
       <ConnectionBanner />
       <ChannelErrorBanner />
+      <UnsentMessageBanner />
       {hasChannel && hasNoProducts && (
         <Banner
           actionLabel={t("common.add")}

@@ -16,7 +16,6 @@ export {
   type FakeRoutes,
   neverRespond,
 } from "./fakeApi";
-export { createFakeSocketServer } from "./fakeSocketServer";
 export {
   renderHookWithProviders,
   type RenderOptions,
