@@ -76,6 +76,8 @@ test("an edit of a product deleted elsewhere can be discarded", async ({
   await expect(page.getByText("1 change couldn't sync")).toBeVisible();
 
   await getButton(page, "View").click();
+  await expect(page.getByText("has been deleted from your shop")).toBeVisible();
+  await expect(getButton(page, "Correct")).toBeHidden();
   await getButton(page, "Discard").click();
 
   await expect(page.getByText("Everything is synced")).toBeVisible();

@@ -26,7 +26,8 @@ export function RejectedOperationPanel({ failure, operation }: RejectedOperation
   const dependantCount = listDiscardedOperations(useQueuedOperations(), operation).length - 1;
   const retry = useMutation({ mutationFn: () => queue.setFailure(operation.id, undefined) });
   const discard = useMutation({ mutationFn: () => queue.discardOperation(operation) });
-  const { editorRoute } = operation;
+  const { dependsOn = [], editorRoute, isCreation } = operation;
+  const isEntityDeleted = failure.code === "not_found" && !isCreation && dependsOn.length === 0;
 
   async function confirmDiscard() {
     const isConfirmed = await dialogs.confirm({
@@ -54,7 +55,7 @@ export function RejectedOperationPanel({ failure, operation }: RejectedOperation
       </Column>
       <Banner isRounded message={translateFailure(t, failure)} tone="danger" />
       <ErrorBanner error={retry.error ?? discard.error} />
-      {editorRoute && (
+      {editorRoute && !isEntityDeleted && (
         <Button
           icon={Pencil}
           label={t("sync.correct")}

@@ -2,7 +2,7 @@ export { listBlockedOperations } from "./dependencies";
 export { useQueuedOperations, useSyncedListener, useWriteQueue } from "./hooks";
 export { NotSyncedBadge } from "./NotSyncedBadge";
 export { OperationList } from "./OperationList";
-export type { OperationFailure, OperationInput, QueuedOperation } from "./operations";
+export type { OperationInput, QueuedOperation } from "./operations";
 export { SyncBanner } from "./SyncBanner";
 export { SyncProvider, useSync } from "./SyncProvider";
 export { translateFailure } from "./translateFailure";
