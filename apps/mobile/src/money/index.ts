@@ -1,4 +1,4 @@
-export { convertAmount, type Currency, getOtherCurrency, roundAmount } from "./currency";
+export { type Currency, roundAmount } from "./currency";
 export { createAmountSchema, createNumberSchema } from "./fieldSchemas";
 export { FormAmountField } from "./FormAmountField";
 export {

@@ -24,7 +24,7 @@ export const products = {
   editor: {
     active: "Active",
     activeHint: "Offered in drafts and new orders",
-    checkFields: "Check the fields marked in red.",
+    checkFields: "Check the marked fields.",
     deleteMessage: "Past orders keep it. This can't be undone.",
     deleteTitle: "Delete “{{name}}”?",
     deleted: "Product deleted",
@@ -96,10 +96,11 @@ export const products = {
     byCombination: "Stock by option",
     byCombinationHint: "Count each size or colour separately",
     combination: "Stock of {{labels}}",
-    hint: "Goes down when an order is paid. Leave empty to not count.",
+    hint: "Goes down when an order is paid.",
     label: "Stock",
     tooManyCombinations:
       "These options make {{total}} combinations. Stock by option allows {{max}}.",
+    untracked: "Not counted",
   },
   errors: {
     invalid_discount: "A discount can't be more than 100%.",

@@ -26,7 +26,7 @@ export const products: typeof english = {
   editor: {
     active: "ដាក់លក់",
     activeHint: "បង្ហាញក្នុងសេចក្តីព្រាង និងការបញ្ជាទិញថ្មី",
-    checkFields: "សូមពិនិត្យប្រអប់ដែលមានពណ៌ក្រហម។",
+    checkFields: "សូមពិនិត្យប្រអប់ដែលមានកំហុស។",
     deleteMessage: "ការបញ្ជាទិញមុនៗនៅតែមានទំនិញនេះ។ ការលុបមិនអាចត្រឡប់វិញបានទេ។",
     deleteTitle: "លុប «{{name}}»?",
     deleted: "បានលុបទំនិញ",
@@ -97,9 +97,10 @@ export const products: typeof english = {
     byCombination: "ស្តុកតាមជម្រើស",
     byCombinationHint: "រាប់ទំហំ ឬពណ៌នីមួយៗដាច់ដោយឡែក",
     combination: "ស្តុករបស់ {{labels}}",
-    hint: "ថយចុះពេលការបញ្ជាទិញបានបង់ប្រាក់។ ទុកទទេបើមិនចង់រាប់។",
+    hint: "ថយចុះពេលការបញ្ជាទិញបានបង់ប្រាក់។",
     label: "ស្តុក",
     tooManyCombinations: "ជម្រើសទាំងនេះបង្កើតបាន {{total}} បន្សំ។ ស្តុកតាមជម្រើសអនុញ្ញាតត្រឹម {{max}}។",
+    untracked: "មិនរាប់",
   },
   errors: {
     invalid_discount: "ការបញ្ចុះតម្លៃមិនអាចលើសពី 100% ទេ។",

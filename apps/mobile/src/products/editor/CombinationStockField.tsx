@@ -25,15 +25,16 @@ export const CombinationStockField = memo(function CombinationStockRow({
   });
   return (
     <Row gap="md">
-      <Text style={styles.label}>{label}</Text>
+      <Text style={styles.column}>{label}</Text>
       <TextField
-        containerStyle={styles.field}
+        containerStyle={styles.column}
         error={fieldState.error?.message}
         isLabelHidden
         keyboardType="number-pad"
         label={t("products.stock.combination", { labels: label })}
         onBlur={field.onBlur}
         onChangeText={field.onChange}
+        placeholder={t("products.stock.untracked")}
         ref={field.ref}
         value={field.value}
       />
@@ -42,6 +43,5 @@ export const CombinationStockField = memo(function CombinationStockRow({
 });
 
 const styles = StyleSheet.create({
-  field: { flex: 2 },
-  label: { flex: 3 },
+  column: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 
 import {
   Chip,
+  ChipBar,
   Column,
   FormTextField,
   IconButton,
@@ -103,21 +104,23 @@ export function OptionPanel({ onRemove, optionIndex }: OptionPanelProps) {
           </Text>
         )}
         {fields.length < MAX_VALUE_COUNT && (
-          <Row style={styles.suggestions} wrap>
-            <Chip
-              icon={Plus}
-              label={t("products.options.addValue")}
-              onPress={() => append(createChoiceValues())}
-            />
-            {listSuggestedLabels(t, option).map((label) => (
+          <Column style={styles.suggestions}>
+            <ChipBar>
               <Chip
                 icon={Plus}
-                key={label}
-                label={label}
-                onPress={() => append(createChoiceValues(label), { shouldFocus: false })}
+                label={t("products.options.addValue")}
+                onPress={() => append(createChoiceValues())}
               />
-            ))}
-          </Row>
+              {listSuggestedLabels(t, option).map((label) => (
+                <Chip
+                  icon={Plus}
+                  key={label}
+                  label={label}
+                  onPress={() => append(createChoiceValues(label), { shouldFocus: false })}
+                />
+              ))}
+            </ChipBar>
+          </Column>
         )}
       </Column>
     </Panel>
@@ -128,5 +131,5 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   columnLabels: { marginRight: TOUCH_TARGET_SIZE - spacing.md },
   rowButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
-  suggestions: { rowGap: 0 },
+  suggestions: { marginBottom: -spacing.sm, marginHorizontal: -spacing.lg },
 });

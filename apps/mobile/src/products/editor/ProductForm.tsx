@@ -109,6 +109,11 @@ export function ProductForm({ onClose, onDuplicate, snapshot }: ProductFormProps
         <PhotosPanel />
         <Panel>
           <FormTextField control={control} label={t("products.editor.name")} name="name" />
+        </Panel>
+        <PricePanel />
+        <OptionsSection />
+        <StockPanel />
+        <Panel>
           <FormTextField
             control={control}
             label={t("products.editor.description")}
@@ -116,11 +121,6 @@ export function ProductForm({ onClose, onDuplicate, snapshot }: ProductFormProps
             name="description"
             placeholder={t("products.editor.descriptionPlaceholder")}
           />
-        </Panel>
-        <PricePanel />
-        <OptionsSection />
-        <StockPanel />
-        <Panel>
           <Controller
             control={control}
             name="active"

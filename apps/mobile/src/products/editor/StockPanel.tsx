@@ -37,6 +37,7 @@ export function StockPanel() {
           keyboardType="number-pad"
           label={t("products.stock.label")}
           name="stock"
+          placeholder={t("products.stock.untracked")}
         />
       )}
       {isByCombination &&
