@@ -31,7 +31,6 @@ const LAYERS = [
 const TEST_FILES = ["**/*.test.{ts,tsx}", "**/testing/**", "**/testing.{ts,tsx}"];
 
 const SOURCE_PATTERNS = [
-  { group: ["**/dev/**"], message: "src/ must not import dev/. Pass the stand-in as a service." },
   { group: ["**/testing", "**/testing/**"], message: "Only tests import test helpers." },
   { group: ["**/native/adapters", "**/native/adapters/**"], message: "Use useServices()." },
 ];
@@ -103,6 +102,15 @@ module.exports = {
       rules: {
         "@typescript-eslint/ban-ts-comment": "error",
         "@typescript-eslint/no-explicit-any": "error",
+      },
+    },
+    {
+      files: [`${SOURCE_DIRECTORY}/**/*.{ts,tsx}`],
+      rules: {
+        "no-restricted-imports": [
+          "error",
+          { patterns: [{ group: ["**/dev/**"], message: "src/ must not import dev/." }] },
+        ],
       },
     },
     {

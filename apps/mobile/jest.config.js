@@ -15,7 +15,7 @@ function createProject(platform) {
     displayName: platform,
     preset: "@react-native/jest-preset",
     haste: { defaultPlatform: platform, platforms: ["android", "ios", "native"] },
-    roots: ["<rootDir>/src", "<rootDir>/dev"],
+    roots: ["<rootDir>/src"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join("|")})/)`],

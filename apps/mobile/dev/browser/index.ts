@@ -1,7 +1,7 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 
 import type { Services } from "../../src/native";
-import { createFakePermissions } from "../fakes";
+import { createFakePermissions } from "../../src/testing/fakes";
 import { appState, createSocketClass, network } from "./connectivity";
 import { createFileStore } from "./files";
 import { inAppBrowser } from "./inAppBrowser";

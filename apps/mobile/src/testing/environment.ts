@@ -1,7 +1,7 @@
-import { createFakeServices, type FakeServices } from "../../dev/fakes";
 import type { ShopResponse } from "../protocol";
 import { restoreSession } from "../state";
 import { createFakeApi, type FakeRoutes } from "./fakeApi";
+import { createFakeServices, type FakeServices } from "./fakes";
 import { createFakeSocketServer } from "./fakeSocketServer";
 
 export interface EnvironmentOptions {

@@ -1,4 +1,4 @@
-export * from "../../dev/fakes";
+export * from "./fakes";
 export { createConversation, createConversationPage, createLoadedInbox } from "./conversations";
 export {
   createEnvironment,

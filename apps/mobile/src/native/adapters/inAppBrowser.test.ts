@@ -1,6 +1,6 @@
 import { closeBrowser, type Options } from "@swan-io/react-native-browser";
 
-import { createFakeLinks } from "../../../dev/fakes";
+import { createFakeLinks } from "../../testing/fakes";
 import { createInAppBrowser } from "./inAppBrowser";
 
 jest.mock("@swan-io/react-native-browser", () => {

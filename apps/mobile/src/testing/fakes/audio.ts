@@ -4,7 +4,7 @@ import type {
   Player,
   Recorder,
   RecordingListeners,
-} from "../../src/native";
+} from "../../native";
 
 export interface FakeRecorder extends Recorder {
   isRecording(): boolean;

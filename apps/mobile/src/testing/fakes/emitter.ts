@@ -1,4 +1,4 @@
-import type { Unsubscribe } from "../../src/native";
+import type { Unsubscribe } from "../../native";
 
 export function createEmitter<Value>() {
   const listeners = new Set<(value: Value) => void>();

@@ -1,4 +1,4 @@
-import type { Services, SocketClass } from "../../src/native";
+import type { Services, SocketClass } from "../../native";
 import { createFakePlayer, createFakeRecorder } from "./audio";
 import { createFakeAppState, createFakeNetwork, FakeIdleSocket } from "./connectivity";
 import { createFakeFileStore } from "./files";

@@ -1,4 +1,4 @@
-import type { AppLifecycle, Network } from "../../src/native";
+import type { AppLifecycle, Network } from "../../native";
 import { createEmitter } from "./emitter";
 
 export interface FakeNetwork extends Network {

@@ -3,7 +3,7 @@ import {
   type PhotoPicker,
   type PhotoResizer,
   type PickedPhoto,
-} from "../../src/native";
+} from "../../native";
 
 /** A picker in which the user selects `photoCount` photos. Zero means that the user cancels. */
 export function createFakePhotoPicker({ photoCount = 1 } = {}): PhotoPicker {

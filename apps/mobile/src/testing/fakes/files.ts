@@ -1,4 +1,4 @@
-import { type FileStore, MissingFileError } from "../../src/native";
+import { type FileStore, MissingFileError } from "../../native";
 
 export interface FakeFileStore extends FileStore {
   readonly persistedUris: Set<string>;

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "../../src/native";
+import type { KeyValueStorage } from "../../native";
 
 export interface FakeStorage extends KeyValueStorage {
   readonly values: Map<string, string>;

@@ -5,7 +5,7 @@ import type {
   InAppBrowser,
   Links,
   ShareSheet,
-} from "../../src/native";
+} from "../../native";
 import { createEmitter } from "./emitter";
 
 export interface FakeBrowser extends InAppBrowser {

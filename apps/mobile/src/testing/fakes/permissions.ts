@@ -1,4 +1,4 @@
-import type { PermissionName, Permissions, PermissionStatus } from "../../src/native";
+import type { PermissionName, Permissions, PermissionStatus } from "../../native";
 
 type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
