@@ -15,6 +15,7 @@ from mouy.conversations.router import router as conversations_router
 from mouy.core.body_limit import BodyLimitMiddleware
 from mouy.core.context import create_context
 from mouy.core.error_handlers import add_error_handlers
+from mouy.core.garbage_collection import freeze_startup_objects
 from mouy.core.health import router as health_router
 from mouy.core.job_queue import JobQueue
 from mouy.core.request_logging import RequestLoggingMiddleware
@@ -25,6 +26,7 @@ from mouy.dashboard.router import router as dashboard_router
 from mouy.drafts.router import router as drafts_router
 from mouy.media.preparation import MAX_UPLOAD_BYTES
 from mouy.media.router import router as media_router
+from mouy.monitoring.router import router as monitoring_router
 from mouy.orders.router import router as orders_router
 from mouy.payments.router import router as payments_router
 from mouy.products.router import router as products_router
@@ -55,6 +57,7 @@ ROUTERS = (
     account_router,
     auth_router,
     realtime_router,
+    monitoring_router,
     health_router,
 )
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -75,14 +78,15 @@ def create_app(
     event_hub = EventHub(context.redis)
 
     @asynccontextmanager
-    async def close_connections(_: FastAPI) -> AsyncIterator[None]:
+    async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        freeze_startup_objects()
         async with aclosing(context), aclosing(event_hub):
             yield
 
     app = FastAPI(
         title="Mouy",
         version=version("mouy"),
-        lifespan=close_connections,
+        lifespan=manage_lifespan,
         docs_url=None,
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,

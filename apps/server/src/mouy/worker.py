@@ -7,6 +7,7 @@ from celery import Celery
 
 import mouy.registry  # noqa: F401
 from mouy.core.context import AppContext, create_context
+from mouy.core.garbage_collection import freeze_startup_objects
 from mouy.core.job_queue import create_celery
 from mouy.core.jobs import job_definitions, run_job
 from mouy.core.settings import Settings
@@ -41,6 +42,7 @@ def create_worker(settings: Settings) -> Celery:
 
     for name in job_definitions:
         register_task(name)
+    freeze_startup_objects()
     return celery
 
 
