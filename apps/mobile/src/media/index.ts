@@ -5,6 +5,6 @@ export { PhotoViewer, type ViewerPhoto } from "./PhotoViewer";
 export { PlaybackProvider } from "./PlaybackProvider";
 export { RecordingTimer } from "./RecordingTimer";
 export { uploadMedia } from "./uploadMedia";
-export { type LocalPhoto, type PhotoSource, usePhotoPicker } from "./usePhotoPicker";
-export { useVoiceRecorder, type VoiceNote, type VoiceRecorder } from "./useVoiceRecorder";
+export { type LocalPhoto, usePhotoPicker } from "./usePhotoPicker";
+export { useVoiceRecorder, type VoiceRecorder } from "./useVoiceRecorder";
 export { VoicePlayer } from "./VoicePlayer";

@@ -9,7 +9,7 @@ export const MAX_RECORDING_SEC = 120;
 /** A shorter recording comes from an accidental tap. */
 const MIN_RECORDING_MS = 700;
 
-export interface VoiceNote {
+interface VoiceNote {
   durationSec: number;
   /** A temporary file. */
   file: LocalFile;
