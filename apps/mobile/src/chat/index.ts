@@ -6,6 +6,7 @@ export { useComposerText } from "./composer/useComposerText";
 export { useStoreMessage } from "./history/useStoreMessage";
 export { MessageList } from "./list/MessageList";
 export { useSendMessage, useUnsentMessageCount } from "./outbox/hooks";
+export { countUnsentMessages } from "./outbox/outboxStore";
 export { UnsentMessageBanner } from "./outbox/UnsentMessageBanner";
 export { ReplyNotice } from "./ReplyNotice";
 export { useConversationHeader } from "./useConversationHeader";

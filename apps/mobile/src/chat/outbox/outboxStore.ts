@@ -7,6 +7,7 @@ import type { ShopStorage } from "../../state";
 
 /** A change to `OutboxEntry` needs a new version and a `migrate` option. */
 const FORMAT_VERSION = 1;
+const STORAGE_KEY = "outbox";
 
 /** A photo or a voice note has either `file` or `media`. */
 export interface OutgoingMessage {
@@ -47,9 +48,15 @@ export function createOutboxStore(storage: ShopStorage) {
         const storedEntries = (storedState as OutboxState | undefined)?.entries ?? [];
         return { entries: [...storedEntries.map(markInterrupted), ...entries] };
       },
-      name: "outbox",
+      name: STORAGE_KEY,
       storage: createJSONStorage(() => storage),
       version: FORMAT_VERSION,
     }),
   );
+}
+
+/** Reads the stored outbox of a shop that has no `ChatProvider` mounted. */
+export async function countUnsentMessages(storage: ShopStorage): Promise<number> {
+  const storedValue = await createJSONStorage<OutboxState>(() => storage)?.getItem(STORAGE_KEY);
+  return storedValue?.state.entries.length ?? 0;
 }
