@@ -32,6 +32,10 @@ export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError
   return error instanceof ApiError && error.code === code;
 }
 
+export function isServerError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status >= 500;
+}
+
 /** Whether the same request can succeed later: a network failure, 408, 429 or 5xx. */
 export function isTransientError(error: unknown): boolean {
   if (error instanceof ApiError) {

@@ -1,3 +1,10 @@
 export { type ApiClient, createApiClient, unwrapData } from "./client";
-export { ApiError, hasErrorCode, isTransientError, NetworkError, OfflineError } from "./errors";
+export {
+  ApiError,
+  hasErrorCode,
+  isServerError,
+  isTransientError,
+  NetworkError,
+  OfflineError,
+} from "./errors";
 export { maintainSocket } from "./socket";

@@ -59,6 +59,11 @@ export function SyncProvider({ children }: SyncProviderProps) {
       return undefined;
     }
     replayRef.current = startReplay({
+      checkServerHealth: () =>
+        api.GET("/shop").then(
+          () => true,
+          () => false,
+        ),
       network,
       onSynced: (operation, response) =>
         sync.listeners.forEach((listener) => listener(operation, response)),

@@ -45,6 +45,7 @@ async function simulateSync(steps: Step[], faults: (typeof FAULTS)[number][]) {
     replay?.stop();
     queue = await loadWriteQueue(storage, files);
     replay = startReplay({
+      checkServerHealth: async () => true,
       network: createFakeNetwork(),
       onSynced() {},
       queue,

@@ -3,6 +3,7 @@ export { useQueuedOperations, useSyncedListener, useWriteQueue } from "./hooks";
 export { NotSyncedBadge } from "./NotSyncedBadge";
 export { OperationList } from "./OperationList";
 export type { OperationInput, QueuedOperation } from "./operations";
+export { countQueuedOperations } from "./queueStorage";
 export { SyncBanner } from "./SyncBanner";
 export { SyncProvider, useSync } from "./SyncProvider";
 export { translateFailure } from "./translateFailure";

@@ -42,6 +42,8 @@ export interface OperationInput {
 export interface OperationFailure {
   /** Null when a proxy, not the API, refused the request. */
   code: ErrorCode | "missing_file" | null;
+  /** The server kept failing on this operation, which may be valid. The next start retries it. */
+  isServerFault?: boolean;
 }
 
 export interface QueuedOperation extends OperationInput {

@@ -32,3 +32,7 @@ export function writeOperations(
   const storedQueue: StoredQueue = { operations, version: FORMAT_VERSION };
   return storage.setItem(STORAGE_KEY, JSON.stringify(storedQueue));
 }
+
+export async function countQueuedOperations(storage: QueueStorage): Promise<number> {
+  return (await readOperations(storage)).length;
+}

@@ -14,13 +14,15 @@ interface Scenario {
   errors?: Error[];
   inputs: OperationInput[];
   isOnline?: boolean;
+  isServerHealthy?: boolean;
 }
 
-async function replayScenario({ errors = [], inputs, isOnline }: Scenario) {
+async function replayScenario({ errors = [], inputs, isOnline, isServerHealthy = true }: Scenario) {
   const { queue } = await createQueue(inputs);
   const network = createFakeNetwork({ isOnline });
   const sentTitles: string[] = [];
   const replay = startReplay({
+    checkServerHealth: async () => isServerHealthy,
     network,
     onSynced() {},
     queue,
@@ -80,6 +82,17 @@ test("doubles the delay after each failure", async () => {
   expect(sentTitles).toHaveLength(5);
 });
 
+test("restarts the backoff when the network returns", async () => {
+  const errors = Array<Error>(6).fill(new NetworkError("timeout"));
+  const { network, queue } = await replayScenario({ errors, inputs: [first] });
+  await jest.advanceTimersByTimeAsync(1_000 + 2_000 + 4_000 + 8_000);
+
+  network.setOnline(true);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(listTitles(queue)).toEqual([]);
+});
+
 test("waits as long as a 429 asks", async () => {
   const errors = [new ApiError(429, { retryAfterSeconds: 30 })];
   const { sentTitles } = await replayScenario({ errors, inputs: [first] });
@@ -133,4 +146,35 @@ test("a rejected edit blocks later edits of the product but not its sale", async
   const { queue } = await replayScenario({ errors: [rejection], inputs });
 
   expect(listTitles(queue)).toEqual(["edit", "later edit"]);
+});
+
+describe("an operation that gets eight server errors", () => {
+  const errors = Array<Error>(8).fill(new ApiError(500, { code: "internal_error" }));
+
+  test("is marked as failed", async () => {
+    const { queue } = await replayScenario({ errors, inputs: [first] });
+
+    await jest.runAllTimersAsync();
+
+    expect(getOperation(queue, "first").failure).toEqual({
+      code: "internal_error",
+      isServerFault: true,
+    });
+  });
+
+  test("no longer blocks an unrelated operation", async () => {
+    const { queue } = await replayScenario({ errors, inputs: [first, second] });
+
+    await jest.runAllTimersAsync();
+
+    expect(listTitles(queue)).toEqual(["first"]);
+  });
+
+  test("is retried until it syncs if the whole server was down", async () => {
+    const { queue } = await replayScenario({ errors, inputs: [first], isServerHealthy: false });
+
+    await jest.runAllTimersAsync();
+
+    expect(listTitles(queue)).toEqual([]);
+  });
 });

@@ -1,12 +1,15 @@
+import { isServerError } from "../api";
 import type { Network } from "../native";
 import { findNextOperation } from "./dependencies";
-import type { QueuedOperation } from "./operations";
-import { calculateRetryDelayMs, getRejection } from "./retryPolicy";
+import type { OperationFailure, QueuedOperation } from "./operations";
+import { calculateRetryDelayMs, getRejection, MAX_SERVER_ERRORS } from "./retryPolicy";
 import type { WriteQueue } from "./writeQueue";
 
 export type SyncedListener = (operation: QueuedOperation, response: unknown) => void;
 
 interface ReplayOptions {
+  /** Resolves with whether the server answers other requests. */
+  checkServerHealth: () => Promise<boolean>;
   network: Network;
   /** Called before the operation leaves the queue. A restart in between repeats the call. */
   onSynced: SyncedListener;
@@ -15,17 +18,30 @@ interface ReplayOptions {
 }
 
 export interface Replay {
-  /** Cancels the backoff and sends at once. */
+  /** Resets the backoff and sends at once. */
   retryNow(): void;
   stop(): void;
 }
 
 /** Sends the queue's operations one at a time, in order, until it is stopped. */
-export function startReplay({ network, onSynced, queue, sendOperation }: ReplayOptions): Replay {
+export function startReplay(options: ReplayOptions): Replay {
+  const { checkServerHealth, network, onSynced, queue, sendOperation } = options;
   let isSending = false;
   let isStopped = false;
   let failureCount = 0;
+  let serverErrorCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Returns null if the operation is to be retried before any other, as during an outage. */
+  async function classifyError(error: unknown): Promise<OperationFailure | null> {
+    if (!isServerError(error)) {
+      return getRejection(error);
+    }
+    serverErrorCount = (await checkServerHealth()) ? serverErrorCount + 1 : 0;
+    return serverErrorCount < MAX_SERVER_ERRORS
+      ? null
+      : { code: "internal_error", isServerFault: true };
+  }
 
   // After stop() a newer queue may own the stored value, so a late response must not write to it.
   async function syncOperation(operation: QueuedOperation): Promise<void> {
@@ -36,11 +52,11 @@ export function startReplay({ network, onSynced, queue, sendOperation }: ReplayO
         await queue.removeOperation(operation.id);
       }
     } catch (error) {
-      const rejection = getRejection(error);
-      if (rejection === null || isStopped) {
+      const failure = await classifyError(error);
+      if (failure === null || isStopped) {
         throw error;
       }
-      await queue.setFailure(operation.id, rejection);
+      await queue.setFailure(operation.id, failure);
     }
   }
 
@@ -56,6 +72,7 @@ export function startReplay({ network, onSynced, queue, sendOperation }: ReplayO
     try {
       await syncOperation(operation);
       failureCount = 0;
+      serverErrorCount = 0;
     } catch (error) {
       scheduleRetry(error);
     }
@@ -66,14 +83,20 @@ export function startReplay({ network, onSynced, queue, sendOperation }: ReplayO
   function scheduleRetry(error: unknown): void {
     if (!isStopped) {
       failureCount += 1;
-      retryTimer = setTimeout(retryNow, calculateRetryDelayMs(error, failureCount));
+      retryTimer = setTimeout(resumeSending, calculateRetryDelayMs(error, failureCount));
     }
   }
 
-  function retryNow(): void {
+  function resumeSending(): void {
     clearTimeout(retryTimer);
     retryTimer = undefined;
     void sendNextOperation();
+  }
+
+  function retryNow(): void {
+    // A request that is still pending on the old connection then gets the shortest delay.
+    failureCount = 0;
+    resumeSending();
   }
 
   const unsubscribeFromQueue = queue.store.subscribe(sendNextOperation);

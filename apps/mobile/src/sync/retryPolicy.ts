@@ -5,6 +5,9 @@ import type { OperationFailure } from "./operations";
 const INITIAL_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 60_000;
 
+/** After this many 5xx responses from a healthy server, about two minutes, an operation fails. */
+export const MAX_SERVER_ERRORS = 8;
+
 /** Returns the reason if `error` shows that the write is invalid, and null if a retry can succeed. */
 export function getRejection(error: unknown): OperationFailure | null {
   if (error instanceof MissingFileError) {
