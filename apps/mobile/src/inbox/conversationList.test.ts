@@ -71,6 +71,16 @@ test("leaves out a conversation that belongs to a page that is not loaded", () =
   expect(listIds(list)).toEqual(["first", "second", "third"]);
 });
 
+test("leaves the previous list usable, as a response in flight may restore its pages", () => {
+  const previousList = createList();
+  const updatedRow = { ...third, lastMessageAt: "2026-06-01T10:00:00Z", version: 2 };
+  mergeConversation(previousList, "all", updatedRow);
+
+  const list = mergeConversation(previousList, "all", updatedRow);
+
+  expect(listIds(list)).toEqual(["third", "first", "second"]);
+});
+
 test("ignores a copy that is not newer", () => {
   const list = createList();
 

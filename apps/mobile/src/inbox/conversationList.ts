@@ -21,7 +21,9 @@ function matchesFilter(conversation: ConversationResponse, filter: InboxFilter):
 }
 
 export function listConversations(list: ConversationList): ConversationResponse[] {
-  return list.pages.flatMap((page) => page.items);
+  const rows: ConversationResponse[] = [];
+  // concat copies whole pages, whereas flatMap visits every row.
+  return rows.concat(...list.pages.map((page) => page.items));
 }
 
 // Pages are immutable, so each is indexed once, and a lookup costs one step per page, not per row.
@@ -46,15 +48,33 @@ export function findConversation(
     ?.get(conversationId);
 }
 
+/**
+ * Returns a copy of `page` that takes over its index. The first page grows with each row that moves
+ * to the top, so rebuilding its index would make every update slower than the last.
+ */
+function replacePageRow(
+  page: ConversationPage,
+  row: ConversationResponse,
+  replacements: ConversationResponse[],
+): ConversationPage {
+  const updatedPage = { ...page, items: page.items.slice() };
+  updatedPage.items.splice(page.items.indexOf(row), 1, ...replacements);
+
+  const index = getPageIndex(page);
+  index.delete(row.id);
+  replacements.forEach((replacement) => index.set(replacement.id, replacement));
+  pageIndexes.delete(page);
+  pageIndexes.set(updatedPage, index);
+  return updatedPage;
+}
+
 function replaceRow(
   pages: ConversationPage[],
   row: ConversationResponse,
   replacements: ConversationResponse[],
 ): ConversationPage[] {
   return pages.map((page) =>
-    getPageIndex(page).has(row.id)
-      ? { ...page, items: page.items.flatMap((item) => (item === row ? replacements : item)) }
-      : page,
+    getPageIndex(page).get(row.id) === row ? replacePageRow(page, row, replacements) : page,
   );
 }
 
