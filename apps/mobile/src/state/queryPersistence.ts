@@ -46,11 +46,10 @@ async function listCacheKeys(storage: ShopStorage): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
 }
 
-async function readCacheEntry(storage: ShopStorage, key: string): Promise<CacheEntry | null> {
+function parseCacheEntry(value = "null"): CacheEntry | null {
   try {
-    return JSON.parse((await storage.getItem(key)) ?? "null");
+    return JSON.parse(value);
   } catch {
-    // An unreadable entry is refetched, and must not prevent the app from starting.
     return null;
   }
 }
@@ -64,8 +63,11 @@ export async function restoreQueries(
   queryClient: QueryClient,
   storage: ShopStorage,
 ): Promise<void> {
-  for (const key of await listCacheKeys(storage)) {
-    const entry = await readCacheEntry(storage, key);
+  const keys = await listCacheKeys(storage);
+  // An unreadable cache is refetched, and must not prevent the app from starting.
+  const values = await storage.getMany(keys).catch((): Record<string, string> => ({}));
+  for (const key of keys) {
+    const entry = parseCacheEntry(values[key]);
     if (entry?.version === CACHE_VERSION) {
       const options = queryClient.defaultQueryOptions({
         initialData: entry.data,

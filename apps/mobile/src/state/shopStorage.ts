@@ -9,6 +9,8 @@ const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 export interface ShopStorage {
   getAllKeys(): Promise<string[]>;
   getItem(key: string): Promise<string | null>;
+  /** Omits the keys that have no value. Takes two native calls for any number of keys. */
+  getMany(keys: string[]): Promise<Record<string, string>>;
   removeItem(key: string): Promise<void>;
   setItem(key: string, value: string): Promise<void>;
 }
@@ -52,9 +54,26 @@ export function createShopStorage(storage: KeyValueStorage, shopId: string): Clo
     }
   }
 
+  function buildChunkKeys(key: string, storedCount?: string | null): string[] {
+    return Array.from({ length: Number(storedCount) }, (_, index) => getChunkKey(key, index));
+  }
+
   async function listChunkKeys(key: string): Promise<string[]> {
-    const chunkCount = Number(await storage.getItem(countPrefix + key));
-    return Array.from({ length: chunkCount }, (_, index) => getChunkKey(key, index));
+    return buildChunkKeys(key, await storage.getItem(countPrefix + key));
+  }
+
+  async function readValues(keys: string[]): Promise<Record<string, string>> {
+    const counts = await storage.getMany(keys.map((key) => countPrefix + key));
+    const entries = keys
+      .map((key) => ({ chunkKeys: buildChunkKeys(key, counts[countPrefix + key]), key }))
+      .filter(({ chunkKeys }) => chunkKeys.length > 0);
+    const chunks = await storage.getMany(entries.flatMap(({ chunkKeys }) => chunkKeys));
+    return Object.fromEntries(
+      entries.map(({ chunkKeys, key }) => [
+        key,
+        chunkKeys.map((chunkKey) => chunks[chunkKey]).join(""),
+      ]),
+    );
   }
 
   return {
@@ -67,15 +86,8 @@ export function createShopStorage(storage: KeyValueStorage, shopId: string): Clo
         const countKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(countPrefix));
         return countKeys.map((key) => key.slice(countPrefix.length));
       }),
-    getItem: (key) =>
-      enqueueOperation(async () => {
-        const chunkKeys = await listChunkKeys(key);
-        if (chunkKeys.length === 0) {
-          return null;
-        }
-        const chunks = await storage.getMany(chunkKeys);
-        return chunkKeys.map((chunkKey) => chunks[chunkKey]).join("");
-      }),
+    getItem: (key) => enqueueOperation(async () => (await readValues([key]))[key] ?? null),
+    getMany: (keys) => enqueueOperation(() => readValues(keys)),
     removeItem: (key) =>
       enqueueWrite(async () =>
         storage.removeMany([countPrefix + key, ...(await listChunkKeys(key))]),
