@@ -7,4 +7,4 @@ export { InboxList } from "./InboxList";
 export { InboxListener } from "./InboxListener";
 export { useConversation, useConversations, useUnreadBadge } from "./queries";
 export { useMarkRead } from "./readState";
-export { formatSnippet } from "./rowContent";
+export { CLOSING_WINDOW_MS, formatSnippet } from "./rowContent";

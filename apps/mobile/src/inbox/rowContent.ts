@@ -4,7 +4,8 @@ import type { Tone } from "../design";
 import { formatDuration } from "../i18n";
 import type { ConversationResponse, MessageSummary } from "../protocol";
 
-const CLOSING_WINDOW_MS = 6 * 60 * 60 * 1000;
+/** The seller is warned when less than this remains of a reply window. */
+export const CLOSING_WINDOW_MS = 6 * 60 * 60 * 1000;
 
 export function formatSnippet(
   t: TFunction,
