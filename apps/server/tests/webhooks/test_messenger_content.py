@@ -112,3 +112,11 @@ async def test_unsent_text_is_not_searchable(page, deliver_event, client):
     await deliver_event(message={"mid": mid, "is_deleted": True})
 
     assert (await client.get("/search", params={"query": "wrong"})).json()["items"] == []
+
+
+async def test_unsend_of_an_unknown_message_does_not_drop_its_batch(page, get_last_message):
+    unsend = page.build_event("1001", {"is_deleted": True})
+
+    await page.deliver_events([unsend, page.build_event("1001", {"text": "Hello"})])
+
+    assert (await get_last_message())["text"] == "Hello"

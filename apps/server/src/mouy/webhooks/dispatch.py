@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -6,6 +7,7 @@ from mouy.alerts.pairing import consume_pairing_message
 from mouy.channels.service import set_channel_restriction
 from mouy.conversations.inbound import messages, updates
 from mouy.conversations.inbound.channels import InboundChannel
+from mouy.conversations.inbound.creation import create_missing_conversations
 from mouy.core.settings import Settings
 from mouy.providers.events import (
     BlockChange,
@@ -17,41 +19,55 @@ from mouy.providers.events import (
     SendConfirmation,
 )
 
+ChannelEvent = tuple[InboundChannel, InboundEvent]
+
 
 async def store_events(
-    session: AsyncSession,
-    settings: Settings,
-    channel: InboundChannel,
-    events: Sequence[InboundEvent],
+    session: AsyncSession, settings: Settings, channel_events: Sequence[ChannelEvent]
 ) -> None:
-    for event in sorted(events, key=_get_lock_order):
-        match event:
-            case NewMessage(direction="out"):
-                await messages.store_external_reply(session, settings, channel, event)
-            case NewMessage():
-                if not await _consume_pairing_code(session, channel, event):
-                    await messages.store_customer_message(session, settings, channel, event)
-            case MessageEdit():
-                await updates.apply_edit(session, settings, channel, event)
-            case MessageDeletion():
-                await updates.apply_deletion(session, settings, channel, event)
-            case SendConfirmation():
-                await updates.apply_send_confirmation(session, settings, channel, event)
-            case BlockChange():
-                await updates.apply_block_change(session, settings, channel, event)
-            case RestrictionChange():
-                await set_channel_restriction(session, channel.id, event.reason)
+    storable_events = [
+        (channel, event)
+        for channel, event in sorted(channel_events, key=_get_lock_order)
+        if not await _consume_pairing_code(session, channel, event)
+    ]
+    await create_missing_conversations(
+        session,
+        [(channel, event) for channel, event in storable_events if isinstance(event, NewMessage)],
+    )
+    for channel, event in storable_events:
+        await _store_event(session, settings, channel, event)
 
 
-def _get_lock_order(event: InboundEvent) -> str:
-    """Concurrent batches lock conversations in the same order, so that they cannot deadlock."""
-    return "" if isinstance(event, RestrictionChange) else event.external_user_id
+async def _store_event(
+    session: AsyncSession, settings: Settings, channel: InboundChannel, event: InboundEvent
+) -> None:
+    match event:
+        case NewMessage(direction="in"):
+            await messages.store_customer_message(session, settings, channel, event)
+        case NewMessage(direction="out"):
+            await messages.store_external_reply(session, settings, channel, event)
+        case MessageEdit():
+            await updates.apply_edit(session, settings, channel, event)
+        case MessageDeletion():
+            await updates.apply_deletion(session, settings, channel, event)
+        case SendConfirmation():
+            await updates.apply_send_confirmation(session, settings, channel, event)
+        case BlockChange():
+            await updates.apply_block_change(session, settings, channel, event)
+        case RestrictionChange():
+            await set_channel_restriction(session, channel.id, event.reason)
+
+
+def _get_lock_order(channel_event: ChannelEvent) -> tuple[UUID, str]:
+    """Concurrent batches lock conversations in the same order, so that they do not deadlock."""
+    channel, event = channel_event
+    return channel.id, "" if isinstance(event, RestrictionChange) else event.external_user_id
 
 
 async def _consume_pairing_code(
-    session: AsyncSession, channel: InboundChannel, event: NewMessage
+    session: AsyncSession, channel: InboundChannel, event: InboundEvent
 ) -> bool:
-    return await consume_pairing_message(
+    return isinstance(event, NewMessage) and await consume_pairing_message(
         session,
         channel_id=channel.id,
         chat_id=event.external_user_id,

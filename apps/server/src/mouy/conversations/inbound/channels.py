@@ -19,11 +19,8 @@ class InboundChannel(NamedTuple):
     webhook_secret_hash: str | None
 
 
-# Ordered, so that concurrent transactions lock conversations in the same order.
-SELECT_ACTIVE_CHANNELS = (
-    select(*[channels.c[name] for name in InboundChannel._fields])
-    .where(channels.c.status != "disconnected")
-    .order_by(channels.c.id)
+SELECT_ACTIVE_CHANNELS = select(*[channels.c[name] for name in InboundChannel._fields]).where(
+    channels.c.status != "disconnected"
 )
 SELECT_BY_IDS = SELECT_ACTIVE_CHANNELS.where(channels.c.id == any_(bindparam("ids")))
 SELECT_BY_PAGE_IDS = SELECT_ACTIVE_CHANNELS.where(

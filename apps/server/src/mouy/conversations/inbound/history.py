@@ -12,10 +12,10 @@ from mouy.channels.service import get_provider, mark_channel_error
 from mouy.conversations.changes import refresh_last_message
 from mouy.conversations.due_rows import process_due_rows
 from mouy.conversations.inbound.channels import InboundChannel, list_active_channels
+from mouy.conversations.inbound.creation import create_missing_conversations
 from mouy.conversations.inbound.lookups import match_conversation
 from mouy.conversations.inbound.messages import (
     add_message_parts,
-    create_conversation,
     store_customer_message,
 )
 from mouy.conversations.models import Conversation, Message
@@ -69,6 +69,7 @@ async def _store_page(
         return event.external_user_id, is_unread
 
     messages = sorted(page.messages, key=lambda event: (event.external_user_id, event.sent_at))
+    await create_missing_conversations(session, [(channel, event) for event in messages])
     for (_, is_unread), events in groupby(messages, get_group_key):
         if is_unread:
             for event in events:
@@ -80,7 +81,6 @@ async def _store_page(
 async def _import_messages(
     session: AsyncSession, settings: Settings, channel: InboundChannel, events: list[NewMessage]
 ) -> None:
-    await create_conversation(session, channel, events[0])
     is_target = match_conversation(channel, events[0].external_user_id)
     conversation = await lock_conversation(session, is_target)
     if conversation is None:

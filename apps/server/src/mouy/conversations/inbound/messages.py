@@ -1,3 +1,5 @@
+"""New messages, whose conversations `create_missing_conversations` has created."""
+
 from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,10 +11,9 @@ from mouy.conversations.inbound.lookups import (
     list_message_parts,
     match_conversation,
 )
-from mouy.conversations.inbound.statements import append_customer_message, insert_conversation
+from mouy.conversations.inbound.statements import append_customer_message
 from mouy.conversations.inbound.values import (
     MessageValues,
-    build_customer_values,
     build_message_values,
 )
 from mouy.conversations.models import Conversation, Message
@@ -30,15 +31,11 @@ from mouy.providers.events import NewMessage
 async def store_customer_message(
     session: AsyncSession, settings: Settings, channel: InboundChannel, event: NewMessage
 ) -> None:
-    """Store and publish an inbound message. A known customer's text takes one statement."""
+    """Store and publish an inbound message, unless it is a redelivery."""
     reply_to_id = await find_quoted_message_id(session, channel, event)
     for values in build_message_values(event, reply_to_id):
         row = await append_customer_message(session, channel.id, event.external_user_id, values)
         if row is None:
-            await create_conversation(session, channel, event)
-            row = await append_customer_message(session, channel.id, event.external_user_id, values)
-        if row is None:
-            # The conversation exists now, so the message is a redelivery.
             return
         await _publish_customer_message(session, settings, row, values)
         await _update_sender(session, settings, row, event)
@@ -50,7 +47,6 @@ async def store_external_reply(
     session: AsyncSession, settings: Settings, channel: InboundChannel, event: NewMessage
 ) -> None:
     """Store and publish a reply that the seller typed in the provider's own app."""
-    await create_conversation(session, channel, event)
     is_target = match_conversation(channel, event.external_user_id)
     conversation = await lock_conversation(session, is_target)
     if conversation is None or await list_message_parts(session, conversation, event.external_id):
@@ -60,15 +56,6 @@ async def store_external_reply(
         response = build_message_response(settings, message)
         publish_event(session, channel.shop_id, MessageNewEvent(data=response))
     await refresh_last_message(session, settings, conversation)
-
-
-async def create_conversation(
-    session: AsyncSession, channel: InboundChannel, event: NewMessage
-) -> None:
-    await insert_conversation(session, channel.type, build_customer_values(channel, event))
-    # A missing name is fetched at once. An avatar alone waits for the periodic run.
-    if event.customer_name is None:
-        enqueue_job(session, "conversations.fetch_profiles")
 
 
 async def add_message_parts(

@@ -1,6 +1,6 @@
 """The tuned statements of the inbound path. Each is built once and costs one round trip."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -8,16 +8,20 @@ from sqlalchemy import (
     ColumnElement,
     Executable,
     Table,
+    Text,
+    Uuid,
     bindparam,
     case,
     func,
     literal,
     select,
+    tuple_,
     update,
 )
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mouy.channels.models import ChannelType
 from mouy.conversations.inbound.values import CustomerValues, MessageValues
 from mouy.conversations.models import Message
 from mouy.conversations.responses import build_snippet
@@ -29,6 +33,9 @@ from mouy.conversations.rows import (
     customers,
 )
 from mouy.core.database import Base
+
+# The channel id and the external user id.
+CustomerKey = tuple[UUID, str]
 
 messages = Base.metadata.tables[Message.__tablename__]
 
@@ -128,8 +135,18 @@ def _build_create_statement() -> Executable:
     return _build_insert(conversations, conversation_values)
 
 
+def _build_lookup_statement() -> Executable:
+    key_columns = (conversations.c.channel_id, conversations.c.external_user_id)
+    keys = select(
+        func.unnest(bindparam("channel_ids", type_=ARRAY(Uuid()))),
+        func.unnest(bindparam("external_user_ids", type_=ARRAY(Text))),
+    )
+    return select(*key_columns).where(tuple_(*key_columns).in_(keys))
+
+
 APPEND_CUSTOMER_MESSAGE = _build_append_statement()
 CREATE_CONVERSATION = _build_create_statement()
+SELECT_KNOWN_CUSTOMERS = _build_lookup_statement()
 
 
 async def append_customer_message(
@@ -137,7 +154,7 @@ async def append_customer_message(
 ) -> InboxRow | None:
     """Insert the message and return its updated conversation.
 
-    Returns None, having changed nothing, for a duplicate or if the conversation does not exist.
+    Returns None, having changed nothing, for a duplicate or if the conversation was deleted.
     """
     connection = await session.connection()
     result = await connection.execute(
@@ -152,9 +169,25 @@ async def append_customer_message(
     return result.first()
 
 
-async def insert_conversation(
-    session: AsyncSession, channel_type: str, values: CustomerValues
+async def filter_known_customers(
+    session: AsyncSession, keys: Sequence[CustomerKey]
+) -> set[CustomerKey]:
+    parameters = {
+        "channel_ids": [channel_id for channel_id, _ in keys],
+        "external_user_ids": [external_user_id for _, external_user_id in keys],
+    }
+    rows = await session.execute(SELECT_KNOWN_CUSTOMERS, parameters)
+    return {(row.channel_id, row.external_user_id) for row in rows}
+
+
+async def insert_conversations(
+    session: AsyncSession, new_customers: Sequence[tuple[ChannelType, CustomerValues]]
 ) -> None:
-    """Insert a customer and their conversation, unless the customer exists."""
-    parameters = {**_build_parameters(values), "conversation_id": uuid4(), "type": channel_type}
-    await session.execute(CREATE_CONVERSATION, parameters)
+    """Insert each customer with a conversation, unless the customer exists."""
+    await session.execute(
+        CREATE_CONVERSATION,
+        [
+            {**_build_parameters(values), "conversation_id": uuid4(), "type": channel_type}
+            for channel_type, values in new_customers
+        ],
+    )

@@ -11,6 +11,7 @@ from mouy.conversations.changes import (
 )
 from mouy.conversations.events import MessageUpdatedEvent
 from mouy.conversations.inbound.channels import InboundChannel
+from mouy.conversations.inbound.creation import create_missing_conversations
 from mouy.conversations.inbound.lookups import (
     find_message_id,
     list_message_parts,
@@ -43,6 +44,7 @@ async def apply_edit(
         original = NewMessage(
             event.external_user_id, event.external_id, get_current_time(), (event.part,)
         )
+        await create_missing_conversations(session, [(channel, original)])
         await store_customer_message(session, settings, channel, original)
     conversation = await lock_conversation(session, is_target)
     if conversation is None:
@@ -76,7 +78,8 @@ async def apply_deletion(
         _replace_content(message, build_content_values(MessagePart("text")))
         message.is_deleted = True
         publish_message_change(session, settings, message, MessageUpdatedEvent)
-    await refresh_last_message(session, settings, conversation)
+        if message.id == conversation.last_message_id:
+            await refresh_last_message(session, settings, conversation)
 
 
 async def apply_send_confirmation(
