@@ -7,12 +7,14 @@ import av
 from PIL import Image, ImageFilter
 
 
-def create_image(width: int = 64, height: int = 48, image_format: str = "JPEG") -> bytes:
+def create_image(
+    width: int = 64, height: int = 48, image_format: str = "JPEG", quality: int = 75
+) -> bytes:
     """Return blurred noise, which compresses about as well as a photograph."""
     pixels = random.Random(0).randbytes(width * height * 3)
     image = Image.frombytes("RGB", (width, height), pixels).filter(ImageFilter.BoxBlur(1))
     output = BytesIO()
-    image.save(output, image_format)
+    image.save(output, image_format, quality=quality)
     return output.getvalue()
 
 

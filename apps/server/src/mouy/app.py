@@ -3,7 +3,7 @@ from contextlib import aclosing, asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 import mouy.registry  # noqa: F401
 from mouy.account.router import router as account_router
@@ -15,8 +15,8 @@ from mouy.conversations.router import router as conversations_router
 from mouy.core.body_limit import BodyLimitMiddleware
 from mouy.core.context import create_context
 from mouy.core.error_handlers import add_error_handlers
-from mouy.core.garbage_collection import freeze_startup_objects
 from mouy.core.health import router as health_router
+from mouy.core.interpreter import tune_interpreter
 from mouy.core.job_queue import JobQueue
 from mouy.core.request_logging import RequestLoggingMiddleware
 from mouy.core.schemas import ErrorResponse
@@ -66,6 +66,12 @@ MAX_BODY_BYTES_BY_PATH = {
     # Meta batches up to 1,000 messages of 2,000 characters and escapes each Khmer one to 6 bytes.
     "/webhooks/messenger": 16 * 1024 * 1024,
 }
+# Customers' files are up to 25 MB and mostly compressed already.
+UNCOMPRESSED_TYPES = (
+    *DEFAULT_EXCLUDED_CONTENT_TYPES,
+    "application/octet-stream",
+    "application/pdf",
+)
 
 
 def create_app(
@@ -79,7 +85,7 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        freeze_startup_objects()
+        tune_interpreter()
         async with aclosing(context), aclosing(event_hub):
             yield
 
@@ -100,7 +106,7 @@ def create_app(
         app.include_router(router)
     add_error_handlers(app)
     app.exception_handler(RepeatedRequestError)(replay_response)
-    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(GZipMiddleware, compresslevel=3, exclude_content_types=UNCOMPRESSED_TYPES)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
     app.add_middleware(RequestLoggingMiddleware)
     return app

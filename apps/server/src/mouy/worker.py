@@ -3,11 +3,12 @@ import threading
 from collections.abc import Mapping
 
 import structlog
+import uvloop
 from celery import Celery
 
 import mouy.registry  # noqa: F401
 from mouy.core.context import AppContext, create_context
-from mouy.core.garbage_collection import freeze_startup_objects
+from mouy.core.interpreter import tune_interpreter
 from mouy.core.job_queue import create_celery
 from mouy.core.jobs import job_definitions, run_job
 from mouy.core.settings import Settings
@@ -30,7 +31,7 @@ def create_worker(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
     )
     context = create_context(settings)
-    loop = asyncio.new_event_loop()
+    loop = uvloop.new_event_loop()
     threading.Thread(target=loop.run_forever, name="jobs", daemon=True).start()
 
     def register_task(name: str) -> None:
@@ -42,7 +43,7 @@ def create_worker(settings: Settings) -> Celery:
 
     for name in job_definitions:
         register_task(name)
-    freeze_startup_objects()
+    tune_interpreter()
     return celery
 
 

@@ -6,6 +6,7 @@ import pytest
 from mouy.core.clock import get_current_time
 from mouy.media.preparation import prepare_inbound_media
 from mouy.media.service import store_media
+from mouy.media.storage import delete_media_objects
 from mouy.media.urls import build_media_url
 
 
@@ -47,6 +48,24 @@ async def test_customer_html_is_served_as_download(anonymous_client, store_custo
 
     assert headers["Content-Type"] == "application/octet-stream"
     assert headers["Content-Disposition"] == "attachment; filename*=UTF-8''a%22%0D%0A.html"
+
+
+@pytest.mark.parametrize("size", [0, 5000])
+async def test_customer_file_is_served_with_its_length(anonymous_client, store_customer_file, size):
+    url = await store_customer_file(b"x" * size)
+
+    response = await anonymous_client.get(url, headers={"Accept-Encoding": "gzip"})
+
+    assert int(response.headers["Content-Length"]) == size
+
+
+async def test_file_missing_from_storage_is_not_found(
+    anonymous_client, upload_media, settings, shop_id
+):
+    media = await upload_media()
+    await delete_media_objects(settings, shop_id, media["id"])
+
+    assert (await anonymous_client.get(media["url"])).status_code == 404
 
 
 async def test_signature_is_valid_for_one_file_only(anonymous_client, upload_media):

@@ -71,6 +71,40 @@ async def test_rotated_photo_is_stored_upright(client, upload_media):
     assert (await download_image(client, media["url"])).size == (20, 40)
 
 
+async def test_photo_with_damaged_exif_is_stored_upright(client, upload_media):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Phone"})
+    content = encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif)
+    # Renames the text tag Make (0x010F) to the numeric tag XResolution (0x011A).
+    damaged_content = content.replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+
+    media = await upload_media(damaged_content)
+
+    assert (await download_image(client, media["url"])).size == (20, 40)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "GIF"])
+async def test_image_format_is_accepted(upload_media, image_format):
+    media = await upload_media(create_image(image_format=image_format))
+
+    assert (media["width"], media["height"]) == (64, 48)
+
+
+@pytest.mark.parametrize(("alpha", "expected_format"), [(255, "JPEG"), (128, "PNG")])
+async def test_only_transparent_image_is_stored_as_png(
+    client, upload_media, alpha, expected_format
+):
+    media = await upload_media(encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, alpha)), "PNG"))
+
+    assert (await download_image(client, media["url"])).format == expected_format
+
+
+async def test_16_bit_image_keeps_its_brightness(client, upload_media):
+    media = await upload_media(encode_image(Image.new("I;16", (8, 8), 32768), "PNG"))
+
+    assert (await download_image(client, media["url"])).getpixel((0, 0)) == (128, 128, 128)
+
+
 async def test_thumbnail_is_480_pixels_on_the_long_side(client, upload_media):
     media = await upload_media(create_image(1600, 1200))
 

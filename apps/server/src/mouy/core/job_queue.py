@@ -35,6 +35,8 @@ def create_celery(settings: Settings) -> Celery:
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,
+            # Lost jobs are recovered from PostgreSQL. This saves two round trips for each job.
+            "ack_emulation": False,
         },
     )
     return celery

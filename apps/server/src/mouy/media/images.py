@@ -1,4 +1,6 @@
+from contextlib import suppress
 from io import BytesIO
+from tempfile import TemporaryFile
 
 from PIL import Image, ImageOps
 
@@ -9,6 +11,8 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 MAX_PIXEL_COUNT = 25_000_000
 # Telegram refuses a photo whose width and height add up to more than 10,000.
 MAX_STORED_SIZE = (4096, 4096)
+# The app's own setting. A higher one would enlarge its photos without improving them.
+JPEG_QUALITY = 80
 THUMBNAIL_SIZE = (480, 480)
 THUMBNAIL_CONTENT_TYPE = "image/webp"
 
@@ -16,9 +20,15 @@ THUMBNAIL_CONTENT_TYPE = "image/webp"
 def prepare_image(content: bytes) -> PreparedMedia:
     """Re-encode `content` upright and without its metadata, which can hold a location."""
     image = _decode_image(content)
-    image.info = {"icc_profile": image.info.get("icc_profile")}
+    # Damaged EXIF data raises many exception types, and the pixels are still usable.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
+    image = _convert_to_stored_mode(image)
+    image.info = {"icc_profile": icc_profile}
+    image.thumbnail(MAX_STORED_SIZE)
     image_format = "PNG" if image.mode == "RGBA" else "JPEG"
-    encoded = _encode_image(image, image_format, quality=85)
+    encoded = _encode_image(image, image_format, quality=JPEG_QUALITY)
     width, height = image.size
     image.thumbnail(THUMBNAIL_SIZE)
     return PreparedMedia(
@@ -33,23 +43,36 @@ def prepare_image(content: bytes) -> PreparedMedia:
 
 def _decode_image(content: bytes) -> Image.Image:
     try:
-        image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+        image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        ImageOps.exif_transpose(image, in_place=True)
-        mode = "RGBA" if image.has_transparency_data else "RGB"
-        if image.mode != mode:
-            image = image.convert(mode)
-            image.info.clear()
-        image.thumbnail(MAX_STORED_SIZE)
+        image.load()
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"image exceeds {MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow's decoders have no common exception type for a damaged file.
+    except Exception as error:
         raise UnsupportedMediaError("file is not a readable image") from error
+    if 0 in image.size:
+        raise UnsupportedMediaError(f"image size is {image.size}")
     return image
 
 
+def _convert_to_stored_mode(image: Image.Image) -> Image.Image:
+    """Return a copy in RGBA if any pixel is transparent, and otherwise in RGB."""
+    if image.mode == "I;16":
+        # `convert` would clip 16-bit values instead of scaling them.
+        image = image.point(lambda value: value / 256)
+    if image.has_transparency_data:
+        image = image.convert("RGBA")
+        # Screenshots have an alpha band that is fully opaque.
+        if image.getchannel("A").getextrema() != (255, 255):
+            return image
+    return image.convert("RGB")
+
+
 def _encode_image(image: Image.Image, image_format: str, **options: int) -> bytes:
-    output = BytesIO()
-    image.save(output, image_format, icc_profile=image.info["icc_profile"], **options)
-    return output.getvalue()
+    # Pillow releases the GIL while it encodes to a file, but not while it encodes to memory.
+    with TemporaryFile() as output:
+        image.save(output, image_format, icc_profile=image.info["icc_profile"], **options)
+        output.seek(0)
+        return output.read()

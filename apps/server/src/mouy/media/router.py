@@ -45,4 +45,7 @@ async def download_media(
         media = await session.get(Media, media_id)
     if media is None:
         raise NotFoundError(f"media {media_id} does not exist")
-    return await build_download_response(context.settings, media, variant, range_header)
+    try:
+        return await build_download_response(context.settings, media, variant, range_header)
+    except FileNotFoundError as error:
+        raise NotFoundError(f"media {media_id} is missing from storage") from error
