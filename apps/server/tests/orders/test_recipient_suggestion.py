@@ -115,11 +115,10 @@ async def test_saved_address_takes_precedence_over_the_last_order(
     assert (await get_suggestion())["address"] == "Toul Kork"
 
 
-async def test_finds_a_zone_in_unspaced_khmer(
-    create_delivery_zone, receive_message, get_suggestion
-):
+@pytest.mark.parametrize("text", ["ដឹកមកសៀមរាបប៉ុន្មាន", "size M សៀមរាប ok"])
+async def test_finds_a_khmer_zone_name(create_delivery_zone, receive_message, get_suggestion, text):
     zone = await create_delivery_zone(name="សៀមរាប")
-    await receive_message("ដឹកមកសៀមរាបប៉ុន្មាន")
+    await receive_message(text)
 
     assert (await get_suggestion())["deliveryZoneId"] == zone["id"]
 
@@ -132,11 +131,14 @@ async def test_longest_zone_name_is_chosen(create_delivery_zone, receive_message
     assert (await get_suggestion())["deliveryZoneId"] == zone["id"]
 
 
+@pytest.mark.parametrize(
+    ("zone_name", "text"), [("Kep", "I kept the receipt"), ("កែប", "សុំកែប្រែទំហំ")]
+)
 async def test_zone_name_inside_a_word_is_ignored(
-    create_delivery_zone, receive_message, get_suggestion
+    create_delivery_zone, receive_message, get_suggestion, zone_name, text
 ):
-    await create_delivery_zone(name="Kep")
-    await receive_message("I kept the receipt")
+    await create_delivery_zone(name=zone_name)
+    await receive_message(text)
 
     assert (await get_suggestion())["deliveryZoneId"] is None
 

@@ -22,6 +22,8 @@ ZoneIdsBySearchKey = Mapping[str, UUID]
 
 RECENT_MESSAGE_COUNT = 30
 MAP_URL = "https://maps.google.com/?q={latitude:.6f},{longitude:.6f}"
+# Not between two Latin letters, after a coeng or before a Khmer mark.
+NAME_BOUNDARY = "(?!(?<=[a-z])[a-z])(?<!\u17d2)(?![\u17b6-\u17d3])"
 
 
 async def suggest_recipient(session: AsyncSession, customer: Customer) -> RecipientSuggestion:
@@ -97,8 +99,8 @@ def _parse_message(message: Message, zone_ids: ZoneIdsBySearchKey) -> RecipientS
 
 
 def _contains_name(text_key: str, name_key: str) -> bool:
-    """Match "kep" in "to kep" but not in "kept". Khmer has no word boundaries to check."""
-    return re.search(f"(?<![a-z]){re.escape(name_key)}(?![a-z])", text_key) is not None
+    """Match whole Latin words and whole Khmer clusters: not "kep" in "kept", nor កែប in កែប្រែ."""
+    return re.search(NAME_BOUNDARY + re.escape(name_key) + NAME_BOUNDARY, text_key) is not None
 
 
 def _find_first(values: Iterable[ValueT | None]) -> ValueT | None:
