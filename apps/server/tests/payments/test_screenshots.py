@@ -29,8 +29,15 @@ def test_code_is_found_in_a_degraded_screenshot(transform):
     assert find_static_payload(transform_screenshot(transform)) == STATIC_USD_PAYLOAD
 
 
-def test_code_is_found_beside_another_qr_code():
-    screenshot = create_screenshot("https://bank.example/download-our-app", STATIC_USD_PAYLOAD)
+@pytest.mark.parametrize(
+    "other_text",
+    [
+        pytest.param("https://bank.example/download-our-app", id="link"),
+        pytest.param(PAYLOADS["dynamic_individual_khr_khmer_name"], id="dynamic KHQR"),
+    ],
+)
+def test_code_is_found_beside_another_qr_code(other_text):
+    screenshot = create_screenshot(other_text, STATIC_USD_PAYLOAD)
 
     assert find_static_payload(screenshot) == STATIC_USD_PAYLOAD
 

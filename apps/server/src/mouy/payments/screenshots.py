@@ -1,4 +1,3 @@
-from contextlib import suppress
 from io import BytesIO
 
 import zxingcpp
@@ -16,13 +15,13 @@ def find_static_payload(image_content: bytes) -> str:
     texts = decode_qr_codes(image_content)
     if not texts:
         raise QrNotFoundError("image contains no readable QR code")
-    for text in texts:
-        with suppress(KhqrFormatError):
-            read_payee(text)
-            if has_amount(text):
-                raise KhqrNotStaticError("KHQR code in the image has a fixed amount")
-            return text
-    raise QrNotKhqrError("QR code in the image is not a KHQR code")
+    payloads = [text for text in texts if _is_khqr_payload(text)]
+    if not payloads:
+        raise QrNotKhqrError("QR code in the image is not a KHQR code")
+    static_payloads = [payload for payload in payloads if not has_amount(payload)]
+    if not static_payloads:
+        raise KhqrNotStaticError("KHQR code in the image has a fixed amount")
+    return static_payloads[0]
 
 
 def decode_qr_codes(image_content: bytes) -> list[str]:
@@ -33,3 +32,11 @@ def decode_qr_codes(image_content: bytes) -> list[str]:
     barcodes = zxingcpp.read_barcodes(opaque_image, formats=QR_FORMATS)
     # `barcode.text` guesses the encoding, but KHQR is always UTF-8.
     return [barcode.bytes.decode(errors="replace") for barcode in barcodes]
+
+
+def _is_khqr_payload(text: str) -> bool:
+    try:
+        read_payee(text)
+    except KhqrFormatError:
+        return False
+    return True
