@@ -49,6 +49,20 @@ async def test_removing_an_option_value_drops_only_its_stock(shirt, update_shirt
     assert await get_shirt_stocks() == {"M Black": 3}
 
 
+async def test_reordering_the_options_keeps_stock(shirt, update_shirt, get_shirt_stocks):
+    await update_shirt(options=shirt["options"][::-1])
+
+    assert await get_shirt_stocks() == {"Black M": 3, "White M": 5}
+
+
+async def test_renaming_an_option_keeps_stock(shirt, update_shirt, get_shirt_stocks):
+    shirt["options"][1]["name"] = "Shade"
+
+    await update_shirt(options=shirt["options"])
+
+    assert await get_shirt_stocks() == {"M Black": 3, "M White": 5}
+
+
 @pytest.mark.parametrize("labels", [["M"], ["M", "Red"], ["Black", "M"]])
 async def test_stock_of_an_unknown_combination_is_refused(update_shirt, labels):
     response = await update_shirt(combinationStocks=[{"optionLabels": labels, "stock": 1}])

@@ -1,13 +1,13 @@
-from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
 
 from mouy.core.clock import get_current_time
-from mouy.core.dependencies import DatabaseSession
+from mouy.core.dependencies import Context, DatabaseSession
 from mouy.core.pagination import Cursor
 from mouy.core.schemas import Page
+from mouy.core.settings import Settings
 from mouy.customers.service import get_customer
 from mouy.orders import queries, service
 from mouy.orders.delivery_zones.router import router as delivery_zones_router
@@ -23,7 +23,8 @@ from mouy.orders.schemas import (
     RecipientSuggestion,
 )
 from mouy.orders.status import apply_status, validate_status_change
-from mouy.products.stock import StockLevel
+from mouy.products.responses import build_product_response
+from mouy.products.stock import StockReduction
 from mouy.shops.dependencies import CurrentShop
 from mouy.shops.idempotency import Idempotency
 
@@ -50,10 +51,14 @@ async def list_orders(
 
 @router.post("/orders", status_code=201)
 async def create_order(
-    body: OrderCreate, shop: CurrentShop, session: DatabaseSession, idempotency: Idempotency
+    body: OrderCreate,
+    shop: CurrentShop,
+    session: DatabaseSession,
+    context: Context,
+    idempotency: Idempotency,
 ) -> OrderWriteResponse:
-    order, negative_stocks = await service.create_order(session, shop, body)
-    return idempotency.record_response(_build_write_response(order, negative_stocks))
+    order, reduction = await service.create_order(session, shop, body)
+    return idempotency.record_response(_build_write_response(context.settings, order, reduction))
 
 
 @router.get("/orders/{order_id}")
@@ -80,14 +85,15 @@ async def change_order_status(
     body: OrderStatusChange,
     shop: CurrentShop,
     session: DatabaseSession,
+    context: Context,
     idempotency: Idempotency,
 ) -> OrderWriteResponse:
     # With the row locked, the second of two racing payments sees the status that the first set.
     order = await queries.get_order(session, shop.id, order_id, for_update=True)
     validate_status_change(order, body.status)
     changed_at = body.changed_at or get_current_time()
-    negative_stocks = await apply_status(session, order, body.status, changed_at)
-    return idempotency.record_response(_build_write_response(order, negative_stocks))
+    reduction = await apply_status(session, order, body.status, changed_at)
+    return idempotency.record_response(_build_write_response(context.settings, order, reduction))
 
 
 @router.get("/customers/{customer_id}/recipient-suggestion")
@@ -98,10 +104,13 @@ async def get_recipient_suggestion(
 
 
 def _build_write_response(
-    order: Order, negative_stocks: Sequence[StockLevel]
+    settings: Settings, order: Order, reduction: StockReduction
 ) -> OrderWriteResponse:
     response = OrderWriteResponse.model_validate(order)
+    response.changed_products = [
+        build_product_response(settings, product) for product in reduction.changed_products
+    ]
     response.negative_stocks = [
-        NegativeStockResponse.model_validate(level) for level in negative_stocks
+        NegativeStockResponse.model_validate(level) for level in reduction.negative_levels
     ]
     return response

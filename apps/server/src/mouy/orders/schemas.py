@@ -11,7 +11,7 @@ from mouy.core.schemas import ApiModel, constrain_text
 from mouy.customers.phone import normalize_phone_number
 from mouy.orders.models import OrderSource, OrderStatus, PaymentMethod
 from mouy.products.options import OptionLabels
-from mouy.products.schemas import ProductName
+from mouy.products.schemas import ProductName, ProductResponse
 from mouy.shops.schemas import ExchangeRate
 
 MAX_LINE_COUNT = 100
@@ -140,8 +140,9 @@ class NegativeStockResponse(ApiModel):
 
 
 class OrderWriteResponse(OrderResponse):
-    """`negativeStocks` lists what is below zero after this request paid the order."""
+    """If the request paid the order: the products whose stock it reduced, and levels below zero."""
 
+    changed_products: list[ProductResponse] = Field(default_factory=list)
     negative_stocks: list[NegativeStockResponse] = Field(default_factory=list)
 
 

@@ -11,7 +11,7 @@ from mouy.orders.models import Order
 from mouy.orders.queries import get_order
 from mouy.orders.schemas import OrderCreate, OrderUpdate
 from mouy.orders.status import apply_status, ensure_order_is_open
-from mouy.products.stock import StockLevel
+from mouy.products.stock import StockReduction
 from mouy.shops.models import Shop
 
 # The request fields that are stored without further processing.
@@ -26,8 +26,8 @@ VERBATIM_FIELDS = {
 
 async def create_order(
     session: AsyncSession, shop: Shop, body: OrderCreate
-) -> tuple[Order, list[StockLevel]]:
-    """Return the order and the stock levels below zero. A repeated `body.id` changes nothing."""
+) -> tuple[Order, StockReduction]:
+    """A repeated `body.id` returns the existing order unchanged."""
     if body.customer_id:
         await get_customer(session, shop.id, body.customer_id)
     lines = await build_lines(session, shop, body.lines)
@@ -36,7 +36,7 @@ async def create_order(
 
     number = await _lock_next_number(session, shop.id)
     if await session.scalar(select(Order.id).where(Order.id == body.id)):
-        return await get_order(session, shop.id, body.id), []
+        return await get_order(session, shop.id, body.id), StockReduction()
 
     order = Order(
         id=body.id,
@@ -52,10 +52,10 @@ async def create_order(
         created_at=body.created_at or get_current_time(),
         **body.model_dump(include=VERBATIM_FIELDS, by_alias=False),
     )
-    negative_stocks = await apply_status(session, order, body.status, order.created_at)
+    reduction = await apply_status(session, order, body.status, order.created_at)
     session.add(order)
     await _load_customer_columns(session, order)
-    return order, negative_stocks
+    return order, reduction
 
 
 async def update_order(

@@ -8,7 +8,7 @@ from mouy.orders.errors import (
     OrderAlreadyPaidError,
 )
 from mouy.orders.models import Order, OrderStatus
-from mouy.products.stock import SoldItem, StockLevel, reduce_stock
+from mouy.products.stock import SoldItem, StockReduction, reduce_stock
 
 NEXT_STATUSES: dict[OrderStatus, set[OrderStatus]] = {
     "pending": {"confirmed", "paid", "cancelled"},
@@ -31,12 +31,12 @@ def validate_status_change(order: Order, status: OrderStatus) -> None:
 
 async def apply_status(
     session: AsyncSession, order: Order, status: OrderStatus, changed_at: datetime
-) -> list[StockLevel]:
-    """Set the status of a new or locked order. Return the stock levels now below zero."""
+) -> StockReduction:
+    """Set the status of a new or locked order, and reduce the stock if it is 'paid'."""
     order.status = status
     order.history = [*order.history, {"status": status, "at": changed_at.isoformat()}]
     if status != "paid":
-        return []
+        return StockReduction()
     order.paid_at = changed_at
     items = [SoldItem(line.product_id, line.option_labels, line.qty) for line in order.lines]
     return await reduce_stock(session, order.shop_id, items)

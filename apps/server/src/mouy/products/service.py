@@ -72,6 +72,7 @@ async def create_product(session: AsyncSession, shop_id: UUID, body: ProductCrea
 async def update_product(
     session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
 ) -> None:
+    previous_options = product.options
     if body.photo_ids is not None:
         product.photos = await _build_photos(session, product.shop_id, body.photo_ids)
     for field in NON_NULL_FIELDS:
@@ -79,7 +80,7 @@ async def update_product(
             setattr(product, field, value)
     if "stock" in body.model_fields_set:
         product.stock = body.stock
-    update_combination_stocks(product, body.combination_stocks or [])
+    update_combination_stocks(product, previous_options, body.combination_stocks or [])
     product.updated_at = get_current_time()
 
     if product.discount_type == "percent" and product.discount_value > 100:

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,7 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mouy.core.clock import get_current_time
 from mouy.core.errors import InvalidRequestError
 from mouy.products.models import CombinationStock, Product
-from mouy.products.options import is_combination, require_combination
+from mouy.products.options import (
+    ProductOption,
+    find_combination,
+    is_combination,
+    reorder_labels,
+    require_combination,
+)
 from mouy.products.schemas import MAX_COMBINATION_STOCK_COUNT, CombinationStockChange
 
 
@@ -29,10 +35,16 @@ class StockLevel:
     stock: int
 
 
+@dataclass(frozen=True)
+class StockReduction:
+    changed_products: list[Product] = field(default_factory=list)
+    negative_levels: list[StockLevel] = field(default_factory=list)
+
+
 async def reduce_stock(
     session: AsyncSession, shop_id: UUID, items: Sequence[SoldItem]
-) -> list[StockLevel]:
-    """Reduce product and combination stock where it is tracked. Return the levels below zero."""
+) -> StockReduction:
+    """Reduce product and combination stock where it is tracked."""
     rows = await session.scalars(
         select(Product)
         .where(
@@ -46,38 +58,52 @@ async def reduce_stock(
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    levels = [
-        level
-        for product in rows
+    products = rows.all()
+    final_levels = {
+        (product.id, level.option_labels): level
+        for product in products
         for item in items
         if item.product_id == product.id
         for level in _reduce_product_stock(product, item)
-    ]
-    final_levels = {(level.product_id, level.option_labels): level for level in levels}
-    return [level for level in final_levels.values() if level.stock < 0]
+    }
+    changed_ids = {level.product_id for level in final_levels.values()}
+    return StockReduction(
+        changed_products=[product for product in products if product.id in changed_ids],
+        negative_levels=[level for level in final_levels.values() if level.stock < 0],
+    )
 
 
-def update_combination_stocks(product: Product, changes: Sequence[CombinationStockChange]) -> None:
+def update_combination_stocks(
+    product: Product,
+    previous_options: Sequence[ProductOption],
+    changes: Sequence[CombinationStockChange],
+) -> None:
     """Apply `changes`, and drop the rows of combinations that the options no longer offer."""
     options = product.options
-    rows = {
-        row.option_labels: row
+    previous_stocks = {
+        reorder_labels(row.option_labels, previous_options, options): row.stock
         for row in product.combination_stocks
-        if is_combination(options, row.option_labels)
+    }
+    stocks = {
+        labels: stock
+        for labels, stock in previous_stocks.items()
+        if is_combination(options, labels)
     }
     for change in changes:
         labels = tuple(change.option_labels)
         if change.stock is None:
-            rows.pop(labels, None)
+            stocks.pop(labels, None)
         else:
             require_combination(options, labels)
-            rows.setdefault(labels, CombinationStock(option_labels=labels)).stock = change.stock
-    if len(rows) > MAX_COMBINATION_STOCK_COUNT:
+            stocks[labels] = change.stock
+    if len(stocks) > MAX_COMBINATION_STOCK_COUNT:
         raise InvalidRequestError(
-            f"combinationStocks would have {len(rows)} rows; "
+            f"combinationStocks would have {len(stocks)} rows; "
             f"the limit is {MAX_COMBINATION_STOCK_COUNT}"
         )
-    product.combination_stocks = list(rows.values())
+    product.combination_stocks = [
+        CombinationStock(option_labels=labels, stock=stock) for labels, stock in stocks.items()
+    ]
 
 
 def _reduce_product_stock(product: Product, item: SoldItem) -> list[StockLevel]:
@@ -85,8 +111,10 @@ def _reduce_product_stock(product: Product, item: SoldItem) -> list[StockLevel]:
     if product.stock is not None:
         product.stock -= item.qty
         levels.append(StockLevel(product.id, product.name, (), product.stock))
+    # The options may have been reordered since the order was made.
+    combination = find_combination(product.options, item.option_labels)
     for row in product.combination_stocks:
-        if row.option_labels == tuple(item.option_labels):
+        if row.option_labels == combination:
             row.stock -= item.qty
             levels.append(StockLevel(product.id, product.name, row.option_labels, row.stock))
     if levels:
