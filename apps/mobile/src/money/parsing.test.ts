@@ -35,6 +35,7 @@ test.each([
   ["12.500", "USD", "ambiguous"],
   ["44,000៛", "USD", "wrongCurrency"],
   ["$12", "KHR", "wrongCurrency"],
+  ["12", "KHR", "belowMinimumRiel"],
   ["12,50", "KHR", "fractionalRiel"],
   ["44,00", "KHR", "fractionalRiel"],
   ["44,0000", "KHR", "fractionalRiel"],

@@ -4,6 +4,7 @@ import { normalizeInput } from "../text";
 import { type Currency, FRACTION_DIGITS, getOtherCurrency } from "./currency";
 
 export const MAX_AMOUNT = 1_000_000_000;
+const MIN_RIEL_AMOUNT = 100;
 
 const CURRENCY_MARKERS: Record<Currency, RegExp> = {
   KHR: /៛|រៀល|khr|riels?|\br\b|(?<=\d)r$/g,
@@ -17,6 +18,7 @@ const GROUP_OR_FRACTION = /^[1-9]\d*[.,]\d{3}$/;
 
 export type AmountError =
   | "ambiguous"
+  | "belowMinimumRiel"
   | "empty"
   | "fractionalRiel"
   | "invalid"
@@ -70,6 +72,10 @@ function findAmountError(
   // "44,00" is a mistyped 44,000, whereas "44,000.00" is how bank apps print riel.
   if (currency === "KHR" && hasFraction && (isAmbiguous || value.abs().lt(1000))) {
     return "fractionalRiel";
+  }
+  // "12" is a price in dollars, which rounding to 100 riel would make free.
+  if (currency === "KHR" && !value.eq(0) && value.abs().lt(MIN_RIEL_AMOUNT)) {
+    return "belowMinimumRiel";
   }
   return value.abs().gt(MAX_AMOUNT) ? "tooLarge" : null;
 }

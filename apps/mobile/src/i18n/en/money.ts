@@ -1,5 +1,6 @@
 export const money = {
   ambiguous: "Is that thousands or cents? Type it like 1250 or 1.25.",
+  belowMinimumRiel: "The smallest amount is 100៛. Enter riel, not dollars.",
   empty: "Enter an amount.",
   fractionalRiel: "Riel has no decimals. Type it like 44000.",
   invalid: {

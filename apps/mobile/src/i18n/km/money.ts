@@ -2,6 +2,7 @@ import type { money as english } from "../en/money";
 
 export const money: typeof english = {
   ambiguous: "តើនេះជាខ្ទង់ពាន់ ឬសេន? សូមវាយដូចជា 1250 ឬ 1.25។",
+  belowMinimumRiel: "ចំនួនតិចបំផុតគឺ 100៛។ សូមបញ្ចូលជារៀល មិនមែនដុល្លារទេ។",
   empty: "សូមបញ្ចូលចំនួនទឹកប្រាក់។",
   fractionalRiel: "ប្រាក់រៀលគ្មានខ្ទង់ទសភាគទេ។ សូមវាយដូចជា 44000។",
   invalid: {
