@@ -18,12 +18,15 @@ export function DailySalesView({ days }: DailySalesViewProps) {
   const { t } = useTranslation();
   const { currency } = useShop();
   const lastIndex = days.length - 1;
-  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  // Counted from the last day, because earlier days can be prepended after the first render.
+  const [selectedOffset, setSelectedOffset] = useState(0);
+  const selectedIndex = Math.max(lastIndex - selectedOffset, 0);
+  const selectDay = (index: number) => setSelectedOffset(lastIndex - index);
   const selectedDay = days[selectedIndex];
 
   return (
     <>
-      <SalesChart days={days} onSelect={setSelectedIndex} selectedIndex={selectedIndex} />
+      <SalesChart days={days} onSelect={selectDay} selectedIndex={selectedIndex} />
       {/* With 30 days a bar is narrower than a touch target, so the arrows also select a day. */}
       {selectedDay && (
         <Row>
@@ -31,7 +34,7 @@ export function DailySalesView({ days }: DailySalesViewProps) {
             disabled={selectedIndex === 0}
             icon={ChevronLeft}
             label={t("dashboard.previousDay")}
-            onPress={() => setSelectedIndex(selectedIndex - 1)}
+            onPress={() => selectDay(selectedIndex - 1)}
             variant="secondary"
           />
           <Column accessible aria-live="polite" flex={1}>
@@ -46,7 +49,7 @@ export function DailySalesView({ days }: DailySalesViewProps) {
             disabled={selectedIndex === lastIndex}
             icon={ChevronRight}
             label={t("dashboard.nextDay")}
-            onPress={() => setSelectedIndex(selectedIndex + 1)}
+            onPress={() => selectDay(selectedIndex + 1)}
             variant="secondary"
           />
         </Row>

@@ -2,19 +2,19 @@ import { useTranslation } from "react-i18next";
 
 import { Column, Panel, Row, Text } from "../design";
 import { formatAmount } from "../money";
-import type { DashboardResponse } from "../protocol";
+import type { DailySales, DashboardResponse } from "../protocol";
 import { useShop } from "../state";
 import { DailySalesView } from "./DailySalesView";
 
 interface SalesPanelProps {
+  chartDays: DailySales[];
   dashboard: DashboardResponse;
 }
 
-export function SalesPanel({ dashboard }: SalesPanelProps) {
+export function SalesPanel({ chartDays, dashboard }: SalesPanelProps) {
   const { t } = useTranslation();
   const { currency } = useShop();
-  const { dailySales, paidOrderCount, paidSalesTotal, period } = dashboard;
-  const hasSales = paidOrderCount > 0;
+  const { paidOrderCount, paidSalesTotal, period } = dashboard;
 
   return (
     <Panel>
@@ -26,13 +26,18 @@ export function SalesPanel({ dashboard }: SalesPanelProps) {
           </Text>
         </Row>
         <Text variant="display">{formatAmount(paidSalesTotal, currency)}</Text>
-        {!hasSales && (
+        {paidOrderCount === 0 && (
           <Text color="textMuted" variant="secondary">
             {t("dashboard.noSales")}
           </Text>
         )}
       </Column>
-      {hasSales && dailySales.length > 1 && <DailySalesView days={dailySales} key={period} />}
+      {period === "today" && chartDays.length > 1 && (
+        <Text color="textMuted" variant="caption">
+          {t("dashboard.comparison")}
+        </Text>
+      )}
+      <DailySalesView days={chartDays} key={period} />
     </Panel>
   );
 }

@@ -52,6 +52,30 @@ test("the arrow steps to a day without sales", async () => {
   expect(screen.getByText("7 Jan 2020 · 0 orders")).toBeOnTheScreen();
 });
 
+test("a period without sales still has a chart", async () => {
+  const dailySales = dashboard.dailySales.map((day) => ({ ...day, orderCount: 0, total: "0" }));
+  const emptyDashboard = { ...dashboard, dailySales, paidOrderCount: 0, paidSalesTotal: "0" };
+
+  await renderDashboard({ routes: { "GET /dashboard": emptyDashboard } });
+
+  expect(await screen.findByRole("button", { name: "6 Jan 2020: $0.00" })).toBeOnTheScreen();
+});
+
+test.each(["6 Jan 2020: $23.10", "8 Jan 2020: $40.00"])(
+  "the chart of Today has the bar %s",
+  async (name) => {
+    const dailySales = [{ date: "2020-01-08", orderCount: 2, total: "40.00" }];
+    const today = { ...dashboard, dailySales, period: "today" };
+    await renderDashboard({
+      routes: { "GET /dashboard": ({ query }) => (query.period === "today" ? today : dashboard) },
+    });
+
+    await userEvent.press(screen.getByRole("radio", { name: "Today" }));
+
+    expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+  },
+);
+
 test("choosing a period loads its figures", async () => {
   const { api } = await renderDashboard();
   api.setRoute("GET /dashboard", { ...dashboard, paidSalesTotal: "1250.00" });

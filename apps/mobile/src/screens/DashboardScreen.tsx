@@ -20,7 +20,7 @@ const PERIODS: DashboardPeriod[] = ["today", "7d", "30d"];
 export function DashboardScreen({ navigation }: TabScreenProps<"Dashboard">) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<DashboardPeriod>("7d");
-  const query = useDashboard(period);
+  const { chartDays, query } = useDashboard(period);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const dashboard = query.data;
 
@@ -39,7 +39,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<"Dashboard">) {
         <>
           <ErrorBanner error={query.error} />
           <Column gap="xs">
-            <SalesPanel dashboard={dashboard} />
+            <SalesPanel chartDays={chartDays} dashboard={dashboard} />
             <Text align="right" color="textMuted" variant="caption">
               {t("dashboard.updatedAt", { time: formatDateTime(t, dashboard.generatedAt) })}
             </Text>

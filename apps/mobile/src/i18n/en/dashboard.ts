@@ -1,5 +1,6 @@
 export const dashboard = {
   activity: "Chats",
+  comparison: "Today and the days before",
   conversations: "Conversations",
   messagesReceived: "Messages received",
   nextDay: "Next day",

@@ -2,6 +2,7 @@ import type { dashboard as english } from "../en/dashboard";
 
 export const dashboard: typeof english = {
   activity: "ការជជែក",
+  comparison: "ថ្ងៃនេះ ធៀបនឹងថ្ងៃមុនៗ",
   conversations: "ការសន្ទនា",
   messagesReceived: "សារដែលបានទទួល",
   nextDay: "ថ្ងៃបន្ទាប់",
