@@ -33,6 +33,7 @@ export function createLine(overrides: Partial<OrderLineResponse> = {}): OrderLin
 /** Sokha's pending order #7: 2 × $10.80 and $1.50 delivery. */
 export function createOrder(overrides: Partial<OrderWriteResponse> = {}): OrderWriteResponse {
   return {
+    changedProducts: [],
     conversationId: "conversation-1",
     createdAt: "2026-06-01T03:00:00Z",
     customerId: "customer-1",

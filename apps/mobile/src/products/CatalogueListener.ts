@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 
-import type { ProductResponse } from "../protocol";
+import type { OrderWriteResponse, ProductResponse } from "../protocol";
 import { useCatchUp } from "../state";
 import { useSyncedListener } from "../sync";
 import {
@@ -18,23 +18,24 @@ export function CatalogueListener() {
   const queryClient = useQueryClient();
   const { refetch } = useCatalogueQuery();
 
-  function storeChanges(changes: CatalogueChanges) {
-    queryClient.setQueryData<Catalogue>(CATALOGUE_QUERY_KEY, (catalogue = EMPTY_CATALOGUE) =>
-      mergeChanges(catalogue, changes),
-    );
+  function storeChanges(operationId: string, changes: CatalogueChanges) {
+    queryClient.setQueryData<Catalogue>(CATALOGUE_QUERY_KEY, (catalogue = EMPTY_CATALOGUE) => ({
+      ...mergeChanges(catalogue, changes),
+      lastOperationId: operationId,
+    }));
   }
 
   useCatchUp(() => refetch({ throwOnError: true }));
 
   useSyncedListener((operation, response) => {
     if (getProductChanges(operation)) {
-      storeChanges({ items: [response as ProductResponse] });
+      storeChanges(operation.id, { items: [response as ProductResponse] });
     } else if (isProductDeletion(operation)) {
-      storeChanges({ deletedIds: [operation.entityId] });
+      storeChanges(operation.id, { deletedIds: [operation.entityId] });
       // Replaces a request in flight, whose response could still contain the product.
       void refetch();
     } else if (getSoldItems(operation).length > 0) {
-      void refetch();
+      storeChanges(operation.id, { items: (response as OrderWriteResponse).changedProducts });
     }
   });
 

@@ -2,6 +2,7 @@ import type { FileStore } from "../native";
 import type { ProductResponse } from "../protocol";
 import type { QueuedOperation } from "../sync";
 import { buildSearchKey } from "../text";
+import type { Catalogue } from "./catalogue";
 import { mergeCombinationStocks, type ProductChanges } from "./productChanges";
 import { getProductChanges, getSoldItems, isProductDeletion } from "./productOperations";
 import { reduceStock } from "./stock";
@@ -75,12 +76,13 @@ function applyChanges(
   };
 }
 
-/** Returns `products`, newest first, as they will be once `operations` have synced. */
+/** Returns the products, newest first, as they will be once `queuedOperations` have synced. */
 export function applyOperations(
-  products: ProductResponse[],
-  operations: QueuedOperation[],
+  { lastOperationId, products }: Catalogue,
+  queuedOperations: QueuedOperation[],
   { files, shopId }: ApplyOptions,
 ): ProductResponse[] {
+  const operations = queuedOperations.filter(({ id }) => id !== lastOperationId);
   if (operations.length === 0) {
     return products;
   }

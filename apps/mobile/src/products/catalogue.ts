@@ -8,6 +8,8 @@ export interface Catalogue {
   downloadCursor: string | null;
   /** When the last download of all products started, in epoch milliseconds. */
   downloadedAt: number;
+  /** `products` already includes this operation, which may not have left the queue yet. */
+  lastOperationId: string | null;
   /** Newest first. */
   products: ProductResponse[];
   syncCursor: string | null;
@@ -16,6 +18,7 @@ export interface Catalogue {
 export const EMPTY_CATALOGUE: Catalogue = {
   downloadCursor: null,
   downloadedAt: 0,
+  lastOperationId: null,
   products: [],
   syncCursor: null,
 };

@@ -37,27 +37,51 @@ function serializeOptions(options: ProductOptionOutput[]): string {
   );
 }
 
-function diffCombinationStocks(
-  original: ProductFields,
-  edited: ProductFields,
-): CombinationStockChange[] {
-  const removedRows = original.combinationStocks
-    // The server drops the rows of combinations that the options no longer offer.
-    .filter(({ optionLabels }) => isCombination(edited.options, optionLabels))
-    .filter(({ optionLabels }) => getCombinationStock(edited, optionLabels) === null);
-  return [
-    ...removedRows.map(({ optionLabels }) => ({ optionLabels, stock: null })),
-    ...edited.combinationStocks.filter(
-      (row) => row.stock !== getCombinationStock(original, row.optionLabels),
-    ),
-  ];
-}
-
 function isCombination(options: ProductOptionOutput[], optionLabels: string[]): boolean {
   return (
     options.length === optionLabels.length &&
     options.every(({ values }, index) => values.some(({ label }) => label === optionLabels[index]))
   );
+}
+
+/** Moves each label with its option if `options` is a permutation of `previousOptions`. */
+function reorderLabels(
+  optionLabels: string[],
+  previousOptions: ProductOptionOutput[],
+  options: ProductOptionOutput[],
+): string[] {
+  const previousNames = previousOptions.map(({ name }) => name);
+  const labels = options.flatMap(({ name }) => optionLabels[previousNames.indexOf(name)] ?? []);
+  return labels.length === optionLabels.length ? labels : optionLabels;
+}
+
+/** Returns the rows that the server keeps when the options of `product` become `options`. */
+function listRetainedStocks(
+  product: ProductFields,
+  options: ProductOptionOutput[],
+): CombinationStockResponse[] {
+  return product.combinationStocks
+    .map(({ optionLabels, stock }) => ({
+      optionLabels: reorderLabels(optionLabels, product.options, options),
+      stock,
+    }))
+    .filter(({ optionLabels }) => isCombination(options, optionLabels));
+}
+
+function diffCombinationStocks(
+  original: ProductFields,
+  edited: ProductFields,
+): CombinationStockChange[] {
+  const retained = { combinationStocks: listRetainedStocks(original, edited.options) };
+  const removedRows = retained.combinationStocks.filter(
+    ({ optionLabels }) => getCombinationStock(edited, optionLabels) === null,
+  );
+  return [
+    ...removedRows.map(({ optionLabels }) => ({ optionLabels, stock: null })),
+    ...edited.combinationStocks.filter(
+      (row) => row.stock !== getCombinationStock(retained, row.optionLabels),
+    ),
+  ];
 }
 
 /** Returns only what the seller changed, so a write cannot restore stock that a sale has reduced. */
@@ -95,9 +119,8 @@ export function mergeCombinationStocks(
   product: ProductFields,
   { combinationStocks: changes = [], options = product.options }: ProductChanges,
 ): CombinationStockResponse[] {
-  const unchangedRows = product.combinationStocks.filter(
+  const unchangedRows = listRetainedStocks(product, options).filter(
     ({ optionLabels }) =>
-      isCombination(options, optionLabels) &&
       !changes.some((change) => isSameCombination(change.optionLabels, optionLabels)),
   );
   const changedRows = changes.flatMap(({ optionLabels, stock }) =>

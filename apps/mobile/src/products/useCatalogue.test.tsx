@@ -6,6 +6,7 @@ import {
   failConnection,
   type FakeRequest,
   type FakeRoutes,
+  neverRespond,
   renderHookWithProviders,
 } from "../testing";
 import { CatalogueProviders, createProduct, createProductPage, createShirt } from "./testing";
@@ -119,9 +120,11 @@ test("a queued sale reduces the stock shown", async () => {
   expect(result.current.products[0]?.stock).toBe(3);
 });
 
-test("reads the server's stock after a sale has synced", async () => {
-  const { api, result } = await renderCatalogue({ "POST /orders": {} });
-  api.setRoute("GET /products", createProductPage([{ ...scarf, stock: 1 }]));
+test("a synced sale shows the server's stock without a refetch", async () => {
+  const { api, result } = await renderCatalogue({
+    "POST /orders": { changedProducts: [{ ...scarf, stock: 1 }] },
+  });
+  api.setRoute("GET /products", neverRespond);
 
   await act(() => result.current.queue.enqueueOperations([sale]));
 

@@ -13,10 +13,10 @@ export function useCatalogue() {
   const { id: shopId } = useShop();
   const query = useCatalogueQuery();
   const operations = useQueuedOperations();
-  const { products: syncedProducts, syncCursor } = query.data ?? EMPTY_CATALOGUE;
+  const catalogue = query.data ?? EMPTY_CATALOGUE;
   const products = useMemo(
-    () => applyOperations(syncedProducts, operations, { files, shopId }),
-    [files, operations, shopId, syncedProducts],
+    () => applyOperations(catalogue, operations, { files, shopId }),
+    [catalogue, files, operations, shopId],
   );
-  return { isLoaded: syncCursor !== null, products, query };
+  return { isLoaded: catalogue.syncCursor !== null, products, query };
 }

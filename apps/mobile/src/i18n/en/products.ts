@@ -95,9 +95,14 @@ export const products = {
   stock: {
     byCombination: "Stock by option",
     byCombinationHint: "Count each size or colour separately",
+    clearMessage:
+      "Another option makes new combinations, so you'll need to enter the stock of each one again.",
+    clearTitle: "Clear the stock counts?",
     combination: "Stock of {{labels}}",
     hint: "Goes down when an order is paid.",
     label: "Stock",
+    mergeMessage: "The stock of its choices will be added together.",
+    mergeTitle: "Remove “{{name}}”?",
     tooManyCombinations:
       "These options make {{total}} combinations. Stock by option allows {{max}}.",
     untracked: "Not counted",

@@ -96,9 +96,13 @@ export const products: typeof english = {
   stock: {
     byCombination: "ស្តុកតាមជម្រើស",
     byCombinationHint: "រាប់ទំហំ ឬពណ៌នីមួយៗដាច់ដោយឡែក",
+    clearMessage: "បើបន្ថែមក្រុមជម្រើសថ្មី អ្នកត្រូវបញ្ចូលចំនួនស្តុករបស់ជម្រើសនីមួយៗម្តងទៀត។",
+    clearTitle: "លុបចំនួនស្តុកដែលបានបញ្ចូល?",
     combination: "ស្តុករបស់ {{labels}}",
     hint: "ថយចុះពេលការបញ្ជាទិញបានបង់ប្រាក់។",
     label: "ស្តុក",
+    mergeMessage: "ស្តុករបស់ជម្រើសក្នុងក្រុមនេះ នឹងត្រូវបូកបញ្ចូលគ្នា។",
+    mergeTitle: "ដក «{{name}}» ចេញ?",
     tooManyCombinations: "ជម្រើសទាំងនេះបង្កើតបាន {{total}} បន្សំ។ ស្តុកតាមជម្រើសអនុញ្ញាតត្រឹម {{max}}។",
     untracked: "មិនរាប់",
   },

@@ -32,7 +32,11 @@ export function OrdersListener() {
     if (!isOrderOperation(operation)) {
       return;
     }
-    const { negativeStocks, ...order } = response as OrderWriteResponse;
+    const {
+      changedProducts: _changedProducts,
+      negativeStocks,
+      ...order
+    } = response as OrderWriteResponse;
     cacheOrder(queryClient, order);
     if (negativeStocks.length > 0) {
       const levels = formatStockLevels(negativeStocks);

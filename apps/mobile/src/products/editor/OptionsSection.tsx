@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Chip, Column, Panel, Row, Text } from "../../design";
@@ -7,11 +7,12 @@ import { createChoiceValues, type ProductFormValues } from "./formValues";
 import { OptionPanel } from "./OptionPanel";
 import { buildPresetOption, listOptionPresets } from "./optionPresets";
 import { MAX_OPTION_COUNT } from "./productSchema";
+import { useOptionFields } from "./useOptionFields";
 
 export function OptionsSection() {
   const { t } = useTranslation();
   const { control } = useFormContext<ProductFormValues>();
-  const { append, fields, remove } = useFieldArray({ control, name: "options" });
+  const { addOption, fields, removeOption } = useOptionFields();
   const names = useWatch({
     compute: (options) => options.map(({ name }) => name),
     control,
@@ -21,7 +22,7 @@ export function OptionsSection() {
   return (
     <>
       {fields.map((field, index) => (
-        <OptionPanel key={field.id} onRemove={() => remove(index)} optionIndex={index} />
+        <OptionPanel key={field.id} onRemove={() => removeOption(index)} optionIndex={index} />
       ))}
       {fields.length < MAX_OPTION_COUNT && (
         <Panel>
@@ -40,13 +41,13 @@ export function OptionsSection() {
                   icon={Plus}
                   key={preset.name}
                   label={preset.name}
-                  onPress={() => append(buildPresetOption(preset), { shouldFocus: false })}
+                  onPress={() => addOption(buildPresetOption(preset), { shouldFocus: false })}
                 />
               ))}
               <Chip
                 icon={Plus}
                 label={t("products.options.custom")}
-                onPress={() => append({ name: "", values: [createChoiceValues()] })}
+                onPress={() => addOption({ name: "", values: [createChoiceValues()] })}
               />
             </Row>
           </Column>

@@ -1,12 +1,13 @@
 import { countCombinations } from "../stock";
 
 export const MAX_COMBINATION_COUNT = 200;
+const KEY_SEPARATOR = "_";
 
 interface Option {
   values: { key: string; label: string }[];
 }
 
-export interface Combination {
+interface Combination {
   /** Stays the same when a label is edited. */
   key: string;
   labels: string[];
@@ -21,10 +22,16 @@ export function listCombinations(options: Option[]): Combination[] {
     (combinations, option) =>
       combinations.flatMap(({ key, labels }) =>
         option.values.map((value) => ({
-          key: `${key}_${value.key}`,
+          key: key + KEY_SEPARATOR + value.key,
           labels: [...labels, value.label],
         })),
       ),
     [{ key: "", labels: [] }],
   );
+}
+
+/** Returns the key that a combination has once the option at `optionIndex` is removed. */
+export function removeOptionFromKey(key: string, optionIndex: number): string {
+  const [prefix, ...valueKeys] = key.split(KEY_SEPARATOR);
+  return [prefix, ...valueKeys.filter((_, index) => index !== optionIndex)].join(KEY_SEPARATOR);
 }

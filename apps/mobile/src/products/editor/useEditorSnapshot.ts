@@ -6,6 +6,7 @@ import type { ProductResponse } from "../../protocol";
 import { useShop } from "../../state";
 import { listBlockedOperations, type QueuedOperation, useQueuedOperations } from "../../sync";
 import { applyOperations } from "../applyOperations";
+import { EMPTY_CATALOGUE } from "../catalogue";
 import { useCatalogueQuery } from "../useCatalogueQuery";
 import {
   buildFormValues,
@@ -47,15 +48,12 @@ export function useEditorSnapshot({ duplicateFromId, productId }: EditorParams =
   EditorSnapshot | undefined {
   const { files } = useServices();
   const { currency, id: shopId } = useShop();
-  const catalogue = useCatalogueQuery().data;
+  const catalogue = useCatalogueQuery().data ?? EMPTY_CATALOGUE;
   const operations = useQueuedOperations();
   const sourceId = productId ?? duplicateFromId;
 
   function findSource(appliedOperations: QueuedOperation[]): ProductResponse | undefined {
-    const products = applyOperations(catalogue?.products ?? [], appliedOperations, {
-      files,
-      shopId,
-    });
+    const products = applyOperations(catalogue, appliedOperations, { files, shopId });
     return products.find((product) => product.id === sourceId);
   }
 
