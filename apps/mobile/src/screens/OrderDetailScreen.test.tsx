@@ -91,7 +91,7 @@ test("opens a map pin in the address", async () => {
 });
 
 test("shares a courier note with the amount to collect", async () => {
-  const { services } = await renderDetail();
+  const { services } = await renderDetail(createOrder({ paymentMethod: "cash_on_delivery" }));
 
   await pressButton("Share courier note");
 

@@ -83,6 +83,8 @@ export const orders = {
     sendSummaryAndQr: "Send summary and QR",
     qrCurrency: "QR currency",
     qrFollows: "A KHQR for {{amount}} is sent after this message.",
+    paymentMethodChanges:
+      "Payment changes from “{{method}}” to bank transfer. If a courier already has this order, tell them not to collect.",
     waitingForSync: "You can send the summary once this order has synced.",
     chatLocked: "You can't message this customer right now. Open the chat to see why.",
   },
@@ -90,7 +92,8 @@ export const orders = {
   courierNote: {
     recipient: "To",
     zone: "Zone",
-    collect: "Collect",
+    collect: "Collect: {{total}}",
+    paysByTransfer: "Pays by bank transfer. Nothing to collect.",
     alreadyPaid: "Already paid. Nothing to collect.",
   },
   moreOpenOrders: "+{{orderCount}} more",

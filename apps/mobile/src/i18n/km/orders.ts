@@ -85,6 +85,8 @@ export const orders: typeof english = {
     sendSummaryAndQr: "ផ្ញើវិក្កយបត្រ និង QR",
     qrCurrency: "រូបិយប័ណ្ណរបស់ QR",
     qrFollows: "KHQR ចំនួន {{amount}} នឹងផ្ញើបន្ទាប់ពីសារនេះ។",
+    paymentMethodChanges:
+      "ការបង់ប្រាក់នឹងប្តូរពី «{{method}}» ទៅផ្ទេរតាមធនាគារ។ បើបានផ្ញើព័ត៌មានឲ្យអ្នកដឹករួច សូមប្រាប់គាត់កុំឲ្យប្រមូលប្រាក់។",
     waitingForSync: "អ្នកអាចផ្ញើវិក្កយបត្របាន ក្រោយពេលការបញ្ជាទិញនេះបញ្ជូនរួច។",
     chatLocked: "ឥឡូវនេះមិនអាចផ្ញើសារទៅអតិថិជននេះបានទេ។ សូមបើកការសន្ទនាដើម្បីមើលមូលហេតុ។",
   },
@@ -92,7 +94,8 @@ export const orders: typeof english = {
   courierNote: {
     recipient: "អ្នកទទួល",
     zone: "តំបន់",
-    collect: "ប្រាក់ត្រូវប្រមូល",
+    collect: "ប្រាក់ត្រូវប្រមូល: {{total}}",
+    paysByTransfer: "អតិថិជនបង់តាមធនាគារ។ មិនបាច់ប្រមូលប្រាក់ទេ។",
     alreadyPaid: "បានបង់ប្រាក់រួច។ មិនបាច់ប្រមូលប្រាក់ទេ។",
   },
   moreOpenOrders: "+{{orderCount}} ទៀត",

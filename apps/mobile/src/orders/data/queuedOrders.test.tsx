@@ -66,6 +66,18 @@ test("an offline order gets its number on sync", async () => {
   expect(await screen.findByText(/^#7 · Walk-in/)).toBeOnTheScreen();
 });
 
+test("a saved order cannot be saved again while its editor closes", async () => {
+  const onSaved = jest.fn();
+  await renderOrderScreen(() => <OrderEditor onSaved={onSaved} />);
+  await addProduct("Silk scarf");
+  await pressButton("Save");
+  await waitFor(() => expect(onSaved).toHaveBeenCalled());
+
+  await pressButton("Save");
+
+  expect(onSaved).toHaveBeenCalledTimes(1);
+});
+
 test("an order marked paid offline moves to the Paid tab", async () => {
   const { services } = await renderOrderScreen(PaidListWithDetail);
   await act(async () => services.network.setOnline(false));

@@ -6,7 +6,7 @@ import { ListPanel, ListRow } from "../../design";
 import { useServices } from "../../native";
 import { useShop } from "../../state";
 import type { Order } from "../order";
-import { formatCourierNote } from "./orderTexts";
+import { formatCollectionLine, formatCourierNote } from "./orderTexts";
 
 interface RecipientPanelProps {
   order: Order;
@@ -31,6 +31,7 @@ export function RecipientPanel({ order }: RecipientPanelProps) {
           onPress={() =>
             share.shareText(formatCourierNote(i18n.getFixedT(shop.language), order, shop))
           }
+          subtitle={formatCollectionLine(t, order, shop.currency)}
           title={t("orders.detail.shareCourierNote")}
         />
       )}

@@ -8,6 +8,8 @@ import { type Currency, formatAmount, formatConvertedAmount } from "../../money"
 import { formatKhqrCaption, useCreateOrderKhqr, useKhqrCurrencies } from "../../payments";
 import type { ConversationResponse, OrderKhqrResponse } from "../../protocol";
 import { useShop } from "../../state";
+import { buildUpdateOperation } from "../data/orderOperations";
+import { useOrderWrite } from "../data/useOrderWrite";
 import type { Order } from "../order";
 import { formatSummary, splitMessage } from "./orderTexts";
 
@@ -32,14 +34,11 @@ export function SendQrSheet({
   const currencies = useKhqrCurrencies(order.exchangeRate);
   const [currency, setCurrency] = useState(defaultCurrency);
   const createKhqr = useCreateOrderKhqr();
+  const orderWrite = useOrderWrite();
   const sendMessage = useSendMessage(conversation.id);
   const translateForCustomer = i18n.getFixedT(shop.language);
-  // Paying by QR is a bank transfer, so "Payment: Cash" above it would contradict it.
-  const summary = formatSummary(
-    translateForCustomer,
-    { ...order, paymentMethod: "bank_transfer" },
-    shop,
-  );
+  const transferOrder: Order = { ...order, paymentMethod: "bank_transfer" };
+  const summary = formatSummary(translateForCustomer, transferOrder, shop);
 
   function formatTotal(qrCurrency: Currency): string {
     return qrCurrency !== shop.currency && order.exchangeRate !== null
@@ -55,12 +54,18 @@ export function SendQrSheet({
     onSent();
   }
 
+  /** The payment method is saved first, so that no courier note asks for the total as well. */
+  function requestTransfer(khqr: OrderKhqrResponse) {
+    const operation = buildUpdateOperation(t, transferOrder, order);
+    orderWrite.mutate(operation, { onSuccess: () => sendMessages(khqr) });
+  }
+
   const footer = (
     <Button
-      isLoading={createKhqr.isPending}
+      isLoading={createKhqr.isPending || orderWrite.isPending}
       label={t("common.send")}
       onPress={() =>
-        createKhqr.mutate({ currency, orderId: order.id }, { onSuccess: sendMessages })
+        createKhqr.mutate({ currency, orderId: order.id }, { onSuccess: requestTransfer })
       }
     />
   );
@@ -72,6 +77,15 @@ export function SendQrSheet({
           onChange={setCurrency}
           options={currencies.map((value) => ({ label: formatTotal(value), value }))}
           value={currency}
+        />
+      )}
+      {order.paymentMethod !== "bank_transfer" && (
+        <Banner
+          isRounded
+          message={t("orders.detail.paymentMethodChanges", {
+            method: t(`orders.paymentMethods.${order.paymentMethod}`),
+          })}
+          tone="warning"
         />
       )}
       <Panel>

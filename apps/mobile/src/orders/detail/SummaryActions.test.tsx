@@ -13,6 +13,7 @@ import {
   createOrder,
   createPage,
   fillField,
+  findRequestBody,
   pressButton,
   pressControl,
   renderOrderScreen,
@@ -21,6 +22,7 @@ import { OrderDetail } from "./OrderDetail";
 
 const KHQR_ROUTE = "POST /orders/{order_id}/khqr-code";
 const SEND_ROUTE = "POST /conversations/{conversation_id}/messages";
+const UPDATE_ROUTE = "PATCH /orders/{order_id}";
 const KHQR = {
   amount: "23.10",
   currency: "USD",
@@ -35,7 +37,9 @@ function DetailWithComposer() {
   return (
     <>
       <TextField label="Composer" onChangeText={setText} value={text} />
-      <OrderDetail order={createOrder({ exchangeRate: "4100" })} />
+      <OrderDetail
+        order={createOrder({ exchangeRate: "4100", paymentMethod: "cash_on_delivery" })}
+      />
     </>
   );
 }
@@ -97,6 +101,23 @@ test("sends the summary, then the QR", async () => {
   );
 });
 
+test("warns that a QR changes the payment method", async () => {
+  await renderActions();
+
+  await pressButton("Send summary and QR");
+
+  expect(screen.getByText(/^Payment changes from “Cash on delivery”/)).toBeOnTheScreen();
+});
+
+test("sending a QR changes the payment method to bank transfer", async () => {
+  const { api } = await renderActions();
+
+  await pressButton("Send summary and QR");
+  await pressButton("Send");
+
+  expect(await findRequestBody(api, UPDATE_ROUTE)).toEqual({ paymentMethod: "bank_transfer" });
+});
+
 test("requests the QR in the chosen currency", async () => {
   const { api } = await renderActions();
   await pressButton("Send summary and QR");
@@ -107,14 +128,14 @@ test("requests the QR in the chosen currency", async () => {
   await waitFor(() => expect(api.getRequests(KHQR_ROUTE)[0]?.query).toEqual({ currency: "KHR" }));
 });
 
-test("sends nothing when the QR cannot be created", async () => {
+test.each([SEND_ROUTE, UPDATE_ROUTE] as const)("skips %s when the QR fails", async (route) => {
   const { api } = await renderActions({ routes: { [KHQR_ROUTE]: failConnection } });
 
   await pressButton("Send summary and QR");
   await pressButton("Send");
   await screen.findByText("Can't reach server");
 
-  expect(api.getRequests(SEND_ROUTE)).toEqual([]);
+  expect(api.getRequests(route)).toEqual([]);
 });
 
 test("disables sending until the order has synced", async () => {

@@ -36,12 +36,21 @@ test("the summary leaves out the seller's note", () => {
   expect(formatSummary(t, createOrder({ note: "Pays late" }), shop)).not.toContain("Pays late");
 });
 
-test("the courier collects the total of an unpaid order", () => {
-  expect(formatCourierNote(t, createOrder(), shop)).toContain("Collect: $23.10");
+test.each(["cash", "cash_on_delivery"] as const)(
+  "the courier collects the total of an unpaid %s order",
+  (paymentMethod) => {
+    expect(formatCourierNote(t, createOrder({ paymentMethod }), shop)).toContain("Collect: $23.10");
+  },
+);
+
+test("the courier collects nothing from a customer who pays by transfer", () => {
+  const note = formatCourierNote(t, createOrder({ paymentMethod: "bank_transfer" }), shop);
+
+  expect(note).toMatch(/Pays by bank transfer\. Nothing to collect\.$/);
 });
 
 test("the courier collects nothing for a paid order", () => {
-  const note = formatCourierNote(t, createOrder({ status: "paid" }), shop);
+  const note = formatCourierNote(t, createOrder({ paymentMethod: "cash", status: "paid" }), shop);
 
   expect(note).toContain("Already paid. Nothing to collect.");
 });

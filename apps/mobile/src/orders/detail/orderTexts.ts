@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
 import { formatPhone } from "../../delivery";
-import { calculateLineTotal, formatAmount, formatDualAmount } from "../../money";
+import { calculateLineTotal, type Currency, formatAmount, formatDualAmount } from "../../money";
 import type { ShopResponse } from "../../protocol";
 import { hasDeliveryLine, isOpenOrder, type Order } from "../order";
 import {
@@ -53,9 +53,19 @@ export function formatSummary(t: TFunction, order: Order, { currency, name }: Sh
   );
 }
 
-/** The courier collects the total of any unpaid order, whatever its payment method. */
-export function formatCourierNote(t: TFunction, order: Order, { currency, name }: Shop): string {
+/** A transfer can arrive before the order is marked paid, so the courier never collects it. */
+export function formatCollectionLine(t: TFunction, order: Order, currency: Currency): string {
+  if (order.status === "paid") {
+    return t("orders.courierNote.alreadyPaid");
+  }
+  if (order.paymentMethod === "bank_transfer") {
+    return t("orders.courierNote.paysByTransfer");
+  }
   const total = formatDualAmount(order.total, currency, order.exchangeRate);
+  return t("orders.courierNote.collect", { total });
+}
+
+export function formatCourierNote(t: TFunction, order: Order, { currency, name }: Shop): string {
   return joinParagraphs(
     [`${name} · ${formatOrderTitle(t, order)}`],
     [
@@ -66,11 +76,7 @@ export function formatCourierNote(t: TFunction, order: Order, { currency, name }
       formatField(t("orders.note"), order.note),
     ],
     [formatItemList(order, "\n")],
-    [
-      order.status === "paid"
-        ? t("orders.courierNote.alreadyPaid")
-        : formatField(t("orders.courierNote.collect"), total),
-    ],
+    [formatCollectionLine(t, order, currency)],
   );
 }
 

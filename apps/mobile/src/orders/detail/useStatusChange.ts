@@ -1,13 +1,11 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "../../design";
 import { formatDualAmount } from "../../money";
 import { useServices } from "../../native";
 import { useCatalogue } from "../../products";
 import { useShop } from "../../state";
-import { useWriteQueue } from "../../sync";
 import { buildStatusOperation } from "../data/orderOperations";
+import { useOrderWrite } from "../data/useOrderWrite";
 import { formatStockLevels, listNegativeStocks } from "../negativeStock";
 import type { Order, OrderStatus } from "../order";
 
@@ -17,12 +15,8 @@ export function useStatusChange(order: Order) {
   const { dialogs } = useServices();
   const { currency } = useShop();
   const { products } = useCatalogue();
-  const queue = useWriteQueue();
-  const { isPending, mutate: changeStatus } = useMutation({
-    mutationFn: (status: OrderStatus) =>
-      queue.enqueueOperations([buildStatusOperation(t, order, status)]),
-    onError: () => showToast(t("sync.storageFailed"), "danger"),
-  });
+  const { isPending, mutate } = useOrderWrite();
+  const changeStatus = (status: OrderStatus) => mutate(buildStatusOperation(t, order, status));
 
   async function markPaid() {
     const total = formatDualAmount(order.total, currency, order.exchangeRate);

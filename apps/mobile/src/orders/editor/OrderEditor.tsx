@@ -12,7 +12,7 @@ import { DeliveryPanel } from "./DeliveryPanel";
 import { buildFormValues, createBlankOrder } from "./formValues";
 import { LinesPanel } from "./LinesPanel";
 import { LiveTotal } from "./LiveTotal";
-import { createOrderSchema, type OrderFields, type OrderFormValues } from "./orderSchema";
+import { createOrderSchema, type OrderFormValues } from "./orderSchema";
 import { PaymentPanel } from "./PaymentPanel";
 import { usePrefill } from "./usePrefill";
 import { useSaveOrder } from "./useSaveOrder";
@@ -36,17 +36,11 @@ export function OrderEditor({ conversation, onSaved, order }: OrderEditorProps) 
     resolver: zodResolver(createOrderSchema(t, shop.currency)),
   });
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
-  const save = useSaveOrder(initialOrder, isNew);
+  const { isSaving, saveOrder } = useSaveOrder(initialOrder, isNew, (savedOrder) => {
+    disableDiscardGuard();
+    onSaved(savedOrder);
+  });
   usePrefill(form, isNew);
-
-  function saveOrder(fields: OrderFields) {
-    save.mutate(fields, {
-      onSuccess(savedOrder) {
-        disableDiscardGuard();
-        onSaved(savedOrder);
-      },
-    });
-  }
 
   // The field with the error can be outside the visible part of the form.
   function reportErrors({ lines }: FieldErrors<OrderFormValues>) {
@@ -58,7 +52,7 @@ export function OrderEditor({ conversation, onSaved, order }: OrderEditorProps) 
     <>
       <LiveTotal exchangeRate={initialOrder.exchangeRate} />
       <Button
-        isLoading={save.isPending}
+        isLoading={isSaving}
         label={t("common.save")}
         onPress={form.handleSubmit(saveOrder, reportErrors)}
       />

@@ -2,13 +2,20 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { unwrapData } from "../../api";
+import { formatPhone } from "../../delivery";
 import { useConversations } from "../../inbox";
-import type { CustomerSummary } from "../../protocol";
+import type { ConversationResponse, CustomerSummary } from "../../protocol";
 import { useApi, useDebouncedValue } from "../../state";
 import { buildSearchKey, buildSearchTerms } from "../../text";
 
-export interface CustomerMatch extends CustomerSummary {
+interface CustomerMatch extends CustomerSummary {
   conversationId: string | null;
+}
+
+function buildEntry({ customer, id }: ConversationResponse) {
+  const match: CustomerMatch = { ...customer, conversationId: id };
+  const nationalNumber = formatPhone(customer.phone ?? "").replaceAll(" ", "");
+  return { match, searchKey: `${buildSearchKey(customer.name)} ${nationalNumber}` };
 }
 
 function useServerSearch(search: string) {
@@ -30,12 +37,11 @@ export function useCustomerSearch(search: string) {
   const inboxQuery = useConversations("all");
   const searchQuery = useServerSearch(debouncedSearch);
 
-  const inboxMatches = useMemo(() => {
-    const terms = buildSearchTerms(search);
-    return (inboxQuery.data ?? [])
-      .map(({ customer, id }): CustomerMatch => ({ ...customer, conversationId: id }))
-      .filter(({ name }) => terms.every((term) => buildSearchKey(name).includes(term)));
-  }, [inboxQuery.data, search]);
+  const inboxEntries = useMemo(() => inboxQuery.data?.map(buildEntry) ?? [], [inboxQuery.data]);
+  const terms = buildSearchTerms(search);
+  const inboxMatches = inboxEntries
+    .filter(({ searchKey }) => terms.every((term) => searchKey.includes(term)))
+    .map(({ match }) => match);
 
   const isTyping = search !== debouncedSearch;
   const inboxIds = new Set(inboxMatches.map(({ id }) => id));

@@ -1,22 +1,21 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "../../design";
 import { useShop } from "../../state";
-import { listBlockedOperations, useQueuedOperations, useWriteQueue } from "../../sync";
+import { listBlockedOperations, useQueuedOperations } from "../../sync";
 import { buildCreateOperation, buildUpdateOperation, WRITE_KIND } from "../data/orderOperations";
+import { useOrderWrite } from "../data/useOrderWrite";
 import type { Order } from "../order";
 import { applyFields, applyInitialStatus } from "./formValues";
 import type { OrderFields } from "./orderSchema";
 
-/** Enqueues the form's fields, and resolves with the saved order. Supersedes rejected writes. */
-export function useSaveOrder(initialOrder: Order, isNew: boolean) {
+/** Enqueues the form's fields, superseding the order's rejected writes. */
+export function useSaveOrder(initialOrder: Order, isNew: boolean, onSaved: (order: Order) => void) {
   const { t } = useTranslation();
   const { currency } = useShop();
-  const queue = useWriteQueue();
   const blockedWrites = listBlockedOperations(useQueuedOperations()).filter(
     ({ entityId, kind }) => entityId === initialOrder.id && kind === WRITE_KIND,
   );
+  const write = useOrderWrite(blockedWrites.map(({ id }) => id));
 
   function buildOperation(order: Order) {
     if (isNew || blockedWrites.some((operation) => operation.isCreation)) {
@@ -26,17 +25,12 @@ export function useSaveOrder(initialOrder: Order, isNew: boolean) {
     return buildUpdateOperation(t, order, blockedWrites.length > 0 ? undefined : initialOrder);
   }
 
-  return useMutation({
-    async mutationFn(fields: OrderFields) {
-      const editedOrder = applyFields(initialOrder, fields, currency);
-      const order = isNew ? applyInitialStatus(editedOrder, fields.isPaid) : editedOrder;
-      const replacedIds = blockedWrites.map(({ id }) => id);
-      const operation = buildOperation(order);
-      if (operation) {
-        await queue.enqueueOperations([operation], replacedIds);
-      }
-      return order;
-    },
-    onError: () => showToast(t("sync.storageFailed"), "danger"),
-  });
+  function saveOrder(fields: OrderFields) {
+    const editedOrder = applyFields(initialOrder, fields, currency);
+    const order = isNew ? applyInitialStatus(editedOrder, fields.isPaid) : editedOrder;
+    write.mutate(buildOperation(order), { onSuccess: () => onSaved(order) });
+  }
+
+  // The editor stays on screen while it closes, when a second press would queue the sale again.
+  return { isSaving: write.isPending || write.isSuccess, saveOrder };
 }
