@@ -111,6 +111,12 @@ async def test_thumbnail_is_480_pixels_on_the_long_side(client, upload_media):
     assert (await download_image(client, media["thumbnailUrl"])).size == (480, 360)
 
 
+async def test_thumbnail_of_narrow_image_is_one_pixel_wide(client, upload_media):
+    media = await upload_media(create_image(2, 4000))
+
+    assert (await download_image(client, media["thumbnailUrl"])).size == (1, 480)
+
+
 @pytest.mark.parametrize("create_recording", [create_m4a_recording, create_ogg_recording])
 async def test_voice_is_stored_as_aac(client, upload_media, create_recording):
     media = await upload_media(create_recording(3))

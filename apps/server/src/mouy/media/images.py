@@ -10,10 +10,10 @@ from mouy.media.schemas import PreparedMedia
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 MAX_PIXEL_COUNT = 25_000_000
 # Telegram refuses a photo whose width and height add up to more than 10,000.
-MAX_STORED_SIZE = (4096, 4096)
+MAX_STORED_SIDE = 4096
 # The app's own setting. A higher one would enlarge its photos without improving them.
 JPEG_QUALITY = 80
-THUMBNAIL_SIZE = (480, 480)
+MAX_THUMBNAIL_SIDE = 480
 THUMBNAIL_CONTENT_TYPE = "image/webp"
 
 
@@ -24,20 +24,17 @@ def prepare_image(content: bytes) -> PreparedMedia:
     with suppress(Exception):
         ImageOps.exif_transpose(image, in_place=True)
     icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
-    image = _convert_to_stored_mode(image)
+    image = _reduce_image(_convert_to_stored_mode(image), MAX_STORED_SIDE)
     image.info = {"icc_profile": icc_profile}
-    image.thumbnail(MAX_STORED_SIZE)
     image_format = "PNG" if image.mode == "RGBA" else "JPEG"
-    encoded = _encode_image(image, image_format, quality=JPEG_QUALITY)
-    width, height = image.size
-    image.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = _reduce_image(image, MAX_THUMBNAIL_SIDE)
     return PreparedMedia(
         kind="image",
         content_type=f"image/{image_format.lower()}",
-        content=encoded,
-        thumbnail=_encode_image(image, "WEBP", quality=75, method=1),
-        width=width,
-        height=height,
+        content=_encode_image(image, image_format, quality=JPEG_QUALITY),
+        thumbnail=_encode_image(thumbnail, "WEBP", quality=75, method=1),
+        width=image.width,
+        height=image.height,
     )
 
 
@@ -52,8 +49,6 @@ def _decode_image(content: bytes) -> Image.Image:
     # Pillow's decoders have no common exception type for a damaged file.
     except Exception as error:
         raise UnsupportedMediaError("file is not a readable image") from error
-    if 0 in image.size:
-        raise UnsupportedMediaError(f"image size is {image.size}")
     return image
 
 
@@ -68,6 +63,15 @@ def _convert_to_stored_mode(image: Image.Image) -> Image.Image:
         if image.getchannel("A").getextrema() != (255, 255):
             return image
     return image.convert("RGB")
+
+
+def _reduce_image(image: Image.Image, max_side: int) -> Image.Image:
+    """Unlike `Image.thumbnail`, never round the short side of a narrow image down to 0."""
+    scale = max_side / max(image.size)
+    if scale >= 1:
+        return image
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def _encode_image(image: Image.Image, image_format: str, **options: int) -> bytes:
