@@ -94,12 +94,14 @@ async def test_deletion_completes_while_provider_is_down(link_each_channel, dele
     assert (await delete_account()).status_code == 204
 
 
-async def test_deletion_revokes_other_sessions(sign_in, delete_account):
+@pytest.mark.parametrize("path", ["/account", "/shop"])
+async def test_deletion_is_reported_to_other_sessions(sign_in, delete_account, path):
     second_phone = await sign_in("sokha@example.com")
 
     await delete_account()
 
-    assert (await second_phone.get("/account")).status_code == 401
+    response = await second_phone.get(path)
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
 
 
 async def test_deletion_closes_sockets(events, delete_account):

@@ -63,3 +63,11 @@ async def test_lost_subscription_closes_socket(app, events):
     await app.state.event_hub.aclose()
 
     assert await events.wait_for_close_code() == 1012
+
+
+async def test_expired_session_closes_socket(events, advance_clock, run_job):
+    advance_clock(days=91)
+
+    await run_job("auth.delete_expired_credentials")
+
+    assert await events.wait_for_close_code() == 4401

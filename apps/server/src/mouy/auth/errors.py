@@ -14,3 +14,8 @@ class CodeExpiredError(ApiError):
 class MailUnavailableError(ApiError):
     status_code = 503
     code = "mail_unavailable"
+
+
+class AccountDeletedError(ApiError):
+    status_code = 401
+    code = "account_deleted"

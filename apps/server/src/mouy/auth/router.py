@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request
 
 from mouy.auth import codes, sessions
-from mouy.auth.dependencies import ClientIp, SessionId
+from mouy.auth.dependencies import Claims, ClientIp
 from mouy.auth.models import UserSession
 from mouy.auth.schemas import CodeRequest, CodeVerification, SessionResponse
 from mouy.core.dependencies import Context, DatabaseSession
@@ -29,5 +29,5 @@ async def verify_code(
 
 
 @router.post("/auth/sign-out", status_code=204)
-async def sign_out(session_id: SessionId, session: DatabaseSession) -> None:
-    await sessions.revoke_sessions(session, UserSession.id == session_id)
+async def sign_out(claims: Claims, session: DatabaseSession) -> None:
+    await sessions.revoke_sessions(session, UserSession.id == claims.session_id)

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -6,14 +7,21 @@ from sqlalchemy import ColumnElement, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mouy.auth.errors import AccountDeletedError
 from mouy.auth.models import User, UserSession
 from mouy.core.clock import get_current_time
-from mouy.core.errors import UnauthorizedError
+from mouy.core.errors import ApiError, UnauthorizedError
 from mouy.core.settings import Settings
 from mouy.core.transaction import publish_payload
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: UUID
+    user_id: UUID
 
 
 async def create_session_token(session: AsyncSession, settings: Settings, email: str) -> str:
@@ -28,17 +36,29 @@ async def create_session_token(session: AsyncSession, settings: Settings, email:
         id=uuid4(), user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME
     )
     session.add(user_session)
-    claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
+    claims = {"sid": str(user_session.id), "sub": str(user_id), "exp": user_session.expires_at}
     return jwt.encode(claims, _get_signing_key(settings), TOKEN_ALGORITHM)
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
+def decode_token(settings: Settings, token: str) -> TokenClaims:
     """Check the signature and expiry. The caller must check that the session row still exists."""
     try:
-        claims = jwt.decode(token, _get_signing_key(settings), [TOKEN_ALGORITHM])
+        claims = jwt.decode(
+            token,
+            _get_signing_key(settings),
+            [TOKEN_ALGORITHM],
+            options={"require": ["sid", "sub"]},
+        )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("bearer token is invalid or expired") from error
-    return UUID(claims["sid"])
+    return TokenClaims(session_id=UUID(claims["sid"]), user_id=UUID(claims["sub"]))
+
+
+async def build_missing_session_error(session: AsyncSession, claims: TokenClaims) -> ApiError:
+    """The app erases its unsynced data for a deleted account, but not for a revoked session."""
+    if await session.get(User, claims.user_id) is None:
+        return AccountDeletedError(f"user {claims.user_id} was deleted")
+    return UnauthorizedError("session was revoked")
 
 
 def get_revocation_topic(session_id: UUID) -> str:

@@ -8,7 +8,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 from prometheus_client import Gauge
 from redis.exceptions import RedisError
 
-from mouy.auth.sessions import decode_session_id, get_revocation_topic
+from mouy.auth.sessions import decode_token, get_revocation_topic
 from mouy.core.dependencies import Context
 from mouy.core.errors import ServiceUnavailableError
 from mouy.core.transaction import get_shop_topic
@@ -16,7 +16,7 @@ from mouy.realtime.hub import EventHub, Publication
 from mouy.shops.dependencies import get_detached_shop
 
 router = APIRouter()
-open_sockets = Gauge("mouy_open_sockets", "Open WebSocket connections")
+open_sockets = Gauge("mouy_open_sockets", "Open WebSocket connections", multiprocess_mode="livesum")
 
 SESSION_ENDED_CLOSE_CODE = 4401
 
@@ -24,18 +24,18 @@ SESSION_ENDED_CLOSE_CODE = 4401
 @router.websocket("/ws")
 async def stream_events(socket: WebSocket, context: Context) -> None:
     _, token = get_authorization_scheme_param(socket.headers.get("authorization"))
-    session_id = decode_session_id(context.settings, token)
-    shop = await get_detached_shop(session_id, context)
+    claims = decode_token(context.settings, token)
+    shop = await get_detached_shop(claims, context)
     hub: EventHub = socket.app.state.event_hub
 
     try:
         # The client catches up when the socket opens, so the subscription must exist by then.
         async with hub.subscribe(
-            get_shop_topic(shop.id), get_revocation_topic(session_id)
+            get_shop_topic(shop.id), get_revocation_topic(claims.session_id)
         ) as publications:
             await socket.accept()
             with open_sockets.track_inprogress():
-                await _serve_socket(socket, publications, session_id)
+                await _serve_socket(socket, publications, claims.session_id)
     except (RedisError, TimeoutError) as error:
         raise ServiceUnavailableError("the event subscription failed") from error
 

@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.auth.models import UserSession
-from mouy.core.errors import UnauthorizedError
+from mouy.auth.sessions import TokenClaims, build_missing_session_error
 from mouy.shops.errors import ShopExistsError, ShopNotFoundError
 from mouy.shops.models import Shop
 from mouy.shops.schemas import ShopCreate, ShopUpdate
@@ -17,10 +17,10 @@ SELECT_SESSION_SHOP = (
 )
 
 
-async def get_session_shop(session: AsyncSession, session_id: UUID) -> Shop:
-    row = (await session.execute(SELECT_SESSION_SHOP, {"session_id": session_id})).first()
+async def get_session_shop(session: AsyncSession, claims: TokenClaims) -> Shop:
+    row = (await session.execute(SELECT_SESSION_SHOP, {"session_id": claims.session_id})).first()
     if row is None:
-        raise UnauthorizedError("session was revoked")
+        raise await build_missing_session_error(session, claims)
     shop: Shop | None = row.Shop
     if shop is None:
         raise ShopNotFoundError("the user has not created a shop")
