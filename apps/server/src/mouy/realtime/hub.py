@@ -9,12 +9,16 @@ from anyio.streams.memory import MemoryObjectReceiveStream, MemoryObjectSendStre
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
+from mouy.core.context import REDIS_TIMEOUT_SECONDS
+
 logger = structlog.get_logger()
 
 # Holds the events of Meta's largest webhook batch.
 MAX_BUFFERED_PUBLICATIONS = 5000
 SUBSCRIBE_TIMEOUT_SECONDS = 5
-READ_TIMEOUT_SECONDS = 30
+PING_INTERVAL_SECONDS = 0.5
+# A publisher drops its events after REDIS_TIMEOUT_SECONDS, so a silence that long ends the streams.
+MAX_SILENT_INTERVAL_COUNT = int(REDIS_TIMEOUT_SECONDS / PING_INTERVAL_SECONDS)
 
 
 @dataclass(frozen=True)
@@ -82,8 +86,8 @@ class EventHub:
     async def _read_messages(self) -> None:
         try:
             while True:
-                message = await self._pubsub.get_message(timeout=READ_TIMEOUT_SECONDS)
-                if message is None or message["channel"] not in self._subscriptions:
+                message = await self._receive_message()
+                if message["channel"] not in self._subscriptions:
                     continue
                 if message["type"] == "subscribe":
                     self._subscriptions[message["channel"]].confirmed.set()
@@ -92,6 +96,14 @@ class EventHub:
         except Exception:
             logger.warning("subscription_lost", exc_info=True)
             await self._reset_subscriptions()
+
+    async def _receive_message(self) -> dict[str, str]:
+        # Unlike one long timeout, a count of intervals does not expire on a blocked event loop.
+        for _ in range(MAX_SILENT_INTERVAL_COUNT):
+            if message := await self._pubsub.get_message(timeout=PING_INTERVAL_SECONDS):
+                return dict(message)
+            await self._pubsub.ping()
+        raise TimeoutError(f"Redis answered no PING within {REDIS_TIMEOUT_SECONDS} s")
 
     def _deliver_publication(self, publication: Publication) -> None:
         for stream in list(self._subscriptions[publication.topic].streams):
