@@ -1,5 +1,10 @@
 """The `mouy` command. Each subcommand imports only what it runs, to save memory."""
 
+import asyncio
+import os
+import signal
+from contextlib import aclosing
+from tempfile import TemporaryDirectory
 from typing import TYPE_CHECKING
 
 import typer
@@ -48,11 +53,16 @@ def migrate_database() -> None:
 
 
 @cli.command("api")
-def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+def run_api(
+    context: typer.Context, host: str = "127.0.0.1", port: int = 8000, workers: int = 1
+) -> None:
     """Serve the HTTP API and the WebSocket."""
     import uvicorn
 
     settings = initialize_process()
+    if workers > 1:
+        # Any process can receive a scrape, so they share their metrics through files.
+        os.environ["PROMETHEUS_MULTIPROC_DIR"] = context.with_resource(TemporaryDirectory())
     uvicorn.run(
         "mouy.cli:create_production_app",
         factory=True,
@@ -71,11 +81,24 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
     )
 
 
+def install_shutdown_handler(**_: object) -> None:
+    """Start Celery's warm shutdown on SIGTERM. Its own handler prints a line that is not JSON."""
+    from celery.worker import state
+
+    def request_shutdown(*_: object) -> None:
+        state.should_stop = os.EX_OK
+
+    signal.signal(signal.SIGTERM, request_shutdown)
+
+
 @cli.command("worker")
 def run_worker(queue: QueueName = "default") -> None:
     """Run the jobs of one queue."""
+    from celery.signals import worker_ready
+
     from mouy.worker import create_worker
 
+    worker_ready.connect(install_shutdown_handler)
     create_worker(initialize_process()).worker_main(
         [
             "--quiet",
@@ -91,6 +114,20 @@ def run_worker(queue: QueueName = "default") -> None:
 @cli.command("scheduler")
 def run_scheduler() -> None:
     """Enqueue the periodic jobs. Run one scheduler per deployment."""
-    from mouy.worker import create_scheduler
+    from mouy.scheduler import create_scheduler
 
     create_scheduler(initialize_process()).start(["--quiet", "beat"])
+
+
+@cli.command("reencrypt-tokens")
+def reencrypt_tokens() -> None:
+    """Encrypt every channel token under the first of TOKEN_ENCRYPTION_KEYS."""
+    import mouy.registry  # noqa: F401
+    from mouy.channels.key_rotation import reencrypt_stale_tokens
+    from mouy.core.context import create_context
+
+    async def run_reencryption(settings: Settings) -> None:
+        async with aclosing(create_context(settings)) as context:
+            await reencrypt_stale_tokens(context)
+
+    asyncio.run(run_reencryption(initialize_process()))

@@ -19,6 +19,7 @@ from mouy.core.settings import Settings
         ("PUBLIC_BASE_URL", "http://api.example.com"),
         ("DATABASE_URL", "mysql://127.0.0.1/mouy"),
         ("MEDIA_STORAGE_URL", "/var/lib/mouy"),
+        ("TRUSTED_PROXIES", "*"),
     ],
 )
 def test_invalid_setting_stops_start_up_and_is_named(environment, variable, value):

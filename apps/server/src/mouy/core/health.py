@@ -1,15 +1,16 @@
-from typing import Annotated, Literal
+import asyncio
+from typing import Literal
 
-from fastapi import APIRouter, Header, Response
-from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
+from fastapi import APIRouter
 from sqlalchemy import select
 
 from mouy.core.dependencies import Context
-from mouy.core.encryption import compare_secrets
-from mouy.core.errors import NotFoundError, ServiceUnavailableError
+from mouy.core.errors import ServiceUnavailableError
 from mouy.core.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
+
+DATABASE_TIMEOUT_SECONDS = 5
 
 
 class HealthResponse(ApiModel):
@@ -25,16 +26,11 @@ async def check_liveness() -> HealthResponse:
 async def check_readiness(context: Context) -> HealthResponse:
     await context.redis.ping()
     try:
-        async with context.engine.connect() as connection:
+        async with (
+            asyncio.timeout(DATABASE_TIMEOUT_SECONDS),
+            context.engine.connect() as connection,
+        ):
             await connection.execute(select(1))
     except Exception as error:
         raise ServiceUnavailableError("PostgreSQL is unavailable") from error
     return HealthResponse()
-
-
-@router.get("/metrics", include_in_schema=False)
-async def get_metrics(context: Context, authorization: Annotated[str, Header()] = "") -> Response:
-    token = context.settings.metrics_token
-    if token is None or not compare_secrets(authorization, f"Bearer {token.get_secret_value()}"):
-        raise NotFoundError("Not Found")
-    return Response(generate_latest(), media_type=CONTENT_TYPE_LATEST)

@@ -30,6 +30,7 @@ def configure_logging(settings: Settings) -> None:
         structlog.stdlib.ProcessorFormatter(foreign_pre_chain=processors, processor=renderer)
     )
     logging.basicConfig(handlers=[handler], level=settings.log_level, force=True)
+    logging.captureWarnings(True)
     for name in WARNING_ONLY_LOGGERS:
         logging.getLogger(name).setLevel(logging.WARNING)
 

@@ -1,3 +1,4 @@
+from ipaddress import ip_network
 from typing import Annotated, Literal, Self
 from urllib.parse import urlsplit
 
@@ -83,6 +84,14 @@ class Settings(BaseSettings):
         for key in keys:
             Fernet(key.get_secret_value())
         return keys
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def validate_networks(cls, networks: list[str]) -> list[str]:
+        # Uvicorn would ignore a misspelt address, and trust every client for "*".
+        for network in networks:
+            ip_network(network)
+        return networks
 
     @model_validator(mode="after")
     def validate_meta_settings(self) -> Self:
