@@ -1,6 +1,9 @@
+import asyncio
+
 import pytest
 
 from dev.sample_media import create_image
+from mouy.core.transaction import get_shop_topic
 
 
 @pytest.fixture(autouse=True)
@@ -21,6 +24,19 @@ def receive_burst(receive_message, send_due_alerts, advance_clock):
         await send_due_alerts()
 
     return receive_burst
+
+
+@pytest.fixture
+def close_socket(events, context, shop_id):
+    """Close the shop's socket, and wait until the API has unsubscribed."""
+
+    async def close_socket():
+        await events.socket.close()
+        async with asyncio.timeout(5):
+            while await context.redis.pubsub_channels(get_shop_topic(shop_id)):
+                continue
+
+    return close_socket
 
 
 async def test_alert_has_name_snippet_and_link(bot, settings, receive_message, send_due_alerts):
@@ -44,6 +60,18 @@ async def test_messenger_message_raises_an_alert(bot, page, receive_message, sen
     await send_due_alerts()
 
     assert "Hello from Facebook" in bot.received[0].text
+
+
+async def test_alert_quotes_the_customer_after_an_automatic_reply(
+    bot, page, receive_message, send_due_alerts
+):
+    await receive_message("Are you open?", channel=page)
+    echo = page.build_event(page.id, {"text": "Thanks for writing!", "is_echo": True})
+    await page.deliver_events([{**echo, "recipient": {"id": "1001"}}])
+
+    await send_due_alerts()
+
+    assert "Dara: Are you open?" in bot.received[0].text
 
 
 async def test_photo_is_labelled_in_the_shop_language(client, bot, send_due_alerts):
@@ -79,6 +107,32 @@ async def test_message_is_reported_once(bot, send_due_alerts, advance_clock):
 
 @pytest.mark.usefixtures("events", "conversation")
 async def test_no_alert_while_a_socket_is_open(bot, send_due_alerts):
+    await send_due_alerts()
+
+    assert bot.received == []
+
+
+@pytest.mark.usefixtures("events", "conversation")
+async def test_message_sent_to_a_dead_socket_is_reported_when_it_closes(
+    bot, send_due_alerts, advance_clock, close_socket
+):
+    advance_clock(seconds=40)
+    await send_due_alerts()
+    await close_socket()
+
+    await send_due_alerts()
+
+    assert len(bot.received) == 1
+
+
+@pytest.mark.usefixtures("events", "conversation")
+async def test_no_alert_if_the_socket_outlived_the_ping_timeout(
+    bot, send_due_alerts, advance_clock, close_socket
+):
+    advance_clock(seconds=46)
+    await send_due_alerts()
+    await close_socket()
+
     await send_due_alerts()
 
     assert bot.received == []

@@ -1,7 +1,7 @@
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import Row, func, select, update
+from sqlalchemy import Row, func, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.alerts.models import AlertRecipient
@@ -9,7 +9,8 @@ from mouy.alerts.scheduling import match_unreported_conversations
 from mouy.alerts.texts import TEXTS, AlertEntry, format_alert
 from mouy.channels.models import Channel
 from mouy.channels.service import get_provider
-from mouy.conversations.models import Conversation
+from mouy.conversations.models import Conversation, Message
+from mouy.conversations.service import NEWEST_FIRST
 from mouy.core.context import AppContext
 from mouy.core.transaction import begin_transaction
 from mouy.customers.models import Customer
@@ -70,15 +71,24 @@ async def _find_destination(session: AsyncSession, shop_id: UUID) -> Destination
 
 async def _list_alert_entries(session: AsyncSession, shop_id: UUID) -> list[AlertEntry]:
     """Return the unreported conversations, newest first."""
+    # The last message of a conversation can be the automatic reply of a Page.
+    last_inbound_message = (
+        select(Message.text, Message.kind)
+        .where(Message.conversation_id == Conversation.id, Message.direction == "in")
+        .order_by(*NEWEST_FIRST)
+        .limit(1)
+        .lateral()
+    )
     rows = await session.execute(
         select(
             Conversation.id.label("conversation_id"),
             Customer.name.label("customer_name"),
-            Conversation.last_snippet.label("snippet"),
-            Conversation.last_message_kind.label("message_kind"),
+            last_inbound_message.c.text.label("message_text"),
+            last_inbound_message.c.kind.label("message_kind"),
             Conversation.last_received_at.label("received_at"),
         )
         .join(Customer, Customer.id == Conversation.customer_id)
+        .join(last_inbound_message, true())
         .join(AlertRecipient, match_unreported_conversations())
         .where(AlertRecipient.shop_id == shop_id)
         .order_by(Conversation.last_received_at.desc())

@@ -13,6 +13,8 @@ from mouy.core.transaction import begin_transaction, enqueue_job, get_shop_topic
 
 MIN_ALERT_INTERVAL = timedelta(seconds=60)
 MAX_MESSAGE_AGE = timedelta(minutes=30)
+# A socket outlives its phone's connection by up to uvicorn's ping interval plus its ping timeout.
+DEAD_SOCKET_TIMEOUT = timedelta(seconds=45)
 
 
 def match_unreported_conversations() -> ColumnElement[bool]:
@@ -36,7 +38,9 @@ async def schedule_alerts(context: AppContext) -> None:
         )
         for recipient in recipients:
             if await _has_open_socket(context, recipient.shop_id):
-                recipient.reported_until = now
+                # Newer messages may not have reached the phone, so they are reported if the
+                # socket closes while they are unread.
+                recipient.reported_until = max(recipient.reported_until, now - DEAD_SOCKET_TIMEOUT)
             elif recipient.next_alert_at <= now:
                 # `reported_until` advances after the send, so a lost job is scheduled again.
                 recipient.next_alert_at = now + MIN_ALERT_INTERVAL

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from mouy.conversations.responses import build_snippet
 from mouy.core.text import truncate_text
 from mouy.shops.models import Language
 
@@ -39,7 +40,7 @@ DEFAULT_KIND_LABEL: dict[Language, str] = {"en": "Attachment", "km": "ឯកស�
 class AlertEntry:
     conversation_id: UUID
     customer_name: str
-    snippet: str
+    message_text: str | None
     message_kind: str
     received_at: datetime
 
@@ -49,7 +50,8 @@ def format_alert(entries: Sequence[AlertEntry], language: Language, public_base_
     paragraphs = [texts["single" if len(entries) == 1 else "multiple"].format(count=len(entries))]
     for entry in entries[:MAX_LISTED_CONVERSATION_COUNT]:
         name = truncate_text(entry.customer_name, MAX_NAME_LENGTH)
-        snippet = entry.snippet or KIND_LABELS.get(entry.message_kind, DEFAULT_KIND_LABEL)[language]
+        kind_label = KIND_LABELS.get(entry.message_kind, DEFAULT_KIND_LABEL)[language]
+        snippet = build_snippet(entry.message_text) or kind_label
         # On one line, so that a customer's text cannot imitate another entry.
         summary = " ".join(f"{name}: {snippet}".split())
         link = f"{public_base_url}/open/conversations/{entry.conversation_id}"
