@@ -2,32 +2,44 @@ from statistics import fmean
 
 import pytest
 
-from benchmarks.evaluate_drafts.cases import load_amount_cases
-from benchmarks.evaluate_drafts.price_check import evaluate_price_check
+from benchmarks.evaluate_drafts.dataset import CURRENCIES_BY_DATASET, Dataset
+from benchmarks.evaluate_drafts.generated_replies import evaluate_generated_replies
+from benchmarks.evaluate_drafts.labelled_texts import (
+    evaluate_amount_extraction,
+    evaluate_labelled_replies,
+)
 from benchmarks.evaluate_drafts.retrieval import evaluate_retrieval
-from mouy.drafts.price_check.amounts import extract_amounts
+
+
+@pytest.fixture(scope="module", params=CURRENCIES_BY_DATASET)
+def dataset(request):
+    return Dataset(request.param)
 
 
 @pytest.fixture(scope="module")
 def price_results():
-    return evaluate_price_check()
+    return evaluate_generated_replies(Dataset("fashion-shop"))
 
 
-def test_recall_is_at_least_95_percent():
-    assert fmean(result.is_in_candidates for result in evaluate_retrieval()) >= 0.95
+def compute_flagged_share(results, is_correct):
+    return fmean(result.is_flagged for result in results if result.quote.is_correct == is_correct)
 
 
-def test_amount_extraction_is_exact_on_at_least_95_percent():
-    cases = load_amount_cases()
+def test_recall_is_at_least_95_percent(dataset):
+    assert fmean(result.is_in_candidates for result in evaluate_retrieval(dataset)) >= 0.95
 
-    assert fmean(extract_amounts(case.text) == case.expected_amounts for case in cases) >= 0.95
+
+def test_amount_extraction_is_exact_on_at_least_95_percent(dataset):
+    assert fmean(evaluate_amount_extraction(dataset).values()) >= 0.95
+
+
+def test_price_check_is_exact_on_at_least_90_percent_of_labelled_replies(dataset):
+    assert fmean(evaluate_labelled_replies(dataset).values()) >= 0.9
 
 
 def test_price_check_flags_at_least_90_percent_of_wrong_prices(price_results):
-    assert (
-        fmean(result.is_flagged for result in price_results if not result.quote.is_correct) >= 0.9
-    )
+    assert compute_flagged_share(price_results, is_correct=False) >= 0.9
 
 
 def test_price_check_flags_at_most_2_percent_of_right_prices(price_results):
-    assert fmean(result.is_flagged for result in price_results if result.quote.is_correct) <= 0.02
+    assert compute_flagged_share(price_results, is_correct=True) <= 0.02

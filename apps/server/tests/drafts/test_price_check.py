@@ -18,6 +18,9 @@ SCARF = Product(
     options_json=[{"name": "Size", "values": [{"label": "M"}, {"label": "L", "priceDelta": "2"}]}],
 )
 HAT = Product(name="Hat", description="", price=Decimal(7), discount_type="none", options_json=[])
+KRAMA = Product(
+    name="ក្រមា", description="", price=Decimal(3), discount_type="none", options_json=[]
+)
 ZONE = DeliveryZone(name="Phnom Penh", fee=Decimal("1.50"))
 
 
@@ -30,7 +33,7 @@ def check_reply(reply, customer_text="", seller_text="", instructions="", exchan
             TranscriptMessage("seller", seller_text),
             TranscriptMessage("customer", customer_text),
         ],
-        candidates=[SCARF, HAT],
+        candidates=[SCARF, HAT, KRAMA],
         discussed_products=[SCARF],
         delivery_zones=[ZONE],
     )
@@ -46,6 +49,8 @@ def check_reply(reply, customer_text="", seller_text="", instructions="", exchan
         pytest.param("Delivery is $1.50", id="delivery fee"),
         pytest.param("$12.30 with $1.50 delivery", id="price with the stated fee"),
         pytest.param("The hat is $7", id="candidate that the reply names"),
+        pytest.param("ក្រមា 3$", id="Khmer name directly before its price"),
+        pytest.param("Only 10.80", id="final price without a currency"),
         pytest.param("Scarf $10.80, hat $7, delivery $1.50: $19.30", id="sum of stated amounts"),
     ],
 )
@@ -57,6 +62,7 @@ def test_amount_is_verified(reply):
     ("reply", "expected_amounts"),
     [
         pytest.param("It is $9, only $9", ["9.00"], id="invented price, reported once"),
+        pytest.param("តម្លៃ 15", ["15.00"], id="invented price without a currency"),
         pytest.param("It is $12", ["12.00"], id="discount omitted"),
         pytest.param("That is $7", ["7.00"], id="price of another candidate"),
         pytest.param("It is $21.60", ["21.60"], id="quantity that nobody stated"),

@@ -33,7 +33,9 @@ def echo_request_body(request):
     )
 
 
-@pytest.mark.parametrize("reply", ["<think>$99?</think>\nHi", "```text\nHi\n```", " Hi\n", "H\0i"])
+@pytest.mark.parametrize(
+    "reply", ["<think>$99?</think>\nHi", "$99?</think>Hi", "```text\nHi\n```", " Hi\n", "H\0i"]
+)
 async def test_reply_is_cleaned(request_completion, reply):
     assert await request_completion(reply=reply) == "Hi"
 

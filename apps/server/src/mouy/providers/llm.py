@@ -18,7 +18,8 @@ RETRYABLE_CLIENT_STATUSES = (408, 409, 429)
 # The limit includes reasoning tokens, and Khmer takes several tokens per word.
 MAX_COMPLETION_TOKENS = 4096
 OPENAI_HOST = "api.openai.com"
-MARKUP = re.compile(r"<think>.*?(?:</think>|\Z)|```[a-z]*\n|```", re.DOTALL)
+# Some chat templates put the opening <think> tag in the prompt, so a reply can lack it.
+MARKUP = re.compile(r"\A.*</think>|<think>.*|```[a-z]*\n|```", re.DOTALL)
 
 
 class LlmError(Exception):

@@ -51,6 +51,25 @@ def test_products_under_discussion(texts, expected_names):
     assert discussed_names == expected_names
 
 
+def test_unlisted_romanisation_matches_by_sound():
+    _, discussed_names = retrieve_names(["tirk kmom mean ot"], [*NAMES, "Wild honey"])
+
+    assert discussed_names == ["Wild honey"]
+
+
+def test_general_word_mentions_short_and_long_names():
+    _, discussed_names = retrieve_names(["មានខ្នើយអត់"], [*NAMES, "ខ្នើយឱប", "ខ្នើយកៅស៊ូធម្មជាតិ"])
+
+    assert discussed_names == ["ខ្នើយឱប", "ខ្នើយកៅស៊ូធម្មជាតិ"]
+
+
+@pytest.mark.parametrize("text", ["Your phone number please", "សុំលេខទូរស័ព្ទបង"])
+def test_request_for_a_phone_number_mentions_no_phone_goods(text):
+    _, discussed_names = retrieve_names([text], [*NAMES, "Phone case"])
+
+    assert discussed_names == []
+
+
 def test_small_catalogue_is_included_whole():
     candidate_names, _ = retrieve_names(["hello"])
 

@@ -7,6 +7,7 @@ import regex
 
 from mouy.core.money import Currency
 from mouy.core.search_key import build_search_key
+from mouy.drafts.price_check.implied_currency import infer_currency
 from mouy.drafts.price_check.numbers import (
     HALF,
     NUMBER,
@@ -27,8 +28,10 @@ AMOUNT = regex.compile(
     (?: (?<lower_bound>{NUMBER}) (?:[-–~]|\sto\s|ទៅ|ដល់) )?
     (?<number>(?>{NUMBER})) (?!\s?%)
     (?: \s? (?:
+        # The sign can replace the decimal point: 3$50.
+        (?<=[0-9]) (?<dollar>\$) (?<extra_cents>[0-9]{{2}}) (?![.,]?[0-9])
         # In "size 38 $12" the sign belongs to the second number.
-        (?<dollar>\$(?![0-9])|{DOLLAR_WORD})
+        | (?<dollar>\$(?![0-9])|{DOLLAR_WORD})
         (?: (?<half>{HALF}) | (?:\sand)? \s? (?<extra_cents>{NUMBER}) \s? {CENT_WORD} )?
         | (?<riel>៛(?![0-9])|{RIEL_WORD})
         | (?<cent>¢|{CENT_WORD})
@@ -48,14 +51,18 @@ class Money:
     amount: Decimal
 
 
-def extract_amounts(text: str) -> list[Money]:
+def extract_amounts(text: str, shop_currency: Currency) -> list[Money]:
     """Return the amounts in text order. A range yields both bounds."""
-    return [
-        Money(currency, Decimal(f"{value:.{DECIMAL_PLACES[currency]}f}"))
-        for match in AMOUNT.finditer(build_search_key(text))
-        if (currency := _get_currency(match))
-        for value in _parse_values(match)
-    ]
+    search_key = build_search_key(text)
+    amounts = []
+    for match in AMOUNT.finditer(search_key):
+        currency = _get_currency(match) or infer_currency(search_key, *match.span(), shop_currency)
+        if currency and not match["counted_noun"]:
+            amounts += [
+                Money(currency, Decimal(f"{value:.{DECIMAL_PLACES[currency]}f}"))
+                for value in _parse_values(match)
+            ]
+    return amounts
 
 
 def remove_amounts(search_key: str) -> str:
@@ -66,7 +73,7 @@ def _get_currency(match: regex.Match[str]) -> Currency | None:
     if match["dollar"] or match["cent"]:
         return "USD"
     is_large = find_multiplier(match["number"]) >= MIN_RIEL_MULTIPLIER
-    return "KHR" if match["riel"] or (is_large and not match["counted_noun"]) else None
+    return "KHR" if match["riel"] or is_large else None
 
 
 def _parse_values(match: regex.Match[str]) -> list[Decimal]:

@@ -59,8 +59,12 @@ DIGITS = rf"[0-9]{{1,12}}{DIGIT_GROUP}{{0,3}}(?:[.,][0-9]{{1,2}})?(?![0-9])"
 NUMBER_WORD = build_word_pattern(WORD_VALUES)
 MULTIPLIER = build_word_pattern(MULTIPLIERS)
 WORDS = rf"{NUMBER_WORD}(?:[-\s]?{NUMBER_WORD}){{0,2}}"
+FINAL_PARTICLE = build_word_pattern(
+    ["បង", "ចែ", "អូន", "ទេ", "ណា", "b", "bong", "te", "sis", "dear"]
+)
+LAST_DIGIT = rf"[1-9](?=រៀល|{FINAL_PARTICLE}|\b(?![-.,][0-9]))"
 NUMBER = (
-    rf"(?:(?:{DIGITS}(?:\s?{MULTIPLIER}){{1,2}}){{1,4}}(?:{HALF}|[1-9](?=រៀល|\b(?![-.,][0-9])))?"
+    rf"(?:(?:{DIGITS}(?:\s?{MULTIPLIER}){{1,2}}){{1,4}}(?:{HALF}|{LAST_DIGIT})?"
     rf"|{DIGITS}"
     rf"|{WORDS}(?:\s?{MULTIPLIER}(?:\s?{WORDS})?){{0,4}}(?:{HALF})?)"
 )

@@ -10,12 +10,15 @@ ROMANISED_NUMBERS = {"pi": 2, "pir": 2, "bei": 3, "bey": 3, "buon": 4, "boun": 4
 ROMANISED_NUMBER = build_word_pattern(ROMANISED_NUMBERS)
 LABEL = build_word_pattern(["size", "no", "number", "street", "st", "ទំហំ", "សាយ", "លេខ", "ផ្លូវ"])
 UNIT = build_word_pattern(
-    ["kg", "g", "ml", "cm", "day", "days", "hour", "hours", "am", "pm", "គីឡូ", "ម៉ោង", "ឆ្នាំ"]
+    ["g", "ml", "cm", "day", "days", "hour", "hours", "am", "pm", "ម៉ោង", "ឆ្នាំ"]
 )
+# Food is ordered by the kilogram, but 30 kg or more is the customer's own weight.
+BODY_WEIGHT = rf"[3-9][0-9]\s?{build_word_pattern(['kg', 'គីឡូ'])}"
 QUANTITY = regex.compile(
     rf"""
-    # Phone numbers, decimals, sizes and product codes are consumed without a capture.
+    # Phone numbers, decimals, sizes, product codes and weights are consumed without a capture.
     [0-9](?:[-.\s]?[0-9]){{6,}} | [0-9]+[.,:][0-9]+ | {LABEL}\s?[0-9]+ | [a-wyz]-?[0-9]+
+    | {BODY_WEIGHT}
     | (?<quantity>(?>(?<![0-9])[1-9][0-9]{{0,2}}(?![0-9]) | {WORDS} | {ROMANISED_NUMBER}))
       (?!\s?(?:%|{UNIT}))
     """,

@@ -16,11 +16,13 @@ from mouy.shops.models import Shop
 # These bounds keep the verified set small, or it would contain almost any figure.
 MAX_QUANTITY_COUNT = 3
 MAX_SUMMED_AMOUNT_COUNT = 4
+# A search key has no space between a Khmer name and the word or price beside it.
+LATIN_WORD_BOUNDARY = "(?:(?<![a-z0-9])|(?![a-z0-9]))"
 
 
 def find_unverified_amounts(reply: str, inputs: DraftInputs) -> list[Money]:
     """Return the distinct amounts in `reply` that the shop's data does not support."""
-    stated_amounts = extract_amounts(reply)
+    stated_amounts = extract_amounts(reply, inputs.shop.currency)
     supported_amounts = _collect_supported_amounts(reply, set(stated_amounts), inputs)
     verified_amounts: list[Money] = []
     unverified_amounts: list[Money] = []
@@ -44,7 +46,7 @@ def _collect_supported_amounts(
         *(product.description for product in products),
     ]
     seller_amounts = _add_conversions(
-        [money for text in seller_texts for money in extract_amounts(text)], shop
+        [money for text in seller_texts for money in extract_amounts(text, shop.currency)], shop
     )
     fees = _express_in_both_currencies([zone.fee for zone in inputs.delivery_zones], shop)
     quantities = _get_recent_quantities(inputs)
@@ -69,7 +71,7 @@ def _find_named_products(reply: str, candidates: Sequence[Product]) -> list[Prod
     remainder = build_search_key(reply)
     named_products = []
     for product in sorted(candidates, key=lambda product: len(product.search_key), reverse=True):
-        pattern = rf"(?<![a-z]){re.escape(product.search_key)}s?(?![a-z0-9])"
+        pattern = f"{LATIN_WORD_BOUNDARY}{re.escape(product.search_key)}s?{LATIN_WORD_BOUNDARY}"
         remainder, match_count = re.subn(pattern, " ", remainder)
         if match_count:
             named_products.append(product)

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Literal
 
 from mouy.core.search_key import build_search_key
-from mouy.products.retrieval.glossary import ATTRIBUTES, COLOURS, GOODS
+from mouy.products.retrieval.glossary import ATTRIBUTES, COLOURS, GOODS, IGNORED_PHRASE
 from mouy.products.retrieval.skeleton import build_skeleton
 
 FeatureKind = Literal["ngram", "skeleton", "code", "goods", "colour", "attribute"]
@@ -28,7 +28,7 @@ PRODUCT_CODE = re.compile(r"(?<![a-z0-9])([a-z]{1,4})[- ]?0*([0-9]{1,5})(?![0-9]
 
 
 def extract_features(text: str) -> set[Feature]:
-    search_key = build_search_key(text)
+    search_key = IGNORED_PHRASE.sub(" ", build_search_key(text))
     padded_words = [f" {word} " for word in WORD.findall(search_key)]
     values_by_kind: dict[FeatureKind, set[str]] = {
         "ngram": _extract_ngrams(KHMER_RUN.findall(search_key), (2, 3, 4))

@@ -68,5 +68,5 @@ def _score_mention(message: set[Feature], name: WeightedName, min_coverage: floa
         is_conflicting = "colour" in matched_kinds or any(kind == "goods" for kind, _ in message)
         if coverage < (MIN_CONFLICTING_COVERAGE if is_conflicting else min_coverage):
             return 0
-    # Coverage ranks "Silk scarf" above "Silk scarf gift box".
-    return weight * math.sqrt(coverage)
+    # "Silk scarf" excludes "Silk scarf gift box", but "scarf" matches short and long names alike.
+    return weight * (1 + coverage**2)

@@ -22,10 +22,20 @@ SOUNDS_BY_SPELLING = {
     **{"b": "p", "d": "t", "f": "v", "w": "v", "x": "s", "z": "s"},
 }
 SPELLING = re.compile("|".join(sorted(SOUNDS_BY_SPELLING, key=len, reverse=True)))
-REPEATED_SOUND = re.compile(r"(.)\1+")
+REPEATED_CONSONANT = re.compile(r"([a-z])\1+")
+# An r after a vowel is silent.
+VOWELS = re.compile("[aeiouy]+(?:r(?![aeiouy]))?")
+SPELLING_OR_SEPARATOR = re.compile(f"{SPELLING.pattern}|[_ ]")
 
 
 def build_skeleton(search_key: str) -> str:
     """Drop vowels, h and y, which romanised Khmer spells inconsistently."""
     sounds = "".join(SOUNDS_BY_SPELLING[spelling] for spelling in SPELLING.findall(search_key))
-    return REPEATED_SOUND.sub(r"\1", sounds)
+    return REPEATED_CONSONANT.sub(r"\1", sounds)
+
+
+def build_sound_key(latin_text: str) -> str:
+    """Keep the positions of the vowels: "tuk khmum" and "tirk kmom" are both "t_k km_m"."""
+    spellings = SPELLING_OR_SEPARATOR.findall(VOWELS.sub("_", latin_text))
+    sounds = "".join(SOUNDS_BY_SPELLING.get(spelling, spelling) for spelling in spellings)
+    return REPEATED_CONSONANT.sub(r"\1", sounds)
