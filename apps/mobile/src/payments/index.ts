@@ -1,5 +1,5 @@
 export { ExchangeRateRow } from "./ExchangeRateRow";
 export { KhqrCodeList } from "./KhqrCodeList";
-export { useKhqrCodes, usePreviewKhqrCode } from "./khqrCodes";
+export { usePreviewKhqrCode } from "./khqrCodes";
 export { formatKhqrCaption, useCreateOrderKhqr, useKhqrCurrencies } from "./orderKhqr";
 export { PayeeSheet } from "./PayeeSheet";

@@ -1,4 +1,3 @@
-import QrCode from "lucide-react-native/icons/qr-code";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -61,13 +60,18 @@ export function SendQrSheet({
   }
 
   const footer = (
-    <Button
-      isLoading={createKhqr.isPending || orderWrite.isPending}
-      label={t("common.send")}
-      onPress={() =>
-        createKhqr.mutate({ currency, orderId: order.id }, { onSuccess: requestTransfer })
-      }
-    />
+    <>
+      <Text align="center" variant="caption" weight="semibold">
+        {t("orders.detail.qrFollows", { amount: formatTotal(currency) })}
+      </Text>
+      <Button
+        isLoading={createKhqr.isPending || orderWrite.isPending}
+        label={t("common.send")}
+        onPress={() =>
+          createKhqr.mutate({ currency, orderId: order.id }, { onSuccess: requestTransfer })
+        }
+      />
+    </>
   );
   return (
     <Sheet footer={footer} isVisible onClose={onClose} title={t("orders.detail.sendSummaryAndQr")}>
@@ -91,12 +95,6 @@ export function SendQrSheet({
       <Panel>
         <Text variant="secondary">{summary}</Text>
       </Panel>
-      <Banner
-        icon={QrCode}
-        isRounded
-        message={t("orders.detail.qrFollows", { amount: formatTotal(currency) })}
-        tone="accent"
-      />
     </Sheet>
   );
 }
