@@ -3,7 +3,8 @@ import type { ProductResponse } from "../protocol";
 import type { QueuedOperation } from "../sync";
 import { buildSearchKey } from "../text";
 import type { Catalogue } from "./catalogue";
-import { mergeCombinationStocks, type ProductChanges } from "./productChanges";
+import { mergeCombinationStocks } from "./combinationStocks";
+import type { ProductChanges } from "./productChanges";
 import { getProductChanges, getSoldItems, isProductDeletion } from "./productOperations";
 import { reduceStock } from "./stock";
 

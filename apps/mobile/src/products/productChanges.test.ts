@@ -1,4 +1,5 @@
-import { diffProductFields, mergeCombinationStocks } from "./productChanges";
+import { mergeCombinationStocks } from "./combinationStocks";
+import { diffProductFields } from "./productChanges";
 import { createShirt } from "./testing";
 
 const shirt = createShirt();
@@ -15,5 +16,13 @@ test("reordered options keep their stock", () => {
 test("reordering the options sends no stock", () => {
   const edited = createShirt({ combinationStocks: reversedStocks, options: reversedOptions });
 
-  expect(diffProductFields(shirt, edited)).toEqual({ options: reversedOptions });
+  expect(diffProductFields(shirt, edited, [])).toEqual({ options: reversedOptions });
+});
+
+test("a value renamed to a removed value's label keeps its own stock", () => {
+  const combinationRenames = [{ optionLabels: ["M", "White"], previousLabels: ["M", "Black"] }];
+
+  expect(mergeCombinationStocks(shirt, { combinationRenames })).toEqual([
+    { optionLabels: ["M", "White"], stock: 3 },
+  ]);
 });

@@ -1,12 +1,12 @@
 import Big from "big.js";
 
 import type {
+  CombinationRename,
   CombinationStockChange,
-  CombinationStockResponse,
   ProductOptionOutput,
   ProductResponse,
 } from "../protocol";
-import { getCombinationStock, isSameCombination } from "./stock";
+import { diffCombinationStocks, mergeCombinationStocks } from "./combinationStocks";
 
 /** The fields of a product that the seller edits. */
 export type ProductFields = Pick<
@@ -25,6 +25,7 @@ export type ProductFields = Pick<
 
 /** The body of a product write. Omitted fields and omitted combinations keep their value. */
 export type ProductChanges = Partial<Omit<ProductFields, "combinationStocks">> & {
+  combinationRenames?: CombinationRename[];
   combinationStocks?: CombinationStockChange[];
 };
 
@@ -37,55 +38,12 @@ function serializeOptions(options: ProductOptionOutput[]): string {
   );
 }
 
-function isCombination(options: ProductOptionOutput[], optionLabels: string[]): boolean {
-  return (
-    options.length === optionLabels.length &&
-    options.every(({ values }, index) => values.some(({ label }) => label === optionLabels[index]))
-  );
-}
-
-/** Moves each label with its option if `options` is a permutation of `previousOptions`. */
-function reorderLabels(
-  optionLabels: string[],
-  previousOptions: ProductOptionOutput[],
-  options: ProductOptionOutput[],
-): string[] {
-  const previousNames = previousOptions.map(({ name }) => name);
-  const labels = options.flatMap(({ name }) => optionLabels[previousNames.indexOf(name)] ?? []);
-  return labels.length === optionLabels.length ? labels : optionLabels;
-}
-
-/** Returns the rows that the server keeps when the options of `product` become `options`. */
-function listRetainedStocks(
-  product: ProductFields,
-  options: ProductOptionOutput[],
-): CombinationStockResponse[] {
-  return product.combinationStocks
-    .map(({ optionLabels, stock }) => ({
-      optionLabels: reorderLabels(optionLabels, product.options, options),
-      stock,
-    }))
-    .filter(({ optionLabels }) => isCombination(options, optionLabels));
-}
-
-function diffCombinationStocks(
+/** Returns only what the seller changed, so a write cannot restore stock that a sale has reduced. */
+export function diffProductFields(
   original: ProductFields,
   edited: ProductFields,
-): CombinationStockChange[] {
-  const retained = { combinationStocks: listRetainedStocks(original, edited.options) };
-  const removedRows = retained.combinationStocks.filter(
-    ({ optionLabels }) => getCombinationStock(edited, optionLabels) === null,
-  );
-  return [
-    ...removedRows.map(({ optionLabels }) => ({ optionLabels, stock: null })),
-    ...edited.combinationStocks.filter(
-      (row) => row.stock !== getCombinationStock(retained, row.optionLabels),
-    ),
-  ];
-}
-
-/** Returns only what the seller changed, so a write cannot restore stock that a sale has reduced. */
-export function diffProductFields(original: ProductFields, edited: ProductFields): ProductChanges {
+  combinationRenames: CombinationRename[],
+): ProductChanges {
   const {
     active,
     description,
@@ -97,12 +55,14 @@ export function diffProductFields(original: ProductFields, edited: ProductFields
     price,
     stock,
   } = edited;
-  const combinationStocks = diffCombinationStocks(original, edited);
+  const retainedRows = mergeCombinationStocks(original, { combinationRenames, options });
+  const combinationStocks = diffCombinationStocks({ combinationStocks: retainedRows }, edited);
   // The type gives the value its unit, so they are sent together.
   const hasNewDiscount =
     discountType !== original.discountType || !Big(discountValue).eq(original.discountValue);
   return {
     ...(active !== original.active && { active }),
+    ...(combinationRenames.length > 0 && { combinationRenames }),
     ...(combinationStocks.length > 0 && { combinationStocks }),
     ...(description !== original.description && { description }),
     ...(hasNewDiscount && { discountType, discountValue }),
@@ -112,19 +72,4 @@ export function diffProductFields(original: ProductFields, edited: ProductFields
     ...(!Big(price).eq(original.price) && { price }),
     ...(stock !== original.stock && { stock }),
   };
-}
-
-/** Returns the rows that the server has after it applies `changes` to `product`. */
-export function mergeCombinationStocks(
-  product: ProductFields,
-  { combinationStocks: changes = [], options = product.options }: ProductChanges,
-): CombinationStockResponse[] {
-  const unchangedRows = listRetainedStocks(product, options).filter(
-    ({ optionLabels }) =>
-      !changes.some((change) => isSameCombination(change.optionLabels, optionLabels)),
-  );
-  const changedRows = changes.flatMap(({ optionLabels, stock }) =>
-    stock === null ? [] : [{ optionLabels, stock }],
-  );
-  return [...unchangedRows, ...changedRows];
 }

@@ -13,6 +13,19 @@ def update_shirt(client, shirt):
 
 
 @pytest.fixture
+def rename_colours(shirt, update_shirt):
+    async def rename_colours(colours, renames):
+        shirt["options"][1]["values"] = [{"label": colour} for colour in colours]
+        combination_renames = [
+            {"previousLabels": ["M", previous_colour], "optionLabels": ["M", colour]}
+            for previous_colour, colour in renames.items()
+        ]
+        await update_shirt(options=shirt["options"], combinationRenames=combination_renames)
+
+    return rename_colours
+
+
+@pytest.fixture
 def get_shirt_stocks(client, shirt):
     async def get_shirt_stocks():
         rows = (await client.get(f"/products/{shirt['id']}")).json()["combinationStocks"]
@@ -61,6 +74,35 @@ async def test_renaming_an_option_keeps_stock(shirt, update_shirt, get_shirt_sto
     await update_shirt(options=shirt["options"])
 
     assert await get_shirt_stocks() == {"M Black": 3, "M White": 5}
+
+
+@pytest.mark.parametrize(
+    ("colours", "renames", "expected_stocks"),
+    [
+        (["Navy", "White"], {"Black": "Navy"}, {"M Navy": 3, "M White": 5}),
+        (["White"], {"Black": "White"}, {"M White": 3}),
+        (["White", "Black"], {"Black": "White", "White": "Black"}, {"M Black": 5, "M White": 3}),
+    ],
+)
+async def test_renamed_value_keeps_its_stock(
+    rename_colours, get_shirt_stocks, colours, renames, expected_stocks
+):
+    await rename_colours(colours, renames)
+
+    assert await get_shirt_stocks() == expected_stocks
+
+
+async def test_payment_reduces_a_combination_that_was_renamed_after_the_order(
+    shirt, create_order, change_status, rename_colours, get_shirt_stocks
+):
+    order = await create_order(
+        lines=[{"productId": shirt["id"], "optionLabels": BLACK_M, "qty": 2}]
+    )
+    await rename_colours(["Navy", "White"], {"Black": "Navy"})
+
+    await change_status(order, "paid")
+
+    assert await get_shirt_stocks() == {"M Navy": 1, "M White": 5}
 
 
 @pytest.mark.parametrize("labels", [["M"], ["M", "Red"], ["Black", "M"]])

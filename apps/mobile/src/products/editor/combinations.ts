@@ -1,4 +1,5 @@
-import { countCombinations } from "../stock";
+import type { CombinationRename } from "../../protocol";
+import { countCombinations, isSameCombination } from "../stock";
 
 export const MAX_COMBINATION_COUNT = 200;
 const KEY_SEPARATOR = "_";
@@ -7,7 +8,7 @@ interface Option {
   values: { key: string; label: string }[];
 }
 
-interface Combination {
+export interface Combination {
   /** Stays the same when a label is edited. */
   key: string;
   labels: string[];
@@ -34,4 +35,12 @@ export function listCombinations(options: Option[]): Combination[] {
 export function removeOptionFromKey(key: string, optionIndex: number): string {
   const [prefix, ...valueKeys] = key.split(KEY_SEPARATOR);
   return [prefix, ...valueKeys.filter((_, index) => index !== optionIndex)].join(KEY_SEPARATOR);
+}
+
+export function listRenames(previous: Combination[], edited: Combination[]): CombinationRename[] {
+  return edited.flatMap(({ key, labels }) => {
+    const previousLabels = previous.find((combination) => combination.key === key)?.labels;
+    const isRenamed = previousLabels !== undefined && !isSameCombination(previousLabels, labels);
+    return isRenamed ? [{ optionLabels: labels, previousLabels }] : [];
+  });
 }

@@ -52,13 +52,17 @@ test("sends only the combination whose stock was edited", async () => {
   });
 });
 
-test("a renamed value keeps its stock", async () => {
+test("a renamed value moves its stock without overwriting it", async () => {
   const { api } = await renderEditor({ product: createShirt() });
 
   await fillFields({ "Colour choice 1": "Navy" });
 
-  expect(await saveProduct(api, UPDATE_ROUTE)).toMatchObject({
-    combinationStocks: [{ optionLabels: ["M", "Navy"], stock: 3 }],
+  expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({
+    combinationRenames: [
+      { optionLabels: ["M", "Navy"], previousLabels: ["M", "Black"] },
+      { optionLabels: ["XL", "Navy"], previousLabels: ["XL", "Black"] },
+    ],
+    options: expect.any(Array),
   });
 });
 

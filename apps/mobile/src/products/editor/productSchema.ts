@@ -5,7 +5,7 @@ import { createAmountSchema, createNumberSchema, type Currency } from "../../mon
 import { buildSearchKey, countCodePoints, normalizeInput } from "../../text";
 import type { ProductFields } from "../productChanges";
 import { countCombinations } from "../stock";
-import { listCombinations, MAX_COMBINATION_COUNT } from "./combinations";
+import { type Combination, listCombinations, MAX_COMBINATION_COUNT } from "./combinations";
 import type { PhotoValues, ProductFormValues } from "./formValues";
 
 export const MAX_PHOTO_COUNT = 8;
@@ -17,6 +17,7 @@ const MAX_LABEL_LENGTH = 40;
 const MAX_STOCK = 1_000_000;
 
 export interface ProductSubmission {
+  combinations: Combination[];
   fields: ProductFields;
   photos: PhotoValues[];
 }
@@ -144,6 +145,6 @@ export function createProductSchema(
       price,
       stock,
     };
-    return { fields, photos };
+    return { combinations: listCombinations(options), fields, photos };
   });
 }

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { type LocalFile, useServices } from "../../native";
 import { useShop } from "../../state";
 import { type OperationInput, useWriteQueue } from "../../sync";
-import { diffProductFields, type ProductFields } from "../productChanges";
+import { diffProductFields } from "../productChanges";
 import {
   buildCreateOperation,
   buildDeleteOperation,
   buildUpdateOperation,
   buildUploadOperation,
 } from "../productOperations";
+import { listCombinations, listRenames } from "./combinations";
 import type { PhotoValues } from "./formValues";
 import type { ProductSubmission } from "./productSchema";
 import type { EditorSnapshot } from "./useEditorSnapshot";
@@ -49,23 +50,29 @@ export function useProductWrites({
     return localFiles;
   }
 
-  function buildWrites(fields: ProductFields, localFiles: LocalFiles): OperationInput[] {
+  function buildWrites(
+    { combinations, fields }: ProductSubmission,
+    localFiles: LocalFiles,
+  ): OperationInput[] {
     if (original === undefined) {
       return [buildCreateOperation(t, productId, fields, localFiles)];
     }
-    const changes = diffProductFields(original, fields);
+    const renames = listRenames(listCombinations(initialValues.options), combinations);
+    const changes = diffProductFields(original, fields, renames);
     const product = { id: productId, name: fields.name };
     return Object.keys(changes).length > 0
       ? [buildUpdateOperation(t, product, changes, localFiles)]
       : [];
   }
 
-  async function saveProduct({ fields, photos }: ProductSubmission): Promise<void> {
+  async function saveProduct(submission: ProductSubmission): Promise<void> {
+    const { fields, photos } = submission;
     const localFiles = await persistPhotos(photos);
     const uploads = Object.entries(localFiles).map(([photoId, file]) =>
       buildUploadOperation(t, { id: productId, name: fields.name }, photoId, file),
     );
-    await queue.enqueueOperations([...uploads, ...buildWrites(fields, localFiles)], replacedIds);
+    const writes = buildWrites(submission, localFiles);
+    await queue.enqueueOperations([...uploads, ...writes], replacedIds);
   }
 
   function deleteProduct(): Promise<void> {

@@ -38,6 +38,8 @@ class CombinationStock(Base):
         ARRAY(Text, as_tuple=True), primary_key=True
     )
     stock: Mapped[int] = mapped_column(BigInteger)
+    # Earlier values of `option_labels`, which the lines of open orders can still have.
+    aliases: Mapped[list[list[str]]] = mapped_column(JSONB, server_default="[]")
 
 
 class Product(Base):

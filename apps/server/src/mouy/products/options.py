@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from decimal import Decimal
-from itertools import permutations
 from typing import Annotated
 
 from pydantic import Field
@@ -34,27 +33,6 @@ def is_combination(options: Sequence[ProductOption], option_labels: Sequence[str
         any(value.label == label for value in option.values)
         for option, label in zip(options, option_labels, strict=True)
     )
-
-
-def find_combination(
-    options: Sequence[ProductOption], option_labels: Sequence[str]
-) -> tuple[str, ...] | None:
-    """Return `option_labels` in an order that is a combination, trying the given order first."""
-    orderings = permutations(option_labels)
-    return next((labels for labels in orderings if is_combination(options, labels)), None)
-
-
-def reorder_labels(
-    option_labels: Sequence[str],
-    previous_options: Sequence[ProductOption],
-    options: Sequence[ProductOption],
-) -> tuple[str, ...]:
-    """Move each label with its option if `options` is a permutation of `previous_options`."""
-    previous_names = [option.name for option in previous_options]
-    names = [option.name for option in options]
-    if set(names) != set(previous_names):
-        return tuple(option_labels)
-    return tuple(option_labels[previous_names.index(name)] for name in names)
 
 
 def get_option_values(

@@ -45,6 +45,16 @@ class CombinationStockChange(ApiModel):
     stock: Stock | None
 
 
+class CombinationRename(ApiModel):
+    """Moves the stored stock, which a sale may have reduced since the client read it."""
+
+    previous_labels: OptionLabels
+    option_labels: Annotated[OptionLabels, Field(min_length=1)]
+
+
+CombinationRenames = Annotated[
+    list[CombinationRename], Field(max_length=MAX_COMBINATION_STOCK_COUNT)
+]
 CombinationStockChanges = Annotated[
     list[CombinationStockChange], Field(max_length=MAX_COMBINATION_STOCK_COUNT)
 ]
@@ -80,6 +90,7 @@ class ProductUpdate(ApiModel):
     stock: Stock | None = None
     active: bool | None = None
     options: Options | None = None
+    combination_renames: CombinationRenames = Field(default_factory=list)
     combination_stocks: CombinationStockChanges | None = None
 
 

@@ -9,10 +9,10 @@ from mouy.core.clock import get_current_time
 from mouy.core.errors import InvalidRequestError, NotFoundError
 from mouy.core.search_key import build_search_key
 from mouy.media.service import get_media
+from mouy.products.combination_stocks import relabel_combination_stocks, update_combination_stocks
 from mouy.products.errors import InvalidDiscountError
 from mouy.products.models import Product, ProductPhoto
 from mouy.products.schemas import ProductCreate, ProductUpdate
-from mouy.products.stock import update_combination_stocks
 
 NON_NULL_FIELDS = (
     "name",
@@ -65,28 +65,14 @@ async def create_product(session: AsyncSession, shop_id: UUID, body: ProductCrea
     )
     if product is None:
         return await get_product(session, shop_id, body.id)
-    await update_product(session, product, body)
+    await _apply_fields(session, product, body)
     return product
 
 
-async def update_product(
-    session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
-) -> None:
-    previous_options = product.options
-    if body.photo_ids is not None:
-        product.photos = await _build_photos(session, product.shop_id, body.photo_ids)
-    for field in NON_NULL_FIELDS:
-        if (value := getattr(body, field)) is not None:
-            setattr(product, field, value)
-    if "stock" in body.model_fields_set:
-        product.stock = body.stock
-    update_combination_stocks(product, previous_options, body.combination_stocks or [])
-    product.updated_at = get_current_time()
-
-    if product.discount_type == "percent" and product.discount_value > 100:
-        raise InvalidDiscountError(
-            f"a percent discountValue must be at most 100, got {product.discount_value:f}"
-        )
+async def update_product(session: AsyncSession, product: Product, body: ProductUpdate) -> None:
+    if body.options is not None:
+        relabel_combination_stocks(product, body.options, body.combination_renames)
+    await _apply_fields(session, product, body)
 
 
 def delete_product(product: Product) -> None:
@@ -94,6 +80,25 @@ def delete_product(product: Product) -> None:
     # Unreferenced photos are removed by the periodic media cleanup.
     product.photos = []
     product.combination_stocks = []
+
+
+async def _apply_fields(
+    session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
+) -> None:
+    if body.photo_ids is not None:
+        product.photos = await _build_photos(session, product.shop_id, body.photo_ids)
+    for field in NON_NULL_FIELDS:
+        if (value := getattr(body, field)) is not None:
+            setattr(product, field, value)
+    if "stock" in body.model_fields_set:
+        product.stock = body.stock
+    update_combination_stocks(product, body.combination_stocks or [])
+    product.updated_at = get_current_time()
+
+    if product.discount_type == "percent" and product.discount_value > 100:
+        raise InvalidDiscountError(
+            f"a percent discountValue must be at most 100, got {product.discount_value:f}"
+        )
 
 
 async def _build_photos(

@@ -6,16 +6,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.core.clock import get_current_time
-from mouy.core.errors import InvalidRequestError
-from mouy.products.models import CombinationStock, Product
-from mouy.products.options import (
-    ProductOption,
-    find_combination,
-    is_combination,
-    reorder_labels,
-    require_combination,
-)
-from mouy.products.schemas import MAX_COMBINATION_STOCK_COUNT, CombinationStockChange
+from mouy.products.combination_stocks import find_combination_stock
+from mouy.products.models import Product
 
 
 @dataclass(frozen=True)
@@ -73,50 +65,14 @@ async def reduce_stock(
     )
 
 
-def update_combination_stocks(
-    product: Product,
-    previous_options: Sequence[ProductOption],
-    changes: Sequence[CombinationStockChange],
-) -> None:
-    """Apply `changes`, and drop the rows of combinations that the options no longer offer."""
-    options = product.options
-    previous_stocks = {
-        reorder_labels(row.option_labels, previous_options, options): row.stock
-        for row in product.combination_stocks
-    }
-    stocks = {
-        labels: stock
-        for labels, stock in previous_stocks.items()
-        if is_combination(options, labels)
-    }
-    for change in changes:
-        labels = tuple(change.option_labels)
-        if change.stock is None:
-            stocks.pop(labels, None)
-        else:
-            require_combination(options, labels)
-            stocks[labels] = change.stock
-    if len(stocks) > MAX_COMBINATION_STOCK_COUNT:
-        raise InvalidRequestError(
-            f"combinationStocks would have {len(stocks)} rows; "
-            f"the limit is {MAX_COMBINATION_STOCK_COUNT}"
-        )
-    product.combination_stocks = [
-        CombinationStock(option_labels=labels, stock=stock) for labels, stock in stocks.items()
-    ]
-
-
 def _reduce_product_stock(product: Product, item: SoldItem) -> list[StockLevel]:
     levels = []
     if product.stock is not None:
         product.stock -= item.qty
         levels.append(StockLevel(product.id, product.name, (), product.stock))
-    # The options may have been reordered since the order was made.
-    combination = find_combination(product.options, item.option_labels)
-    for row in product.combination_stocks:
-        if row.option_labels == combination:
-            row.stock -= item.qty
-            levels.append(StockLevel(product.id, product.name, row.option_labels, row.stock))
+    if row := find_combination_stock(product, item.option_labels):
+        row.stock -= item.qty
+        levels.append(StockLevel(product.id, product.name, row.option_labels, row.stock))
     if levels:
         product.updated_at = get_current_time()
     return levels

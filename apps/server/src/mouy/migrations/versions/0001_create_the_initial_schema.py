@@ -324,6 +324,9 @@ def upgrade() -> None:
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("option_labels", postgresql.ARRAY(sa.Text(), as_tuple=True), nullable=False),
         sa.Column("stock", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "aliases", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["product_id"],
             ["products.id"],
