@@ -44,5 +44,17 @@
                 <data android:scheme="mouy" />
             </intent-filter>
         </activity>
+
+        <!-- Makes Google Play services install the system photo picker on older and Go phones. -->
+        <service
+            android:name="com.google.android.gms.metadata.ModuleDependencies"
+            android:enabled="false"
+            android:exported="false"
+            tools:ignore="MissingClass">
+            <intent-filter>
+                <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+            </intent-filter>
+            <meta-data android:name="photopicker_activity:0:required" android:value="" />
+        </service>
     </application>
 </manifest>
