@@ -39,20 +39,26 @@ export function createPlaybackStore(player: Player) {
       }
     }
 
+    // Android releases a stream that fails, without an event. Pausing or resuming it then rejects.
+    async function stopFailedPlayback(error: unknown): Promise<never> {
+      await player.stopPlayback();
+      throw error;
+    }
+
     return {
       playback: null,
       togglePlayback(id, uri) {
         const { playback } = get();
-        switch (playback?.id === id && playback.status) {
+        switch (playback?.id === id ? playback.status : "stopped") {
           case "loading":
             return player.stopPlayback();
           case "playing":
             updatePlayback(id, { status: "paused" });
-            return player.pausePlayback();
+            return player.pausePlayback().catch(stopFailedPlayback);
           case "paused":
             updatePlayback(id, { status: "playing" });
-            return player.resumePlayback();
-          default:
+            return player.resumePlayback().catch(stopFailedPlayback);
+          case "stopped":
             return startPlayback(id, uri);
         }
       },

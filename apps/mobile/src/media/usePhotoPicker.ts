@@ -22,20 +22,34 @@ export function usePhotoPicker() {
     return (await camera.requestPermission()) ? photoPicker.captureWithCamera() : [];
   }
 
+  function reportFailure() {
+    showToast(t("media.photoFailed"), "danger");
+  }
+
+  async function resizePhotos(pickedPhotos: PickedPhoto[]): Promise<LocalPhoto[]> {
+    const photos: LocalPhoto[] = [];
+    // Decoding several full-size photos at once can exhaust a low-end phone's memory.
+    for (const pickedPhoto of pickedPhotos) {
+      try {
+        photos.push(await photoResizer.resizePhoto(pickedPhoto));
+      } catch {
+        reportFailure();
+      }
+    }
+    return photos;
+  }
+
   /** Resolves with no photos if the seller cancels. A failure is reported in a toast. */
   async function pickPhotos(source: PhotoSource, selectionLimit = 1): Promise<LocalPhoto[]> {
-    const photos: LocalPhoto[] = [];
     setIsPicking(true);
     try {
-      // Decoding several full-size photos at once can exhaust a low-end phone's memory.
-      for (const pickedPhoto of await openPicker(source, selectionLimit)) {
-        photos.push(await photoResizer.resizePhoto(pickedPhoto));
-      }
+      return await resizePhotos(await openPicker(source, selectionLimit));
     } catch {
-      showToast(t("media.photoFailed"), "danger");
+      reportFailure();
+      return [];
+    } finally {
+      setIsPicking(false);
     }
-    setIsPicking(false);
-    return photos;
   }
 
   return { isCameraDenied: camera.isDenied, isPicking, pickPhotos };

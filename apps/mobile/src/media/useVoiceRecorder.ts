@@ -50,7 +50,7 @@ export function useVoiceRecorder({ onRecorded, onTooShort }: VoiceRecorderOption
       if (isRequested.current) {
         await player.stopPlayback();
         await recorder.startRecording({
-          onInterruption: handleInterruption,
+          onInterruption: interruptRecording,
           onProgress: handleProgress,
         });
         setElapsedSec(0);
@@ -93,7 +93,7 @@ export function useVoiceRecorder({ onRecorded, onTooShort }: VoiceRecorderOption
     }
   }
 
-  function handleInterruption() {
+  function interruptRecording() {
     cancelRecording();
     showToast(t("media.recordingInterrupted"), "warning");
   }
@@ -105,6 +105,7 @@ export function useVoiceRecorder({ onRecorded, onTooShort }: VoiceRecorderOption
     cancelRecording,
     elapsedSec: elapsedSec ?? 0,
     finishRecording,
+    interruptRecording,
     isMicrophoneDenied: microphone.isDenied,
     isRecording: elapsedSec !== null,
     startRecording,

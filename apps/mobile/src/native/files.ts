@@ -17,7 +17,7 @@ export interface FileStore {
   /** Rejects with `MissingFileError` if `file` no longer exists. */
   appendToFormData(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
   /** Does nothing if `file` no longer exists. */
-  deleteFile(file: LocalFile): Promise<void>;
+  deleteFile(file: Pick<LocalFile, "uri">): Promise<void>;
   deleteShopFiles(shopId: string): Promise<void>;
 }
 

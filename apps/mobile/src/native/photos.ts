@@ -22,7 +22,10 @@ export interface PhotoPicker {
 }
 
 export interface PhotoResizer {
-  /** Returns a temporary upright JPEG of the size that `calculateResizedSize` gives. */
+  /**
+   * Returns a temporary upright JPEG of the size that `calculateResizedSize` gives.
+   * `photo.uri` is invalid afterwards.
+   */
   resizePhoto(photo: PickedPhoto): Promise<LocalFile & PhotoSize>;
 }
 

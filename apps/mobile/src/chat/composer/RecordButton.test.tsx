@@ -68,6 +68,14 @@ test("reports an interruption, and sends nothing on the later release", async ()
   expect(screen.queryByLabelText("Sending")).toBeNull();
 });
 
+test("reports an interruption when the system cancels the touch", async () => {
+  await holdRecordButton(3_000);
+
+  await fireTouch("responderTerminate");
+
+  expect(screen.getByText(/The recording was interrupted/)).toBeOnTheScreen();
+});
+
 test("releases the microphone when the screen closes", async () => {
   const { services, unmount } = await holdRecordButton(3_000);
 

@@ -58,7 +58,10 @@ export function RecordButton({ recorder }: RecordButtonProps) {
             isPastCancelDistance(event) ? recorder.cancelRecording : recorder.finishRecording,
           )
         }
-        onResponderTerminate={() => endTouch(recorder.cancelRecording)}
+        // The system cancels the touch for a call, and also for the permission prompt.
+        onResponderTerminate={() =>
+          endTouch(isRecording ? recorder.interruptRecording : recorder.cancelRecording)
+        }
         onResponderTerminationRequest={() => false}
         onStartShouldSetResponder={() => !isMicrophoneDenied}
         role="button"

@@ -12,7 +12,7 @@ import { type FileStore, type LocalFile, MissingFileError } from "../files";
 const FILE_SCHEME = "file://";
 
 /** A temporary file has a `file://` URI. A persisted file has a path relative to the documents. */
-function getAbsolutePath({ uri }: LocalFile): string {
+function getAbsolutePath({ uri }: Pick<LocalFile, "uri">): string {
   return uri.startsWith(FILE_SCHEME)
     ? decodeURI(uri.slice(FILE_SCHEME.length))
     : `${DocumentDirectoryPath}/${uri}`;

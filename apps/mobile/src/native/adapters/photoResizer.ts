@@ -6,6 +6,7 @@ import {
   type PhotoResizer,
   type PhotoSize,
 } from "../photos";
+import { files } from "./files";
 
 const MAX_SAMPLE_SIZE = 8;
 
@@ -28,6 +29,8 @@ export const photoResizer: PhotoResizer = {
       format: "jpeg",
       quality: PHOTO_JPEG_QUALITY,
     });
+    // `uri` is a full-size copy in the app's cache, which the picker never deletes.
+    await files.deleteFile({ uri });
     // On Android the file keeps its EXIF orientation, and `result` has the size before rotation.
     return { uri: result.uri, name: "photo.jpg", mimeType: result.type, ...displaySize };
   },
