@@ -26,17 +26,24 @@ export function ChatProvider({ children }: ChatProviderProps) {
   const shop = useShop();
   const storage = useShopStorage();
   const { files } = useServices();
+  const [loadError, setLoadError] = useState<unknown>();
   const [stores] = useState<ChatStores>(() => ({
     composerStore: createComposerStore(storage),
     outbox: createOutbox({
       api,
       files,
       onAccepted: (message) => storeMessage(queryClient, message),
+      onLoadError: setLoadError,
       shopId: shop.id,
       storage,
     }),
   }));
   useMessageEvents(stores.outbox);
+
+  // The next message would overwrite the stored entries that could not be read.
+  if (loadError) {
+    throw loadError;
+  }
   return <ChatContext value={stores}>{children}</ChatContext>;
 }
 

@@ -2,7 +2,7 @@ import { v4 as createUuid } from "uuid";
 
 import { type ApiClient, ApiError, isTransientError, unwrapData } from "../../api";
 import { uploadMedia } from "../../media";
-import { type FileStore, MissingFileError } from "../../native";
+import { type FileStore, type LocalFile, MissingFileError } from "../../native";
 import type { MessageResponse } from "../../protocol";
 import type { ShopStorage } from "../../state";
 import {
@@ -16,6 +16,7 @@ interface OutboxOptions {
   api: ApiClient;
   files: FileStore;
   onAccepted: (message: MessageResponse) => void;
+  onLoadError: (error: unknown) => void;
   shopId: string;
   storage: ShopStorage;
 }
@@ -30,8 +31,15 @@ function classifyFailure(error: unknown): OutboxFailure {
 }
 
 /** Holds each message until the server has it. A conversation sends one at a time, in order. */
-export function createOutbox({ api, files, onAccepted, shopId, storage }: OutboxOptions) {
-  const store = createOutboxStore(storage);
+export function createOutbox({
+  api,
+  files,
+  onAccepted,
+  onLoadError,
+  shopId,
+  storage,
+}: OutboxOptions) {
+  const store = createOutboxStore(storage, onLoadError);
   const busyConversationIds = new Set<string>();
 
   function findEntry(id: string): OutboxEntry | undefined {
@@ -94,13 +102,18 @@ export function createOutbox({ api, files, onAccepted, shopId, storage }: Outbox
     }
   }
 
+  // If the storage is full, the message is sent from its temporary file.
+  function persistFile(file: LocalFile): Promise<LocalFile> {
+    return files.persistFile(shopId, file).catch(() => file);
+  }
+
   async function addEntry(conversationId: string, message: OutgoingMessage): Promise<void> {
     const entry: OutboxEntry = {
       ...message,
       conversationId,
       createdAt: new Date().toISOString(),
       failure: null,
-      file: message.file && { ...message.file, ...(await files.persistFile(shopId, message.file)) },
+      file: message.file && { ...message.file, ...(await persistFile(message.file)) },
       id: createUuid(),
     };
     const write = store.setState(({ entries }) => ({ entries: [...entries, entry] }));

@@ -158,6 +158,19 @@ test("deletes the local photo once the server has the message", async () => {
   );
 });
 
+test("sends a photo from its temporary file when the storage is full", async () => {
+  const { api, services } = await renderConversation();
+  jest.spyOn(services.files, "persistFile").mockRejectedValue(new Error("ENOSPC"));
+
+  await sendLibraryPhotos();
+
+  await waitFor(() =>
+    expect(api.getRequests("POST /media")).toMatchObject([
+      { body: { file: "file:///cache/photo-1.jpg" } },
+    ]),
+  );
+});
+
 describe("a message that the provider did not accept", () => {
   const message = createMessage({
     direction: "out",

@@ -41,7 +41,7 @@ function markInterrupted(entry: OutboxEntry): OutboxEntry {
   return { ...entry, failure: entry.failure ?? "server_unreachable" };
 }
 
-export function createOutboxStore(storage: ShopStorage) {
+export function createOutboxStore(storage: ShopStorage, onLoadError: (error: unknown) => void) {
   return createStore<OutboxState>()(
     persist((): OutboxState => ({ entries: [] }), {
       merge(storedState, { entries }) {
@@ -49,6 +49,11 @@ export function createOutboxStore(storage: ShopStorage) {
         return { entries: [...storedEntries.map(markInterrupted), ...entries] };
       },
       name: STORAGE_KEY,
+      onRehydrateStorage: () => (_state, error) => {
+        if (error) {
+          onLoadError(error);
+        }
+      },
       storage: createJSONStorage(() => storage),
       version: FORMAT_VERSION,
     }),
