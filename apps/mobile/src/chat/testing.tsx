@@ -94,6 +94,8 @@ export async function renderConversation({
   messages = [createMessage()],
   ...options
 }: ConversationOptions = {}) {
+  // FlatList updates its state from a timer, which would otherwise fire outside act().
+  jest.useFakeTimers({ now: Date.now() });
   const conversation = createConversation(options.conversation);
   const result = await renderScreen(ConversationScreen, {
     params: { conversationId: conversation.id },
