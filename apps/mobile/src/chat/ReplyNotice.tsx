@@ -7,11 +7,10 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "../design";
 import { formatDuration } from "../i18n";
+import { CLOSING_WINDOW_MS } from "../inbox";
 import type { ConversationResponse } from "../protocol";
 import { useNow } from "../state";
 import type { ReplyLock } from "./useReplyLock";
-
-const WINDOW_WARNING_MS = 4 * 60 * 60 * 1000;
 
 interface ReplyNoticeProps {
   conversation: ConversationResponse;
@@ -42,7 +41,7 @@ export function ReplyNotice({ conversation, lock }: ReplyNoticeProps) {
   if (isBlocked) {
     return <Banner icon={Ban} message={t("chat.blocked")} tone="warning" />;
   }
-  if (timeLeftMs <= WINDOW_WARNING_MS) {
+  if (timeLeftMs <= CLOSING_WINDOW_MS) {
     const message = t("chat.windowClosing", { duration: formatDuration(t, timeLeftMs) });
     return <Banner icon={Hourglass} message={message} tone="warning" />;
   }

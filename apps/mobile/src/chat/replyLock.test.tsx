@@ -5,15 +5,12 @@ import { renderConversation } from "./testing";
 
 const WINDOW_NOTICE = /Messenger only allows replies within 24 hours/;
 
-beforeEach(() =>
-  jest.useFakeTimers({ advanceTimers: true, now: Date.parse("2026-06-02T00:00:00Z") }),
-);
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: Date.parse("2026-06-02T00:00:00Z") }));
 
-test("shows the time left in the last hours of the window", async () => {
-  await renderConversation({ conversation: { replyWindowEndsAt: "2026-06-02T02:05:00Z" } });
+test("shows the time left in the last six hours of the window", async () => {
+  await renderConversation({ conversation: { replyWindowEndsAt: "2026-06-02T05:55:00Z" } });
 
-  expect(screen.getByText("2 h 5 min left to reply")).toBeOnTheScreen();
+  expect(screen.getByText("5 h 55 min left to reply")).toBeOnTheScreen();
 });
 
 test("shows no time left early in the window", async () => {

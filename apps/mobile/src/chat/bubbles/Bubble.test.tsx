@@ -12,7 +12,7 @@ test.each<[string, Fields]>([
   ["Couldn't be downloaded", { kind: "image", mediaStatus: "unavailable" }],
   ["0:12, 2.4 MB", { byteSize: 2_400_000, durationSec: 12, kind: "video", mediaStatus: "ready" }],
   ["Unsupported message", { kind: "unsupported" }],
-  ["Message unsent", { isDeleted: true, text: null }],
+  ["Message deleted", { isDeleted: true, text: null }],
   ["This one?", { kind: "image", mediaStatus: "too_large", text: "This one?" }],
 ])("shows %p for %j", async (expected, fields) => {
   await renderConversation({ messages: [createMessage(fields)] });

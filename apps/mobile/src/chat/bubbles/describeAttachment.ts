@@ -52,7 +52,7 @@ function describeFile(t: TFunction, { byteSize, durationSec, mediaStatus }: Chat
 export function describeAttachment(t: TFunction, message: ChatMessage): Attachment | null {
   const { contact, fileName, isDeleted, kind, link, location, mediaUrl } = message;
   if (isDeleted) {
-    return { icon: Ban, title: t("chat.unsent") };
+    return { icon: Ban, title: t("chat.deleted") };
   }
   if (kind === "text") {
     return null;
