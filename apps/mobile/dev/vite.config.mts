@@ -33,6 +33,8 @@ export default defineConfig({
   cacheDir: `../node_modules/.vite/${previewPort}`,
   clearScreen: false,
   define,
+  // The server prints the address once the demo shop is ready.
+  logLevel: "warn",
   plugins: [react()],
   resolve: { alias: { "react-native": "react-native-web" }, extensions },
   optimizeDeps: {

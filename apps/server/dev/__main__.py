@@ -7,7 +7,6 @@ import signal
 import sys
 from asyncio.subprocess import Process
 from contextlib import aclosing, suppress
-from dataclasses import astuple
 
 import typer
 
@@ -17,7 +16,6 @@ from dev.environment import HOST
 from dev.fake_auth import DEMO_EMAIL
 from dev.fake_mail import FakeMailServer
 from dev.fake_providers import FakeProviders
-from dev.prerequisites import check_prerequisites
 from dev.processes import BACKGROUND_COMMANDS, run_processes, wait_until_ready
 from dev.restore_channels import restore_channels
 from dev.serving import serve_app
@@ -68,7 +66,6 @@ async def run_until_signalled(settings: Settings, empty: bool) -> None:
 
 
 async def run_stack(settings: Settings, empty: bool) -> None:
-    await check_prerequisites(settings, astuple(PORTS))
     if empty:
         await drop_database(settings.database_url)
         shutil.rmtree(MEDIA_DIRECTORY, ignore_errors=True)

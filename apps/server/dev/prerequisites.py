@@ -1,31 +1,53 @@
+"""Exit with one line that names the first missing prerequisite of `npm run dev`."""
+
+import asyncio
 import socket
 import sys
-from collections.abc import Iterable
+from dataclasses import astuple
 
 import asyncpg
-from redis.asyncio import Redis
-from redis.exceptions import RedisError
+import typer
+from redis import Redis, RedisError
 
 from dev.databases import create_database
-from dev.environment import HOST
-from mouy.core.settings import Settings
+from dev.environment import DATABASE_URL, HOST, REDIS_URL
+from dev.stack import PORTS, PREVIEW_PORT
+
+METRO_PORT = 8081
 
 
-async def check_prerequisites(settings: Settings, ports: Iterable[int]) -> None:
-    """Exit with one line that names the first missing prerequisite."""
+def check_prerequisites(metro: bool = False) -> None:
+    require_postgresql()
+    require_redis()
+    for port in (*astuple(PORTS), PREVIEW_PORT):
+        if not is_port_free(port):
+            sys.exit(f"Port {port} is in use. Stop the program that uses it, or set MOUY_DEV_PORT.")
+    if metro and not is_port_free(METRO_PORT):
+        sys.exit(f"Metro's port {METRO_PORT} is in use. Free it, or run: npm run dev -- --no-metro")
+
+
+def require_postgresql() -> None:
     try:
-        await create_database(settings.database_url)
-    except (OSError, asyncpg.PostgresError) as error:
+        asyncio.run(create_database(DATABASE_URL))
+    except (OSError, ValueError, asyncpg.PostgresError) as error:
         sys.exit(f"PostgreSQL is not usable ({error}). Start it, or set DATABASE_URL.")
 
-    try:
-        async with Redis.from_url(settings.redis_url) as redis:
-            await redis.ping()
-    except RedisError as error:
-        sys.exit(f"Redis is not reachable ({error}). Start it, or set REDIS_URL.")
 
-    for port in ports:
-        try:
-            socket.create_server((HOST, port)).close()
-        except OSError:
-            sys.exit(f"Port {port} is in use. Stop the program that uses it, or set MOUY_DEV_PORT.")
+def require_redis() -> None:
+    try:
+        with Redis.from_url(REDIS_URL) as redis:
+            redis.ping()
+    except (RedisError, ValueError) as error:
+        sys.exit(f"Redis is not usable ({error}). Start it, or set REDIS_URL.")
+
+
+def is_port_free(port: int) -> bool:
+    try:
+        socket.create_server((HOST, port)).close()
+    except OSError:
+        return False
+    return True
+
+
+if __name__ == "__main__":
+    typer.run(check_prerequisites)
