@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 import httpx
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from dev.demo.chats import seed_chats
 from dev.demo.data import DEMO_SHOP, call_api
@@ -12,19 +12,26 @@ from dev.fake_auth import DEMO_EMAIL
 from dev.fake_providers import FakeProviders
 from dev.sample_khqr import STATIC_USD_PAYLOAD, create_screenshot
 from dev.sellers import create_seller
-from dev.stack import API_URL, uses_fake_channels
+from dev.stack import API_URL, MEDIA_DIRECTORY, uses_fake_channels
 from mouy.auth.models import User
 from mouy.core.context import AppContext
 from mouy.core.transaction import begin_transaction
 from mouy.shops.models import Shop
 
+# Exists while the shop is incomplete.
+SEEDING_MARKER_PATH = MEDIA_DIRECTORY.with_suffix(".seeding")
+
 
 async def seed_demo_shop(context: AppContext, providers: FakeProviders) -> None:
-    """Create the demo shop unless it exists."""
+    """Create the demo shop unless it exists. A shop whose seeding was interrupted is replaced."""
     async with begin_transaction(context) as session:
-        if await session.scalar(select(Shop.id).join(User).where(User.email == DEMO_EMAIL)):
+        if SEEDING_MARKER_PATH.exists():
+            await session.execute(delete(User).where(User.email == DEMO_EMAIL))
+        elif await session.scalar(select(Shop.id).join(User).where(User.email == DEMO_EMAIL)):
             return
 
+    SEEDING_MARKER_PATH.parent.mkdir(exist_ok=True)
+    SEEDING_MARKER_PATH.touch()
     async with httpx.AsyncHTTPTransport() as transport:
         seller = await create_seller(
             context, transport, API_URL, DEMO_EMAIL, name=DEMO_SHOP["name"]
@@ -33,6 +40,7 @@ async def seed_demo_shop(context: AppContext, providers: FakeProviders) -> None:
         if uses_fake_channels(context.settings):
             await seed_chats(context, seller.client, providers)
         await seed_sales(seller.client)
+    SEEDING_MARKER_PATH.unlink()
 
 
 async def _seed_settings(client: httpx.AsyncClient) -> None:

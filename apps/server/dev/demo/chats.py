@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 import httpx
 from sqlalchemy import select
 
-from dev.demo.data import DEMO_SHOP, call_api
+from dev.demo.data import DEMO_SHOP, call_api, list_chats
 from dev.demo.pictures import create_picture
 from dev.fake_channel import FakeChannel, JsonObject
 from dev.fake_providers import FakeProviders
@@ -27,7 +27,7 @@ async def seed_chats(
         "telegram": await link_bot(client, providers.telegram.create_bot(name)),
         "messenger": await link_page(client, providers.graph, providers.graph.create_page(name)),
     }
-    for index, chat in enumerate(DEMO_SHOP["chats"]):
+    for index, chat in enumerate(list_chats()):
         await _seed_chat(context, client, channels[chat["channel"]], str(7001 + index), chat)
 
 
