@@ -48,10 +48,11 @@ describe("an expired session", () => {
     ).toBeOnTheScreen();
   });
 
-  test("leads to Sign in after socket close code 4401", async () => {
-    const { socket } = await renderSignedInApp();
+  test("leads to Sign in when the server refuses the socket", async () => {
+    const { api, socket } = await renderSignedInApp();
+    api.setRoute("GET /shop", createErrorResponse(401, "unauthorized"));
 
-    await socket.closeConnection(4401);
+    await socket.closeConnection();
 
     expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
   });

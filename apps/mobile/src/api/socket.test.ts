@@ -9,8 +9,8 @@ async function openConnection() {
   const listeners = {
     onClose: jest.fn(),
     onEvent: jest.fn(),
+    onFailure: jest.fn(),
     onOpen: jest.fn(),
-    onSessionEnded: jest.fn(),
   };
   const stopSocket = maintainSocket({ ...listeners, services, token: "token-1" });
   await jest.advanceTimersByTimeAsync(0);
@@ -125,12 +125,20 @@ test("skips the backoff delay when the network returns", async () => {
   expect(sockets.map((socket) => socket.isClosed())).toEqual([true, false]);
 });
 
-test("reports close code 4401 as the end of the session", async () => {
-  const { onSessionEnded, sockets } = await openConnection();
+test("reports a socket that the server closes as a failure", async () => {
+  const { onFailure, sockets } = await openConnection();
 
   sockets[0]?.close(4401);
 
-  expect(onSessionEnded).toHaveBeenCalledTimes(1);
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
+
+test("does not report entering the background as a failure", async () => {
+  const { onFailure, services } = await openConnection();
+
+  services.appState.setForeground(false);
+
+  expect(onFailure).not.toHaveBeenCalled();
 });
 
 test("does not reconnect after it is stopped", async () => {

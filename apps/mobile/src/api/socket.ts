@@ -8,19 +8,19 @@ const PING_DELAY_MS = 15_000;
 const PONG_TIMEOUT_MS = 10_000;
 const MIN_RECONNECTION_DELAY_MS = 1_000;
 const MAX_RECONNECTION_DELAY_MS = 20_000;
-const SESSION_ENDED_CLOSE_CODE = 4401;
 
-export interface SocketOptions {
+interface SocketOptions {
   onClose: () => void;
   onEvent: (event: RealtimeEvent) => void;
+  /** Called after `onClose` when the app did not close the socket itself. */
+  onFailure: () => void;
   onOpen: () => void;
-  onSessionEnded: () => void;
   services: Pick<Services, "apiBaseUrl" | "appState" | "createSocketClass" | "network">;
   token: string;
 }
 
 /** Reconnects with backoff until the returned function is called. */
-function openSocket({ onClose, onEvent, onOpen, onSessionEnded, services, token }: SocketOptions) {
+function openSocket({ onClose, onEvent, onFailure, onOpen, services, token }: SocketOptions) {
   // Spreads out the phones that a server restart disconnects at the same moment.
   const jitterFactor = 0.5 + Math.random();
   const socket = new ReconnectingWebSocket(`${services.apiBaseUrl.replace(/^http/, "ws")}/ws`, [], {
@@ -51,12 +51,10 @@ function openSocket({ onClose, onEvent, onOpen, onSessionEnded, services, token 
       onEvent(JSON.parse(data));
     }
   };
-  socket.onclose = ({ code }) => {
+  socket.onclose = () => {
     clearTimeout(heartbeatTimer);
     onClose();
-    if (code === SESSION_ENDED_CLOSE_CODE) {
-      onSessionEnded();
-    }
+    onFailure();
   };
 
   return function closeSocket() {

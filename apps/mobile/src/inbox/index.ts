@@ -1,4 +1,3 @@
-export { ConnectionBanner } from "./ConnectionBanner";
 export type { InboxFilter } from "./conversationList";
 export { CustomerAvatar } from "./CustomerAvatar";
 export { InboxEmptyState } from "./InboxEmptyState";

@@ -6,15 +6,10 @@ import { useTranslation } from "react-i18next";
 import { ChannelErrorBanner, useChannels } from "../channels";
 import { UnsentMessageBanner } from "../chat";
 import { Banner, IconButton, Screen } from "../design";
-import {
-  ConnectionBanner,
-  InboxEmptyState,
-  type InboxFilter,
-  InboxFilterBar,
-  InboxList,
-} from "../inbox";
+import { InboxEmptyState, type InboxFilter, InboxFilterBar, InboxList } from "../inbox";
 import type { TabScreenProps } from "../navigation";
 import { useCatalogue } from "../products";
+import { OfflineBanner } from "../state";
 
 export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
   const { t } = useTranslation();
@@ -42,7 +37,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
 
   return (
     <Screen layout="list">
-      <ConnectionBanner />
+      <OfflineBanner message={t("common.offlineMessages")} />
       <ChannelErrorBanner />
       <UnsentMessageBanner />
       {hasChannel && hasNoProducts && (

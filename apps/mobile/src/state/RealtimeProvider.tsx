@@ -10,6 +10,7 @@ import {
 import { isTransientError, maintainSocket } from "../api";
 import { useServices } from "../native";
 import type { RealtimeEvent } from "../protocol";
+import { refetchFailedQueries } from "./queryClient";
 import { useSession } from "./SessionProvider";
 
 const CATCH_UP_RETRY_DELAY_MS = 5_000;
@@ -27,7 +28,7 @@ interface RealtimeProviderProps {
 
 export function RealtimeProvider({ children }: RealtimeProviderProps) {
   const services = useServices();
-  const { expireSession, token } = useSession();
+  const { api, queryClient, token } = useSession();
   const [listeners] = useState(() => new Set<Listener>());
   const [isOpen, setIsOpen] = useState(false);
 
@@ -40,15 +41,17 @@ export function RealtimeProvider({ children }: RealtimeProviderProps) {
     return maintainSocket({
       onClose: () => setIsOpen(false),
       onEvent: notifyListeners,
+      // A socket does not report the status of a refused handshake. A 401 here ends the session.
+      onFailure: () => api.GET("/shop").catch(() => {}),
       onOpen() {
         setIsOpen(true);
         notifyListeners({ type: "socket.open" });
+        void refetchFailedQueries(queryClient);
       },
-      onSessionEnded: expireSession,
       services,
       token,
     });
-  }, [expireSession, listeners, services, token]);
+  }, [api, listeners, queryClient, services, token]);
 
   return (
     <ListenersContext value={listeners}>

@@ -4,12 +4,7 @@ export { getPaginationProps } from "./pagination";
 export { updateQueryData } from "./queryClient";
 export { QueryFallback } from "./QueryFallback";
 export { truncatePages } from "./queryPersistence";
-export {
-  RealtimeProvider,
-  useCatchUp,
-  useIsSocketOpen,
-  useRealtimeEvent,
-} from "./RealtimeProvider";
+export { RealtimeProvider, useCatchUp, useRealtimeEvent } from "./RealtimeProvider";
 export { SessionProvider, useApi, useSession, useShop, useShopStorage } from "./SessionProvider";
 export { restoreSession, type SessionStore } from "./sessionStore";
 export type { ShopStorage } from "./shopStorage";

@@ -27,6 +27,14 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** TanStack Query does this when the network returns, but not when a stalled one recovers. */
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { predicate: ({ state }) => isTransientError(state.error), type: "active" },
+    { cancelRefetch: false },
+  );
+}
+
 /**
  * Applies `update` to a query's data, if it has any. A response that is in flight may predate the
  * change, so `update` is applied to that response too and must be idempotent.

@@ -4,6 +4,7 @@ export const common = {
   cancel: "Cancel",
   clear: "Clear",
   close: "Close",
+  connecting: "Connecting, showing saved data",
   continue: "Continue",
   copied: "Copied",
   copy: "Copy",

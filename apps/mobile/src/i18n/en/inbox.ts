@@ -1,5 +1,4 @@
 export const inbox = {
-  connecting: "Connecting. New messages may be late.",
   emptyFilters: { needs_reply: "You've answered everyone", unread: "No unread messages" },
   emptyMessage: "When a customer writes to you, the chat appears here.",
   emptyTitle: "No conversations yet",

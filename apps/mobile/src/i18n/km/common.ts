@@ -6,6 +6,7 @@ export const common: typeof english = {
   cancel: "បោះបង់",
   clear: "សម្អាត",
   close: "បិទ",
+  connecting: "កំពុងភ្ជាប់ បង្ហាញទិន្នន័យដែលបានរក្សាទុក",
   continue: "បន្ត",
   copied: "បានចម្លង",
   copy: "ចម្លង",

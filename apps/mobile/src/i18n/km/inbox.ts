@@ -1,7 +1,6 @@
 import type { inbox as english } from "../en/inbox";
 
 export const inbox: typeof english = {
-  connecting: "កំពុងភ្ជាប់។ សារថ្មីអាចមកដល់យឺត។",
   emptyFilters: { needs_reply: "អ្នកបានឆ្លើយតបគ្រប់គ្នាហើយ", unread: "អ្នកបានអានសារទាំងអស់ហើយ" },
   emptyMessage: "ពេលអតិថិជនផ្ញើសារមក ការសន្ទនានឹងបង្ហាញនៅទីនេះ។",
   emptyTitle: "មិនទាន់មានការសន្ទនាទេ",

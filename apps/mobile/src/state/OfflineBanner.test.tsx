@@ -1,30 +1,30 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { renderWithProviders } from "../testing";
-import { ConnectionBanner } from "./ConnectionBanner";
+import { OfflineBanner } from "./OfflineBanner";
 
 jest.useFakeTimers();
 
-async function renderAndWait(elapsedMs: number) {
-  const result = await renderWithProviders(<ConnectionBanner />);
+async function renderBannerFor(elapsedMs: number) {
+  const result = await renderWithProviders(<OfflineBanner />);
   await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
   return result;
 }
 
 test("stays hidden during a short connection attempt", async () => {
-  await renderAndWait(4_000);
+  await renderBannerFor(4_000);
 
   expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
 });
 
 test("appears when the socket has not opened after 5 seconds", async () => {
-  await renderAndWait(5_000);
+  await renderBannerFor(5_000);
 
-  expect(screen.getByRole("alert")).toHaveTextContent("Connecting. New messages may be late.");
+  expect(screen.getByRole("alert")).toHaveTextContent("Connecting, showing saved data");
 });
 
 test("disappears when the socket opens", async () => {
-  const { socket } = await renderAndWait(5_000);
+  const { socket } = await renderBannerFor(5_000);
 
   await socket.acceptConnection();
 
