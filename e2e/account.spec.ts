@@ -2,11 +2,18 @@ import type { Page } from "@playwright/test";
 
 import { expect, getConversationRow, goBack, openSetting, signIn, test } from "./support/app";
 import { createCustomer, linkTelegramBot } from "./support/customerSimulator";
-import { createEmail } from "./support/seller";
+import { createEmail, createSeller } from "./support/seller";
 
 async function completeShopSetup(page: Page): Promise<void> {
   await page.getByLabel("Shop name").fill("Dara Silk");
   await page.getByRole("button", { name: "Continue" }).click();
+}
+
+async function deleteData(page: Page): Promise<void> {
+  await openSetting(page, "Account");
+  await page.getByRole("button", { name: "Delete data" }).click();
+  await page.getByLabel("type your shop's name").fill("Sokha Silk");
+  await page.getByRole("button", { name: "Delete everything" }).click();
 }
 
 test("acceptance 1: Shop Setup leads a new account to the empty Channels screen", async ({
@@ -26,11 +33,8 @@ test("acceptance 12: signing in after deleting data leads to Shop Setup with no 
   const customer = await createCustomer(await linkTelegramBot(seller), "Dara");
   await customer.sendText("Hello");
   await expect(getConversationRow(page, "Dara")).toBeVisible();
-  await openSetting(page, "Account");
 
-  await page.getByRole("button", { name: "Delete data" }).click();
-  await page.getByLabel("type your shop's name").fill("Sokha Silk");
-  await page.getByRole("button", { name: "Delete everything" }).click();
+  await deleteData(page);
   await expect(page.getByText("Your data has been deleted")).toBeVisible();
   await signIn(page, seller.email);
   await completeShopSetup(page);
@@ -61,8 +65,20 @@ test("the language saved in Account reaches the server and the tabs", async ({ p
   expect((await seller.api.GET("/shop")).data?.language).toBe("km");
 });
 
-test("deleting the account on another phone signs this one out", async ({ page, seller }) => {
+test("deleting the account on another phone clears this one", async ({ page, seller }) => {
   await seller.api.POST("/account/deletion", { body: { shopName: "Sokha Silk" } });
 
-  await expect(page.getByLabel("Email")).toBeVisible();
+  await expect(page.getByText("Your data has been deleted")).toBeVisible();
+});
+
+test("a deletion whose response is lost still clears the phone", async ({ page }) => {
+  await signIn(page, (await createSeller()).email);
+  await page.route("**/api/account/deletion", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await deleteData(page);
+
+  await expect(page.getByText("Your data has been deleted")).toBeVisible();
 });

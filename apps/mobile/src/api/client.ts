@@ -14,7 +14,7 @@ interface ApiClientOptions {
   baseUrl: string;
   fetch: Services["fetch"];
   /** Called when the server rejects `token`. */
-  onUnauthorized?: () => void;
+  onUnauthorized?: (error: ApiError) => void;
   token: string | null;
 }
 
@@ -54,10 +54,11 @@ export function createApiClient({
       if (response.ok) {
         return response;
       }
-      if (response.status === 401 && token !== null) {
-        onUnauthorized?.();
+      const error = new ApiError(response.status, await response.json().catch(() => ({})));
+      if (error.status === 401 && token !== null) {
+        onUnauthorized?.(error);
       }
-      throw new ApiError(response.status, await response.json().catch(() => ({})));
+      throw error;
     },
   });
 }

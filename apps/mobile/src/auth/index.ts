@@ -1,6 +1,7 @@
 export { Introduction } from "./Introduction";
 export { Logo } from "./Logo";
-export { useOpenExistingShop, useRequestCode, useVerifyCode } from "./mutations";
+export { useRequestCode, useVerifyCode } from "./mutations";
 export { ResendCodeButton } from "./ResendCodeButton";
 export { ShopSetupForm } from "./ShopSetupForm";
 export { CODE_LENGTH, createEmailSchema, normalizeCode } from "./signInSchemas";
+export { useOpenExistingShop } from "./useOpenExistingShop";

@@ -1,8 +1,6 @@
-import { useEffect } from "react";
-
 import { type ApiClient, hasErrorCode, unwrapData } from "../api";
 import type { ShopCreate, ShopResponse } from "../protocol";
-import { useIsOnline, useOnlineMutation, useSession } from "../state";
+import { useOnlineMutation, useSession } from "../state";
 
 export function useRequestCode() {
   const { api } = useSession();
@@ -19,25 +17,6 @@ export function useVerifyCode(email: string) {
     mutationFn: (code: string) => unwrapData(api.POST("/auth/verify", { body: { code, email } })),
     onSuccess: ({ token }) => signIn(token),
   });
-}
-
-/** Opens the account's shop. Fails with `shop_not_found` if the account has none yet. */
-export function useOpenExistingShop() {
-  const { api, openShop } = useSession();
-  const isOnline = useIsOnline();
-  const { error, isPending, mutate } = useOnlineMutation({
-    hasErrorToast: false,
-    mutationFn: async () => openShop(await unwrapData(api.GET("/shop"))),
-  });
-  const needsSetup = hasErrorCode(error, "shop_not_found");
-
-  useEffect(() => {
-    if (isOnline && !needsSetup) {
-      mutate();
-    }
-  }, [isOnline, mutate, needsSetup]);
-
-  return { error, isFetching: isPending, needsSetup, refetch: () => mutate() };
 }
 
 async function createShop(api: ApiClient, body: ShopCreate): Promise<ShopResponse> {

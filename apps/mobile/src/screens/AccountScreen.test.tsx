@@ -1,10 +1,11 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import {
   createErrorResponse,
   createFakeDialogs,
   createShop,
   type EnvironmentOptions,
+  failConnection,
 } from "../testing";
 import { renderSignedInApp } from "../testing/renderApp";
 
@@ -91,16 +92,14 @@ test("deletion clears the phone, files included", async () => {
   expect(services.files.persistedUris.size).toBe(0);
 });
 
-test("deletion clears the phone when the socket closes before the response", async () => {
-  let sendResponse = () => {};
-  const response = new Promise<void>((resolve) => (sendResponse = resolve));
-  const { services, socket } = await openAccount({
-    routes: { "POST /account/deletion": () => response },
+test("deletion clears the phone when its response is lost", async () => {
+  const { api, services, socket } = await openAccount({
+    routes: { "POST /account/deletion": failConnection },
   });
   await submitDeletion("Dara Silk");
+  api.setRoute("GET /shop", createErrorResponse(401, "account_deleted"));
 
-  await socket.closeConnection(4401);
-  await act(async () => sendResponse());
+  await socket.closeConnection();
   await screen.findByText("Your data has been deleted");
 
   expect([...services.keyValueStorage.values.keys()]).toEqual(["language"]);

@@ -18,9 +18,12 @@ export function DeleteDataSheet({ onClose }: DeleteDataSheetProps) {
   const deletion = useOnlineMutation({
     hasErrorToast: false,
     mutationFn: (shopName: string) => api.POST("/account/deletion", { body: { shopName } }),
-    // Also runs if the server has closed the socket first, which unmounts this sheet.
-    onSuccess: () => signOut(shop.id, "deleted"),
   });
+
+  function deleteAccount() {
+    // If the response is lost, the next request's `account_deleted` error clears the phone.
+    deletion.mutate(typedName, { onSuccess: () => signOut("deleted") });
+  }
 
   return (
     <Sheet
@@ -29,7 +32,7 @@ export function DeleteDataSheet({ onClose }: DeleteDataSheetProps) {
           disabled={typedName.trim() === ""}
           isLoading={deletion.isPending}
           label={t("account.deleteConfirm")}
-          onPress={() => deletion.mutate(typedName)}
+          onPress={deleteAccount}
           variant="danger"
         />
       }

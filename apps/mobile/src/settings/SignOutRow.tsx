@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../design";
 import { useServices } from "../native";
-import { useSession, useShop } from "../state";
+import { useSession } from "../state";
 
 interface SignOutRowProps {
   /** Queued edits and unsent messages, which signing out erases. */
@@ -14,7 +14,6 @@ export function SignOutRow({ unsyncedCount }: SignOutRowProps) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { signOut } = useSession();
-  const shop = useShop();
 
   async function confirmSignOut() {
     const isConfirmed = await dialogs.confirm({
@@ -28,7 +27,7 @@ export function SignOutRow({ unsyncedCount }: SignOutRowProps) {
       title: t("account.signOutTitle"),
     });
     if (isConfirmed) {
-      await signOut(shop.id);
+      await signOut();
     }
   }
 

@@ -1,3 +1,5 @@
+import { waitFor } from "@testing-library/react-native";
+
 import {
   createEnvironment,
   createErrorResponse,
@@ -74,6 +76,17 @@ test("a 401 for an earlier token does not end the current session", async () => 
   expect(getSession().token).toBe("second-token");
 });
 
+test("a 401 for a deleted account leaves only the language on the device", async () => {
+  const { getSession, services } = await createSessionWithData({
+    routes: { "GET /shop": createErrorResponse(401, "account_deleted") },
+  });
+
+  await Promise.allSettled([getSession().api.GET("/shop")]);
+
+  await waitFor(() => expect([...services.keyValueStorage.values.keys()]).toEqual(["language"]));
+  expect(services.files.persistedUris.size).toBe(0);
+});
+
 describe("an expired session", () => {
   test("erases the cached server data", async () => {
     const { getSession, listStoredValues } = await createSessionWithData();
@@ -106,7 +119,7 @@ describe("signing out", () => {
   test("leaves only the language on the device", async () => {
     const { getSession, services } = await createSessionWithData();
 
-    await getSession().signOut("shop-1");
+    await getSession().signOut();
 
     expect([...services.keyValueStorage.values.keys()]).toEqual(["language"]);
     expect(services.secureStorage.values.size).toBe(0);
@@ -116,7 +129,7 @@ describe("signing out", () => {
   test("ignores a write that was still in progress", async () => {
     const { getSession, listStoredValues } = await createSessionWithData();
     const { shopStorage } = getSession();
-    await getSession().signOut("shop-1");
+    await getSession().signOut();
 
     await shopStorage?.setItem("queue", "late write");
 

@@ -1,13 +1,18 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand";
 
-import { type ApiClient, createApiClient } from "../api";
+import { type ApiClient, type ApiError, createApiClient } from "../api";
 import { type Language, selectLanguage } from "../i18n";
 import type { Services } from "../native";
 import type { ShopResponse } from "../protocol";
 import { createQueryClient } from "./queryClient";
 import { eraseQueries, restoreQueries } from "./queryPersistence";
-import { type ClosableShopStorage, createShopStorage, eraseShopData } from "./shopStorage";
+import {
+  type ClosableShopStorage,
+  createShopStorage,
+  eraseShopData,
+  type ShopStorage,
+} from "./shopStorage";
 
 const TOKEN_KEY = "sessionToken";
 const LANGUAGE_KEY = "language";
@@ -29,12 +34,14 @@ export interface Session {
 
   /** Erases the cached server data, but keeps unsynced edits until the same shop signs in again. */
   expireSession(): Promise<void>;
+  /** The data that an expired session left on the device, unless it belongs to `shopId`. */
+  findOtherShopStorage(shopId: string | undefined): Promise<ShopStorage | null>;
   /** Loads the shop's data from the device, and erases that of any other shop. */
   openShop(shop: ShopResponse, options?: { isNewShop: boolean }): Promise<void>;
   setLanguage(language: Language): Promise<void>;
   signIn(token: string): Promise<void>;
-  /** Ends the session and erases the cache, queue and files of `shopId` from the device. */
-  signOut(shopId?: string, endReason?: "deleted"): Promise<void>;
+  /** Ends the session and erases the open shop's cache, queue and files from the device. */
+  signOut(endReason?: "deleted"): Promise<void>;
   updateShop(shop: ShopResponse): Promise<void>;
 }
 
@@ -47,11 +54,9 @@ function createSessionStore(
 ): SessionStore {
   const { apiBaseUrl, fetch, keyValueStorage, secureStorage } = services;
 
-  async function eraseOtherShop(shop: ShopResponse) {
+  async function findOtherShopId(shopId: string | undefined) {
     const ownerId = await keyValueStorage.getItem(DATA_OWNER_KEY);
-    if (ownerId !== null && ownerId !== shop.id) {
-      await eraseShopData(services, ownerId);
-    }
+    return ownerId === shopId ? null : ownerId;
   }
 
   function saveShop(shop: ShopResponse) {
@@ -65,9 +70,9 @@ function createSessionStore(
   return createStore<Session>((set, get) => {
     // Each token has its own clients, so a late response cannot affect the next session.
     function createTokenState(token: string | null) {
-      const onUnauthorized = () => {
+      const onUnauthorized = ({ code }: ApiError) => {
         if (get().token === token) {
-          void get().expireSession();
+          void (code === "account_deleted" ? get().signOut("deleted") : get().expireSession());
         }
       };
       const api = createApiClient({ baseUrl: apiBaseUrl, fetch, onUnauthorized, token });
@@ -103,10 +108,17 @@ function createSessionStore(
           await eraseQueries(createShopStorage(keyValueStorage, shop.id));
         }
       },
+      async findOtherShopStorage(shopId) {
+        const otherShopId = await findOtherShopId(shopId);
+        return otherShopId === null ? null : createShopStorage(keyValueStorage, otherShopId);
+      },
       async openShop(shop, { isNewShop } = { isNewShop: false }) {
         const { queryClient, token } = get();
         const shopStorage = createShopStorage(keyValueStorage, shop.id);
-        await eraseOtherShop(shop);
+        const otherShopId = await findOtherShopId(shop.id);
+        if (otherShopId !== null) {
+          await eraseShopData(services, otherShopId);
+        }
         await saveShop(shop);
         await restoreQueries(queryClient, shopStorage);
         if (get().token === token) {
@@ -122,14 +134,13 @@ function createSessionStore(
         await secureStorage.setItem(TOKEN_KEY, token);
         set(createTokenState(token));
       },
-      async signOut(shopId, endReason) {
+      async signOut(endReason) {
+        const { api, shop } = get();
         // The phone is cleared even if the server cannot be told to revoke the token.
-        get()
-          .api.POST("/auth/sign-out")
-          .catch(() => {});
+        api.POST("/auth/sign-out").catch(() => {});
         await endSession(endReason ?? null);
-        if (shopId !== undefined) {
-          await eraseShopData(services, shopId);
+        if (shop !== null) {
+          await eraseShopData(services, shop.id);
           await keyValueStorage.removeItem(DATA_OWNER_KEY);
         }
       },

@@ -5,7 +5,7 @@ export const account = {
   deleteData: "Delete data",
   deleted: "Your data has been deleted",
   deleteHint: "Erase this shop and your account",
-  deletePrompt: "To confirm, type your shop's name: {{name}}",
+  deletePrompt: "To confirm, type your shop's name:\n{{name}}",
   deleteWarning:
     "This unlinks your channels and erases all conversations, customers, products and orders. It can't be undone.",
   language: "Language",

@@ -12,6 +12,10 @@ export const auth = {
   email: "Email",
   emailHint: "We'll email you a code to sign in or create your account.",
   emailInvalid: "Enter an email address, like name@gmail.com",
+  otherShopWarning_one:
+    "{{count}} change or message from the previous account has not reached the server. To keep it, cancel and sign in with that account's email.",
+  otherShopWarning_other:
+    "{{count}} changes or messages from the previous account have not reached the server. To keep them, cancel and sign in with that account's email.",
   resend: "Send a new code",
   resendIn: "Send a new code in {{seconds}} s",
   sessionExpired: "You were signed out. Sign in with the same email to keep any unsynced changes.",
@@ -20,6 +24,7 @@ export const auth = {
   signIn: "Sign in",
   tagline: "Answer Messenger and Telegram customers in one inbox, and turn chats into orders.",
   errors: {
+    account_deleted: "This account has been deleted.",
     code_expired: "This code no longer works. Ask for a new code.",
     mail_unavailable: "We couldn't send the email. Try again in a moment.",
     unauthorized: "You were signed out. Sign in again.",
