@@ -1,12 +1,15 @@
 import { type ApiClient, hasErrorCode, unwrapData } from "../api";
+import { useServices } from "../native";
 import type { ShopCreate, ShopResponse } from "../protocol";
-import { useOnlineMutation, useSession } from "../state";
+import { savePendingEmail, useOnlineMutation, useSession } from "../state";
 
 export function useRequestCode() {
   const { api } = useSession();
+  const { keyValueStorage } = useServices();
   return useOnlineMutation({
     hasErrorToast: false,
     mutationFn: (email: string) => api.POST("/auth/code", { body: { email } }),
+    onSuccess: (_response, email) => savePendingEmail(keyValueStorage, email),
   });
 }
 

@@ -8,12 +8,19 @@ import { Stack } from "./Stack";
 import { useNavigationTheme } from "./useNavigationTheme";
 import { useStackOptions } from "./useStackOptions";
 
+function createCodeEntryState(email: string) {
+  return { routes: [{ name: "SignIn" }, { name: "SignInCode", params: { email } }] };
+}
+
 export function AuthNavigator() {
-  const { token } = useSession();
+  const { pendingEmail, token } = useSession();
   const theme = useNavigationTheme();
   const stackOptions = useStackOptions();
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer
+      initialState={pendingEmail ? createCodeEntryState(pendingEmail) : undefined}
+      theme={theme}
+    >
       <Stack.Navigator screenOptions={stackOptions}>
         {token === null ? (
           <>

@@ -11,10 +11,10 @@ import { ErrorBanner, useSession } from "../state";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
-  const { endReason, language, setLanguage } = useSession();
+  const { endReason, language, pendingEmail, setLanguage } = useSession();
   const requestCode = useRequestCode();
   const { control, handleSubmit } = useForm({
-    defaultValues: { email: "" },
+    defaultValues: { email: pendingEmail ?? "" },
     resolver: zodResolver(createEmailSchema(t)),
   });
   const submitForm = handleSubmit(({ email }) =>

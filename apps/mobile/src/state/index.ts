@@ -1,6 +1,7 @@
 export { ErrorBanner } from "./ErrorBanner";
 export { OfflineBanner } from "./OfflineBanner";
 export { getPaginationProps } from "./pagination";
+export { savePendingEmail } from "./pendingSignIn";
 export { updateQueryData } from "./queryClient";
 export { QueryFallback } from "./QueryFallback";
 export { truncatePages } from "./queryPersistence";

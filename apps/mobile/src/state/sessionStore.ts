@@ -5,6 +5,7 @@ import { type ApiClient, type ApiError, createApiClient } from "../api";
 import { type Language, selectLanguage } from "../i18n";
 import type { Services } from "../native";
 import type { ShopResponse } from "../protocol";
+import { clearPendingEmail, readPendingEmail } from "./pendingSignIn";
 import { createQueryClient } from "./queryClient";
 import { eraseQueries, restoreQueries } from "./queryPersistence";
 import {
@@ -27,6 +28,8 @@ export interface Session {
   endReason: "deleted" | "expired" | null;
   isNewShop: boolean;
   language: Language;
+  /** The email that was waiting for its code when the app last ended. */
+  pendingEmail: string | null;
   queryClient: QueryClient;
   shop: ShopResponse | null;
   shopStorage: ClosableShopStorage | null;
@@ -49,8 +52,7 @@ export type SessionStore = StoreApi<Session>;
 
 function createSessionStore(
   services: Services,
-  initialToken: string | null,
-  initialLanguage: Language,
+  initialState: Pick<Session, "language" | "pendingEmail" | "token">,
 ): SessionStore {
   const { apiBaseUrl, fetch, keyValueStorage, secureStorage } = services;
 
@@ -80,6 +82,7 @@ function createSessionStore(
         api,
         endReason: null,
         isNewShop: false,
+        pendingEmail: null,
         queryClient: createQueryClient(),
         shop: null,
         shopStorage: null,
@@ -96,8 +99,8 @@ function createSessionStore(
     }
 
     return {
-      ...createTokenState(initialToken),
-      language: initialLanguage,
+      ...createTokenState(initialState.token),
+      ...initialState,
 
       async expireSession() {
         const { shop, token } = get();
@@ -131,6 +134,7 @@ function createSessionStore(
       },
       async signIn(token) {
         await keyValueStorage.removeItem(SHOP_KEY);
+        await clearPendingEmail(keyValueStorage);
         await secureStorage.setItem(TOKEN_KEY, token);
         set(createTokenState(token));
       },
@@ -156,13 +160,14 @@ function createSessionStore(
 
 /** Restores the last session from the device, without any request. */
 export async function restoreSession(services: Services): Promise<SessionStore> {
-  const [token, values] = await Promise.all([
+  const [token, values, pendingEmail] = await Promise.all([
     // Android can lose its keystore key. Signing in again replaces the unreadable token.
     services.secureStorage.getItem(TOKEN_KEY).catch(() => null),
     services.keyValueStorage.getMany([LANGUAGE_KEY, SHOP_KEY]),
+    readPendingEmail(services.keyValueStorage),
   ]);
-  const locale = values[LANGUAGE_KEY] ?? services.deviceLocale;
-  const store = createSessionStore(services, token, selectLanguage(locale));
+  const language = selectLanguage(values[LANGUAGE_KEY] ?? services.deviceLocale);
+  const store = createSessionStore(services, { language, pendingEmail, token });
   if (token !== null && values[SHOP_KEY]) {
     await store.getState().openShop(JSON.parse(values[SHOP_KEY]));
   }

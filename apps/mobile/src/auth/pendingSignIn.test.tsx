@@ -1,0 +1,28 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+import { quitApp, renderApp } from "../testing/renderApp";
+
+async function restartAfterCodeRequest(elapsedMinutes: number) {
+  const firstRun = await renderApp({ routes: { "POST /auth/code": null } });
+  await fireEventAsync.changeText(await screen.findByLabelText("Email"), "dara@example.com");
+  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
+  await screen.findByLabelText("Six-digit code");
+  const services = await quitApp(firstRun);
+  jest.setSystemTime(Date.now() + elapsedMinutes * 60_000);
+  await renderApp({ services });
+}
+
+jest.useFakeTimers();
+
+test("a restart returns to the code that was requested", async () => {
+  await restartAfterCodeRequest(9);
+
+  expect(await screen.findByText("We sent a code to dara@example.com")).toBeOnTheScreen();
+});
+
+test("a restart asks for the email once the code has expired", async () => {
+  await restartAfterCodeRequest(10);
+
+  expect(await screen.findByRole("button", { name: "Continue" })).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Six-digit code")).not.toBeOnTheScreen();
+});
