@@ -47,22 +47,6 @@ def create_worker(settings: Settings) -> Celery:
     return celery
 
 
-def create_scheduler(settings: Settings) -> Celery:
-    celery = create_celery(settings)
-    celery.conf.beat_scheduler = "celery.beat:Scheduler"
-    celery.conf.beat_schedule = {
-        name: {
-            "task": name,
-            "schedule": definition.interval_seconds,
-            # Runs that pile up while no worker is available are dropped.
-            "options": {"queue": definition.queue, "expires": definition.interval_seconds * 2},
-        }
-        for name, definition in job_definitions.items()
-        if definition.interval_seconds
-    }
-    return celery
-
-
 async def _run_logged_job(context: AppContext, name: str, arguments: Mapping[str, object]) -> None:
     structlog.contextvars.bind_contextvars(job=name)
     try:

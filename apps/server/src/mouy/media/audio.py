@@ -47,11 +47,9 @@ def _measure_duration(content: bytes) -> float:
         )
         if has_video or not source.streams.audio or not source.streams.audio[0].cctx:
             raise UnsupportedMediaError("file is not an audio recording")
-        duration = sum(
-            packet.duration * packet.time_base
-            for packet in source.demux(audio=0)
-            if packet.duration and packet.time_base
-        )
+        stream = source.streams.audio[0]
+        tick_count = sum(packet.duration or 0 for packet in source.demux(stream))
+        duration = tick_count * (stream.time_base or 0)
     if not duration:
         raise UnsupportedMediaError("audio recording is empty")
     return float(duration)
