@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { TFunction } from "i18next";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import {
@@ -112,8 +113,14 @@ export function AiSettingsForm({ onSaved, settings }: AiSettingsFormProps) {
           multiline
           name="instructions"
           placeholder={t("drafts.settings.instructionsPlaceholder")}
+          style={styles.instructions}
         />
       </Panel>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A taller field pushes its counter and error off a small screen.
+  instructions: { maxHeight: 180 },
+});

@@ -56,6 +56,15 @@ test("replaces a text reply with an uploaded recording", async () => {
   ]);
 });
 
+test("disables Save during a recording", async () => {
+  await renderEditor(createSavedReply());
+  await selectKind("Voice");
+
+  await pressButton("Start recording");
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
 test.each([
   ["Text", "Type the message."],
   ["Photo", "Add a photo."],

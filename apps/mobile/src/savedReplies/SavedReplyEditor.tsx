@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button, FormTextField, Screen, SegmentedControl } from "../design";
 import { useServices } from "../native";
@@ -30,6 +32,7 @@ export function SavedReplyEditor({ onDone, reply }: SavedReplyEditorProps) {
     resolver: zodResolver(createSavedReplySchema(t)),
   });
   const { field: kind } = useController({ control, name: "kind" });
+  const [isRecording, setIsRecording] = useState(false);
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   function closeEditor() {
@@ -53,6 +56,7 @@ export function SavedReplyEditor({ onDone, reply }: SavedReplyEditorProps) {
     <Screen
       footer={
         <Button
+          disabled={isRecording}
           isLoading={saveReply.isPending}
           label={t("common.save")}
           onPress={handleSubmit((values) => saveReply.mutate(values, { onSuccess: closeEditor }))}
@@ -75,13 +79,14 @@ export function SavedReplyEditor({ onDone, reply }: SavedReplyEditorProps) {
       />
       {kind.value === "image" && <PhotoField control={control} />}
       {kind.value === "voice" ? (
-        <VoiceField control={control} />
+        <VoiceField control={control} onRecordingChange={setIsRecording} />
       ) : (
         <FormTextField
           control={control}
           label={kind.value === "image" ? t("savedReplies.caption") : t("savedReplies.message")}
           multiline
           name="text"
+          style={styles.text}
         />
       )}
       {reply && (
@@ -96,3 +101,8 @@ export function SavedReplyEditor({ onDone, reply }: SavedReplyEditorProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A taller field pushes its error off a small screen.
+  text: { maxHeight: 180 },
+});

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native";
 import { Button, EmptyState, Icon, SearchField, Separator, Sheet, spacing } from "../design";
 import type { SavedReplyResponse } from "../protocol";
 import { QueryFallback } from "../state";
-import { buildSearchKey } from "../text";
+import { buildSearchKey, buildSearchTerms } from "../text";
 import { NoSavedReplies } from "./NoSavedReplies";
 import { useSavedReplies } from "./queries";
 import { SavedReplyRow } from "./SavedReplyRow";
@@ -25,10 +25,11 @@ interface SavedReplySheetProps {
 }
 
 function filterReplies(replies: SavedReplyResponse[], searchText: string) {
-  const searchKey = buildSearchKey(searchText);
-  return replies.filter(({ text, title }) =>
-    buildSearchKey(`${title} ${text ?? ""}`).includes(searchKey),
-  );
+  const terms = buildSearchTerms(searchText);
+  return replies.filter(({ text, title }) => {
+    const searchKey = buildSearchKey(`${title} ${text ?? ""}`);
+    return terms.every((term) => searchKey.includes(term));
+  });
 }
 
 export function SavedReplySheet({ isVisible, onAdd, onClose, onSelect }: SavedReplySheetProps) {
@@ -88,7 +89,7 @@ export function SavedReplySheet({ isVisible, onAdd, onClose, onSelect }: SavedRe
             value={searchText}
           />
           <FlashList
-            data={filterReplies(replies, searchText)}
+            data={searchText === "" ? replies : filterReplies(replies, searchText)}
             ItemSeparatorComponent={Separator}
             keyboardShouldPersistTaps="handled"
             keyExtractor={(reply) => reply.id}

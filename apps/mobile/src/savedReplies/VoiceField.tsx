@@ -1,5 +1,6 @@
 import Mic from "lucide-react-native/icons/mic";
 import Square from "lucide-react-native/icons/square";
+import { useEffect } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
@@ -17,9 +18,10 @@ import type { SavedReplyValues } from "./savedReplyForm";
 
 interface VoiceFieldProps {
   control: Control<SavedReplyValues>;
+  onRecordingChange: (isRecording: boolean) => void;
 }
 
-export function VoiceField({ control }: VoiceFieldProps) {
+export function VoiceField({ control, onRecordingChange }: VoiceFieldProps) {
   const { t } = useTranslation();
   const { files } = useServices();
   const { field, fieldState } = useController({ control, name: "voice" });
@@ -28,6 +30,11 @@ export function VoiceField({ control }: VoiceFieldProps) {
       field.onChange({ ...voiceNote, id: createUuid(), uri: files.resolveUri(voiceNote.file) }),
     onTooShort: () => showToast(t("savedReplies.recordingTooShort"), "warning"),
   });
+
+  useEffect(() => {
+    onRecordingChange(recorder.isRecording);
+    return () => onRecordingChange(false);
+  }, [onRecordingChange, recorder.isRecording]);
 
   if (recorder.isRecording) {
     return (

@@ -80,3 +80,12 @@ test("says that searching needs the internet", async () => {
 
   expect(await screen.findByText("Connect to the internet to search.")).toBeOnTheScreen();
 });
+
+test("shows the phone number of a matching customer", async () => {
+  const conversation = createConversation();
+  conversation.customer.phone = "+85512345678";
+
+  await searchFor("678", [{ ...MESSAGE_RESULT, conversation, kind: "customer", message: null }]);
+
+  expect(await screen.findByText("012 345 678")).toBeOnTheScreen();
+});

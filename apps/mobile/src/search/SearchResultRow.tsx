@@ -1,6 +1,7 @@
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useTranslation } from "react-i18next";
 
+import { formatPhone } from "../delivery";
 import { ListRow, Text, Thumbnail } from "../design";
 import { formatListTime } from "../i18n";
 import { CustomerAvatar, formatSnippet } from "../inbox";
@@ -35,12 +36,14 @@ export function SearchResultRow({
       />
     );
   }
+  const phone = conversation?.customer.phone;
+  const customerSubtitle = phone ? formatPhone(phone) : t("search.customer");
   return (
     conversation && (
       <ListRow
         leading={<CustomerAvatar conversation={conversation} />}
         onPress={() => onOpenConversation(conversation.id, message?.id)}
-        subtitle={message ? formatSnippet(t, message) : t("search.customer")}
+        subtitle={message ? formatSnippet(t, message) : customerSubtitle}
         title={conversation.customer.name}
         trailing={
           <Text color="textMuted" variant="caption">
