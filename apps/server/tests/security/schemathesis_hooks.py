@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_snake
 RESOURCE_IDS = json.loads(os.environ["RESOURCE_IDS"])
 # Schemathesis cannot hold a lone surrogate, so this marker of equal length is replaced on the wire.
 SURROGATE_MARKER = "<half>"
+UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
 QUERY_VALUES = ["a\x00b", "9" * 40, "%_\\'"]
 BODY_VALUES = [
     *QUERY_VALUES,
@@ -69,7 +70,9 @@ def insert_lone_surrogates(request):
 def before_call(context, case, kwargs):
     # `auth` is the hook through which requests lets a caller edit a serialised request.
     kwargs["auth"] = insert_lone_surrogates
-    # A DELETE keeps its generated id, so that the rows stay for the other operations.
-    if case.method != "DELETE":
+    if case.operation.method == "delete":
+        # Schemathesis reuses ids from responses, which would delete the other operations' rows.
+        case.path_parameters = dict.fromkeys(case.path_parameters, UNKNOWN_ID)
+    else:
         case.path_parameters = insert_existing_ids(case.path_parameters)
         case.body = insert_existing_ids(case.body)
