@@ -86,7 +86,7 @@ def install_shutdown_handler(**_: object) -> None:
     from celery.worker import state
 
     def request_shutdown(*_: object) -> None:
-        state.should_stop = os.EX_OK
+        state.should_stop = os.EX_OK  # type: ignore[assignment]  # The stub allows only None.
 
     signal.signal(signal.SIGTERM, request_shutdown)
 

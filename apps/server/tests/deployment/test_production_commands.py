@@ -8,7 +8,7 @@ import pytest
 from dev.deployment import start_deployment
 from dev.link_channels import link_bot
 from dev.processes import MOUY_COMMAND, start_process
-from tests.fixtures.events import EventSocket
+from tests.deployment.core_flow import answer_price_question
 
 
 @pytest.fixture(scope="module")
@@ -46,17 +46,5 @@ async def test_wrong_code_is_refused(verify_code):
 async def test_question_is_answered_with_a_draft_from_the_catalogue(deployment):
     seller = await deployment.create_seller()
     bot = await link_bot(seller.client, deployment.providers.telegram.create_bot())
-    scarf = {"name": "Silk scarf", "price": "12", "discountType": "percent", "discountValue": "10"}
-    await seller.client.post("/products", json=scarf)
 
-    async with seller.connect_socket() as socket:
-        events = EventSocket(socket)
-        await bot.send_text("1001", "how much is the silk scarf?")
-        message = await events.receive("message.new")
-        await seller.client.post(f"/conversations/{message['conversationId']}/draft")
-        draft = await events.receive("draft.ready")
-        reply = {"messageId": str(uuid4()), "text": draft["text"]}
-        await seller.client.post(f"/drafts/{draft['id']}/send", json=reply)
-        await events.receive("message.status")
-
-    assert "$10.80" in bot.received[0].text
+    assert "$10.80" in await answer_price_question(seller, bot)
