@@ -20,6 +20,22 @@ def create_photo_with_exif(tag, value):
     return encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif)
 
 
+def create_recording_with_location():
+    output = BytesIO()
+    with av.open(BytesIO(create_m4a_recording())) as source, av.open(output, "w", "mp4") as target:
+        target.metadata["location"] = "+11.5564+104.9282/"
+        stream = target.add_stream_from_template(source.streams.audio[0])
+        for packet in filter(lambda packet: packet.size, source.demux()):
+            packet.stream = stream
+            target.mux(packet)
+    return output.getvalue()
+
+
+async def stream_chunks(chunks):
+    for chunk in chunks:
+        yield chunk
+
+
 async def download_image(client, url):
     return Image.open(BytesIO((await client.get(url)).content))
 
@@ -47,6 +63,16 @@ async def test_file_over_10_mb_is_refused(client):
     response = await client.post("/media", files={"file": bytes(10 * 1024 * 1024 + 1)})
 
     assert response.status_code == 413
+
+
+async def test_upload_without_length_is_not_read_beyond_10_mb(client):
+    part_header = b'--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+    chunks = iter([part_header, *[bytes(1024 * 1024)] * 20])
+    headers = {"Content-Type": "multipart/form-data; boundary=b"}
+
+    response = await client.post("/media", content=stream_chunks(chunks), headers=headers)
+
+    assert (response.status_code, len(list(chunks))) == (413, 9)
 
 
 async def test_image_over_25_megapixels_is_refused(client):
@@ -124,6 +150,13 @@ async def test_voice_is_stored_as_aac(client, upload_media, create_recording):
     with av.open(BytesIO((await client.get(media["url"])).content)) as container:
         assert container.streams.audio[0].cctx.name == "aac"
         assert round(container.duration / av.time_base) == 3
+
+
+async def test_location_metadata_is_removed_from_voice(client, upload_media):
+    media = await upload_media(create_recording_with_location())
+
+    with av.open(BytesIO((await client.get(media["url"])).content)) as container:
+        assert "location" not in container.metadata
 
 
 @pytest.mark.parametrize(("duration_sec", "expected_status"), [(120.6, 201), (122, 422)])
