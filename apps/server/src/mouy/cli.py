@@ -99,16 +99,12 @@ def run_worker(queue: QueueName = "default") -> None:
     from mouy.worker import create_worker
 
     worker_ready.connect(install_shutdown_handler)
-    create_worker(initialize_process()).worker_main(
-        [
-            "--quiet",
-            "worker",
-            f"--queues={queue}",
-            "--without-gossip",
-            "--without-mingle",
-            "--without-heartbeat",
-        ]
+    # Celery's own command line would import 9 MB of modules for its interactive shell.
+    worker = create_worker(initialize_process()).Worker(
+        queues=[queue], quiet=True, without_gossip=True, without_mingle=True, without_heartbeat=True
     )
+    worker.start()
+    raise typer.Exit(worker.exitcode or os.EX_OK)
 
 
 @cli.command("scheduler")
@@ -116,7 +112,7 @@ def run_scheduler() -> None:
     """Enqueue the periodic jobs. Run one scheduler per deployment."""
     from mouy.scheduler import create_scheduler
 
-    create_scheduler(initialize_process()).start(["--quiet", "beat"])
+    create_scheduler(initialize_process()).Beat(quiet=True).run()
 
 
 @cli.command("reencrypt-tokens")
