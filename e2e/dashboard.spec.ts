@@ -19,7 +19,7 @@ async function recordSale({ api }: Seller, price: string): Promise<void> {
 
 test("reopening the dashboard shows a sale made meanwhile", async ({ page, seller }) => {
   await openTab(page, "Dashboard");
-  await expect(page.getByText("$0.00")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Today: $0.00" })).toBeVisible();
   await openTab(page, "Inbox");
   await recordSale(seller, "12");
 
