@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import {
   type Asset,
   type ImagePickerResponse,
@@ -6,6 +7,8 @@ import {
 } from "react-native-image-picker";
 
 import type { PhotoPicker, PickedPhoto } from "../photos";
+
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 function convertAsset({ uri, width, height }: Asset): PickedPhoto {
   if (!uri || !width || !height) {
@@ -21,9 +24,20 @@ function readPhotos({ assets = [], errorCode, errorMessage }: ImagePickerRespons
   return assets.map(convertAsset);
 }
 
+/**
+ * On iOS the library responds while its picker is still being dismissed. A sheet that closes during
+ * that transition stays on screen and blocks all touches.
+ */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS === "ios") {
+    await new Promise<void>((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+  }
+}
+
 export const photoPicker: PhotoPicker = {
   async pickFromLibrary(selectionLimit) {
     const response = await launchImageLibrary({ mediaType: "photo", selectionLimit });
+    await waitForPickerDismissal();
     // Before Android 13 the system picker may ignore `selectionLimit`.
     return readPhotos(response).slice(0, selectionLimit);
   },

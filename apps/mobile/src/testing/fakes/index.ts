@@ -1,4 +1,4 @@
-export { createFakePlayer, createFakeRecorder } from "./audio";
+export { createFakePlayer } from "./audio";
 export { createFakeAppState, createFakeNetwork } from "./connectivity";
 export { createFakeFileStore } from "./files";
 export { createFakePermissions } from "./permissions";
