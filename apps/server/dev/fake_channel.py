@@ -33,9 +33,13 @@ class InjectedFault:
     fault: Fault | FakeApiError
     remaining_count: float
     operation: str
+    skip_count: int
 
     def consume_fault(self, operation: str) -> Fault | FakeApiError | None:
         if self.remaining_count == 0 or not operation.endswith(self.operation):
+            return None
+        if self.skip_count > 0:
+            self.skip_count -= 1
             return None
         self.remaining_count -= 1
         return self.fault
@@ -97,13 +101,18 @@ class FakeChannel(ABC):
         self.get_customer(customer_id).has_blocked_shop = True
 
     def inject_fault(
-        self, fault: Fault | FakeApiError, count: float = 1, operation: str = ""
+        self,
+        fault: Fault | FakeApiError,
+        count: float = 1,
+        operation: str = "",
+        skip_count: int = 0,
     ) -> None:
         """Fail the next `count` API calls whose method name or path ends with `operation`.
 
+        The first `skip_count` of those calls succeed.
         With a `count` of `math.inf`, calls fail until `clear_faults`.
         """
-        self._injected_fault = InjectedFault(fault, count, operation)
+        self._injected_fault = InjectedFault(fault, count, operation, skip_count)
 
     def clear_faults(self) -> None:
         self._injected_fault = None

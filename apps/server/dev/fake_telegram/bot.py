@@ -1,3 +1,4 @@
+import re
 import secrets
 import time
 from dataclasses import dataclass
@@ -21,7 +22,7 @@ class Webhook:
 class FakeBot(FakeChannel):
     def __init__(self, http_client: httpx.AsyncClient, name: str, bot_id: str | None) -> None:
         super().__init__(http_client, name, bot_id)
-        self.username = "".join(filter(str.isalnum, name)) + "Bot"
+        self.username = re.sub(r"[^A-Za-z0-9]", "", name) + "Bot"
         self.webhook: Webhook | None = None
         # Counting from the clock keeps ids unique across restarts of the dev stack.
         self._ids = count(time.time_ns() // 1_000_000)

@@ -46,10 +46,10 @@ async def test_statement_count_does_not_grow_with_page_size(
     assert await count_statements(request) == expected_count
 
 
-@pytest.mark.parametrize(("customer_count", "expected_count"), [(1, 4), (20, 23)])
-async def test_each_new_customer_adds_one_statement_to_a_webhook(
-    page, count_statements, customer_count, expected_count
+@pytest.mark.parametrize("customer_count", [1, 20])
+async def test_statement_count_does_not_grow_with_batch_size(
+    page, count_statements, customer_count
 ):
     batch = [page.build_event(str(index), {"text": "Hello"}) for index in range(customer_count)]
 
-    assert await count_statements(page.deliver_events(batch)) == expected_count
+    assert await count_statements(page.deliver_events(batch)) == 6

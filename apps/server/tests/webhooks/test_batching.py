@@ -1,8 +1,11 @@
 import asyncio
+import json
+from uuid import UUID, uuid4
 
 import pytest
 
 from mouy.webhooks.batching import Batcher
+from mouy.webhooks.service import TelegramWebhook, store_telegram_webhooks
 
 
 @pytest.fixture
@@ -15,7 +18,7 @@ def batcher(processed_batches):
     async def parse_numbers(texts):
         processed_batches.append([int(text) for text in texts])
 
-    return Batcher(parse_numbers)
+    return Batcher(parse_numbers, retry=parse_numbers)
 
 
 async def test_concurrent_items_share_a_batch(batcher, processed_batches):
@@ -40,6 +43,24 @@ async def test_other_items_of_a_failed_batch_are_processed(batcher, processed_ba
     await asyncio.gather(*map(batcher.submit_item, "1x3"), return_exceptions=True)
 
     assert processed_batches == [[1], [3]]
+
+
+async def test_cancelled_submitter_does_not_affect_its_batch(batcher, processed_batches):
+    cancelled = asyncio.create_task(batcher.submit_item("1"))
+    asyncio.get_running_loop().call_soon(cancelled.cancel)
+
+    await asyncio.create_task(batcher.submit_item("2"))
+
+    assert processed_batches == [[1, 2]]
+
+
+async def test_refused_update_does_not_roll_back_its_batch(context, bot, list_conversations):
+    body = json.dumps(bot.build_update("1001", {"text": "Hello"})).encode()
+    genuine = TelegramWebhook(UUID(bot.channel["id"]), bot.webhook.secret_token, body)
+
+    await store_telegram_webhooks(context, "1s", [TelegramWebhook(uuid4(), "", body), genuine])
+
+    assert len(await list_conversations()) == 1
 
 
 async def test_each_update_of_a_batch_needs_the_secret(bot, anonymous_client, list_conversations):

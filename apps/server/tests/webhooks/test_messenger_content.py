@@ -120,3 +120,24 @@ async def test_unsend_of_an_unknown_message_does_not_drop_its_batch(page, get_la
     await page.deliver_events([unsend, page.build_event("1001", {"text": "Hello"})])
 
     assert (await get_last_message())["text"] == "Hello"
+
+
+async def test_edit_that_precedes_its_message_keeps_the_attachment(
+    page, deliver_event, find_conversation, list_messages
+):
+    photo = {"type": "image", "payload": {"url": page.add_file(create_image())}}
+    await deliver_event(message_edit={"mid": "m_1", "text": "Size L", "num_edit": 1})
+
+    await deliver_event(message={"mid": "m_1", "text": "Size S", "attachments": [photo]})
+
+    messages = await list_messages(await find_conversation(page))
+    assert sorted(item["kind"] for item in messages) == ["image", "text"]
+
+
+async def test_message_quotes_an_earlier_one_of_its_batch(page, get_last_message):
+    original = page.build_event("1001", {"mid": "m_1", "text": "Red scarf"})
+    reply = page.build_event("1001", {"text": "Two of these", "reply_to": {"mid": "m_1"}})
+
+    await page.deliver_events([original, reply])
+
+    assert (await get_last_message())["quotedMessage"]["snippet"] == "Red scarf"

@@ -78,6 +78,24 @@ async def test_redelivered_event_is_stored_once(page, find_conversation):
     assert (await find_conversation(page))["unreadCount"] == 1
 
 
+async def test_partly_redelivered_batch_counts_only_its_new_event(page, find_conversation):
+    event = page.build_event("1001", {"text": "Hello"})
+    await page.deliver_events([event])
+
+    await page.deliver_events([event, page.build_event("1001", {"text": "How much?"})])
+
+    assert (await find_conversation(page))["unreadCount"] == 2
+
+
+async def test_newest_event_of_a_reordered_batch_is_the_snippet(page, find_conversation):
+    minute_ago = get_current_time() - timedelta(minutes=1)
+    later = page.build_event("1001", {"text": "Later"})
+
+    await page.deliver_events([later, page.build_event("1001", {"text": "Earlier"}, minute_ago)])
+
+    assert (await find_conversation(page))["lastSnippet"] == "Later"
+
+
 async def test_reordered_events_sort_by_their_timestamps(page, page_conversation, list_messages):
     await page.send_text("1001", "Earlier", sent_at=get_current_time() - timedelta(minutes=1))
 

@@ -54,5 +54,9 @@ async def check_channel(context: AppContext, channel: Channel) -> None:
             await session.execute(
                 update(Channel)
                 .where(Channel.id == channel.id, Channel.status == "connected")
-                .values(history_import_due_at=get_current_time(), history_cursor=None)
+                .values(
+                    history_import_due_at=get_current_time(),
+                    history_cursor=None,
+                    history_attempt_count=0,
+                )
             )

@@ -79,6 +79,7 @@ async def save_channel(
         "health_check_due_at": now + HEALTH_CHECK_INTERVAL,
         "history_import_due_at": now if link.type == "messenger" else None,
         "history_cursor": None,
+        "history_attempt_count": 0,
     }
     statement = (
         insert(Channel)

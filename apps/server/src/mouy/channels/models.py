@@ -49,6 +49,7 @@ class Channel(Base):
     # Set while earlier conversations remain to be imported, starting at `history_cursor`.
     history_import_due_at: Mapped[datetime | None] = mapped_column(index=True)
     history_cursor: Mapped[str | None]
+    history_attempt_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class PageAuthorization(Base):
@@ -60,5 +61,6 @@ class PageAuthorization(Base):
     shop_id: Mapped[ShopId] = mapped_column(index=True)
     state_hash: Mapped[str | None] = mapped_column(unique=True)
     link_token_hash: Mapped[str | None] = mapped_column(unique=True)
+    meta_user_id: Mapped[str | None]
     encrypted_grant: Mapped[str | None]
     expires_at: Mapped[datetime]

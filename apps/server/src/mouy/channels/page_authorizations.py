@@ -66,6 +66,7 @@ async def complete_authorization(context: AppContext, state: str, code: str | No
             .where(PageAuthorization.id == authorization_id)
             .values(
                 link_token_hash=_hash_token(settings, link_token),
+                meta_user_id=grant.user_id,
                 encrypted_grant=encrypt_secret(settings, grant.model_dump_json()),
                 expires_at=get_current_time() + AUTHORIZATION_LIFETIME,
             )

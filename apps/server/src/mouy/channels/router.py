@@ -1,11 +1,13 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from fastapi.responses import RedirectResponse
 from limits import RateLimitItemPerMinute
 
 from mouy.channels import page_authorizations, page_link, service, telegram_link
-from mouy.channels.meta_router import router as meta_router
+from mouy.channels.page_authorizations import LoginFailedError, complete_authorization
 from mouy.channels.schemas import (
+    CallbackText,
     ChannelResponse,
     ManagedPageResponse,
     PageAuthorizationResponse,
@@ -16,11 +18,12 @@ from mouy.channels.schemas import (
 from mouy.core.dependencies import Context, DatabaseSession
 from mouy.core.rate_limit import enforce_rate_limit
 from mouy.core.schemas import Page
+from mouy.providers.messenger.login import CALLBACK_PATH
 from mouy.shops.dependencies import CurrentShop, DetachedShop
 
 router = APIRouter(tags=["channels"])
-router.include_router(meta_router)
 
+APP_RETURN_URL = "mouy://channels/messenger"
 # Telegram accepts 20 new tokens a minute from one address, and all shops share that.
 BOT_LINK_RATE_LIMIT = RateLimitItemPerMinute(10, namespace="bot-link")
 PAGE_LINK_RATE_LIMIT = RateLimitItemPerMinute(60, namespace="page-link")
@@ -47,6 +50,16 @@ async def create_page_authorization(
     await enforce_rate_limit(context.rate_limiter, PAGE_LINK_RATE_LIMIT, str(shop.id))
     url = page_authorizations.create_authorization_url(session, context.settings, shop.id)
     return PageAuthorizationResponse(authorization_url=url)
+
+
+@router.get(CALLBACK_PATH, status_code=302, response_class=RedirectResponse)
+async def complete_page_authorization(
+    context: Context, state: CallbackText = "", code: CallbackText | None = None
+) -> str:
+    try:
+        return f"{APP_RETURN_URL}?linkToken={await complete_authorization(context, state, code)}"
+    except LoginFailedError as error:
+        return f"{APP_RETURN_URL}?error={error.failure}"
 
 
 @router.post("/channels/messenger/pages")

@@ -8,6 +8,7 @@ from mouy.channels.models import ChannelStatus, ChannelType
 from mouy.core.schemas import ApiModel, constrain_text
 from mouy.providers.errors import ChannelErrorReason
 
+CallbackText = Annotated[str, constrain_text(0, 4096)]
 PageAvailability = Literal["available", "linked", "linked_elsewhere", "no_access"]
 
 

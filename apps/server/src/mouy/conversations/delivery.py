@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mouy.channels.service import get_provider, mark_channel_error
 from mouy.conversations.models import Conversation, Message
 from mouy.conversations.outbox import CLAIM_DURATION, Claim, claim_next_message, lock_outbox
-from mouy.conversations.send_status import mark_failed, mark_sent
+from mouy.conversations.send_status import mark_failed, mark_media_sent, mark_sent
 from mouy.core.clock import get_current_time
 from mouy.core.context import AppContext
 from mouy.core.jobs import register_job
@@ -26,7 +26,7 @@ from mouy.providers.errors import (
     RetryableError,
     UnknownOutcomeError,
 )
-from mouy.providers.protocol import OutboundMedia, OutboundMessage
+from mouy.providers.protocol import OutboundMedia, OutboundMessage, SendReceipt
 
 logger = structlog.get_logger()
 
@@ -70,12 +70,12 @@ async def recover_sends(context: AppContext) -> None:
             enqueue_job(session, "conversations.send_messages", conversation_id=conversation_id)
 
 
-async def _call_provider(context: AppContext, claim: Claim) -> str | ProviderError:
-    """Return the provider's id of the sent message, or the error."""
+async def _call_provider(context: AppContext, claim: Claim) -> SendReceipt | ProviderError:
     message = claim.message
+    unsent_media = None if message.is_media_sent else message.media
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
-            media = await _read_attachment(context, message.media) if message.media else None
+            media = await _read_attachment(context, unsent_media) if unsent_media else None
             return await get_provider(context, claim.channel).send_message(
                 OutboundMessage(message.id, claim.external_user_id, message.text, media)
             )
@@ -100,20 +100,34 @@ async def _record_outcome(
     settings: Settings,
     conversation: Conversation,
     claim: Claim,
-    outcome: str | ProviderError,
+    outcome: SendReceipt | ProviderError,
 ) -> None:
     message = await session.get_one(Message, claim.message.id)
-    if isinstance(outcome, str):
-        await mark_sent(session, settings, conversation, message, outcome)
-        return
-    logger.warning("send_failed", message_id=str(message.id), reason=outcome.reason)
-    if message.claim_expires_at != claim.message.claim_expires_at:
-        # An echo confirmed the send, or the claim expired.
-        return
+    # An echo or an expiry can end the claim during the call.
+    is_claimed = message.claim_expires_at == claim.message.claim_expires_at
+    if isinstance(outcome, ProviderError):
+        logger.warning("send_failed", message_id=str(message.id), reason=outcome.reason)
+        if is_claimed:
+            await _record_error(session, settings, conversation, message, outcome)
+    elif outcome.is_complete:
+        await mark_sent(session, settings, conversation, message, outcome.external_id)
+    else:
+        await mark_media_sent(session, message, outcome.external_id)
+        if is_claimed:
+            # The message is claimed again for its text.
+            message.claim_expires_at, message.attempt_count = None, 0
 
-    delay_seconds = _calculate_retry_delay(outcome, message.attempt_count)
+
+async def _record_error(
+    session: AsyncSession,
+    settings: Settings,
+    conversation: Conversation,
+    message: Message,
+    error: ProviderError,
+) -> None:
+    delay_seconds = _calculate_retry_delay(error, message.attempt_count)
     if delay_seconds is None:
-        await mark_failed(session, settings, conversation, message, outcome.reason)
+        await mark_failed(session, settings, conversation, message, error.reason)
         return
     message.claim_expires_at = None
     message.send_due_at = get_current_time() + timedelta(seconds=delay_seconds)

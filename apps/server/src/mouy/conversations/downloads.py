@@ -1,6 +1,5 @@
 """Copies the files of inbound messages to our storage."""
 
-import asyncio
 from contextlib import suppress
 from datetime import timedelta
 
@@ -10,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mouy.channels.models import Channel
 from mouy.channels.service import get_provider, mark_channel_error
 from mouy.conversations.changes import publish_message_change, refresh_last_message
-from mouy.conversations.due_rows import calculate_retry_time, process_due_rows
+from mouy.conversations.due_rows import DueRowQueue, calculate_retry_time
 from mouy.conversations.events import MessageUpdatedEvent
 from mouy.conversations.models import Conversation, MediaStatus, Message
 from mouy.conversations.service import lock_message
@@ -27,23 +26,24 @@ RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (2, 10, 60, 600)]
 MAX_ATTEMPTS = len(RETRY_DELAYS) + 1
 
 # Each download holds up to 25 MB in memory.
-semaphore = asyncio.Semaphore(8)
+queue = DueRowQueue(
+    select(Message).join_from(Message, Conversation).join_from(Conversation, Channel),
+    Message.download_due_at,
+    max_calls_per_provider=6,
+)
 
 
 @register_job("conversations.download_media", interval_seconds=5)
 async def download_media(context: AppContext) -> None:
-    await process_due_rows(context, Message, Message.download_due_at, semaphore, _download_file)
+    await queue.process_rows(context, _download_file)
 
 
-async def _download_file(context: AppContext, message: Message) -> None:
+async def _download_file(context: AppContext, message: Message, channel: Channel) -> None:
     async with begin_transaction(context) as session:
         # Counted first, so that a file that kills the worker is not tried forever.
         message.attempt_count += 1
         await _update_pending_download(session, message, attempt_count=message.attempt_count)
-        channel = await session.scalar(
-            select(Channel).join(Conversation).where(Conversation.id == message.conversation_id)
-        )
-    if not channel or not message.download_reference or message.attempt_count > MAX_ATTEMPTS:
+    if not message.download_reference or message.attempt_count > MAX_ATTEMPTS:
         await _end_download(context, message, "unavailable")
         return
 

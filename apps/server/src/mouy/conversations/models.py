@@ -154,6 +154,8 @@ class Message(SearchableRow):
     send_due_at: Mapped[datetime | None]
     # Set while a worker may be calling the provider.
     claim_expires_at: Mapped[datetime | None]
+    # The customer has the media, and the text follows in a second provider call.
+    is_media_sent: Mapped[Flag]
     # Set while `media_status` is "pending".
     download_due_at: Mapped[datetime | None]
     download_reference: Mapped[str | None]

@@ -1,17 +1,16 @@
 """Fetches the names and avatars of new customers."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from mouy.channels.models import Channel
 from mouy.channels.service import get_provider, mark_channel_error
 from mouy.conversations.changes import edit_customer
-from mouy.conversations.due_rows import calculate_retry_time, process_due_rows
+from mouy.conversations.due_rows import DueRowQueue, calculate_retry_time
 from mouy.core.context import AppContext
 from mouy.core.errors import NotFoundError
 from mouy.core.jobs import register_job
@@ -26,15 +25,17 @@ logger = structlog.get_logger()
 
 RETRY_DELAYS = [timedelta(minutes=1), timedelta(minutes=10), timedelta(hours=1), timedelta(days=1)]
 
-semaphore = asyncio.Semaphore(4)
+queue = DueRowQueue(
+    select(Customer).join_from(Customer, Channel), Customer.profile_due_at, max_calls_per_provider=4
+)
 
 
 @register_job("conversations.fetch_profiles", interval_seconds=3)
 async def fetch_profiles(context: AppContext) -> None:
-    await process_due_rows(context, Customer, Customer.profile_due_at, semaphore, _attempt_lookup)
+    await queue.process_rows(context, _attempt_lookup)
 
 
-async def _attempt_lookup(context: AppContext, customer: Customer) -> None:
+async def _attempt_lookup(context: AppContext, customer: Customer, channel: Channel) -> None:
     update_customer = update(Customer).where(Customer.id == customer.id)
     attempt_count = customer.profile_attempt_count + 1
     # The retry is scheduled first, so that it also follows a crash.
@@ -43,9 +44,6 @@ async def _attempt_lookup(context: AppContext, customer: Customer) -> None:
         await session.execute(
             update_customer.values(profile_attempt_count=attempt_count, profile_due_at=retry_time)
         )
-        channel = await session.get(Channel, customer.channel_id)
-    if channel is None:
-        return
 
     try:
         has_name = await _copy_profile(context, channel, customer)

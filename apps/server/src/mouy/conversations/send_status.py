@@ -1,4 +1,4 @@
-"""The two ways out of "sending". The caller holds the conversation's row lock."""
+"""The outcomes of a send. The caller holds the conversation's row lock."""
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,18 +22,17 @@ async def mark_sent(
     if message.status not in ("sending", "failed"):
         return
     changes_conversation = message.status == "failed" or conversation.is_blocked
-    has_external_id = exists().where(
-        Message.conversation_id == conversation.id,
-        Message.external_id == external_id,
-        Message.direction == "out",
-    )
-    # An echo that lost its metadata was stored as a separate reply, and the id is unique.
-    if not await session.scalar(select(has_external_id)):
-        message.external_id = external_id
+    await _set_external_id(session, message, external_id)
     _end_send(session, settings, message, "sent", None)
     if changes_conversation:
         conversation.is_blocked = False
         await refresh_last_message(session, settings, conversation)
+
+
+async def mark_media_sent(session: AsyncSession, message: Message, external_id: str) -> None:
+    """Record that only the text remains to be sent, so that no retry repeats the media."""
+    message.is_media_sent = True
+    await _set_external_id(session, message, external_id)
 
 
 async def mark_failed(
@@ -49,6 +48,18 @@ async def mark_failed(
     if reason == "window_closed":
         conversation.window_closed_at = get_current_time()
     await refresh_last_message(session, settings, conversation)
+
+
+async def _set_external_id(session: AsyncSession, message: Message, external_id: str) -> None:
+    """A message that took two calls keeps the id of the first."""
+    is_taken = exists().where(
+        Message.conversation_id == message.conversation_id,
+        Message.external_id == external_id,
+        Message.direction == "out",
+    )
+    # An echo that lost its metadata was stored as a separate reply, and the id is unique.
+    if message.external_id is None and not await session.scalar(select(is_taken)):
+        message.external_id = external_id
 
 
 def _end_send(

@@ -1,7 +1,5 @@
 """Failures of a channel provider, classified by what the caller may do next."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from typing import Literal
 
 FailureReason = Literal[
@@ -60,12 +58,3 @@ class BrokenChannelError(ProviderError):
     def __init__(self, channel_reason: ChannelErrorReason, message: str) -> None:
         super().__init__("channel_error", message)
         self.channel_reason: ChannelErrorReason = channel_reason
-
-
-@contextmanager
-def report_partial_send() -> Iterator[None]:
-    """Wrap the second call of a two-call send, where a retry would repeat the first call."""
-    try:
-        yield
-    except (RetryableError, RejectedError) as error:
-        raise UnknownOutcomeError(f"media was sent, but its text failed: {error}") from error

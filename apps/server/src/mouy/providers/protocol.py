@@ -33,6 +33,13 @@ class OutboundMessage:
 
 
 @dataclass(frozen=True)
+class SendReceipt:
+    external_id: str
+    # False if only the media was sent, because the provider cannot attach the text to it.
+    is_complete: bool = True
+
+
+@dataclass(frozen=True)
 class CustomerProfile:
     name: str | None
     # The argument of ChannelProvider.download_media.
@@ -48,8 +55,8 @@ class HistoryPage:
 class ChannelProvider(Protocol):
     """One linked bot or Page. Every method fails with a subclass of ProviderError."""
 
-    async def send_message(self, message: OutboundMessage) -> str:
-        """Return the provider's id of the sent message."""
+    async def send_message(self, message: OutboundMessage) -> SendReceipt:
+        """Send one provider message. After an incomplete receipt, the caller sends the text."""
 
     async def download_media(self, reference: str) -> bytes: ...
 

@@ -3,6 +3,7 @@
 An httpx exception is never chained or quoted, because it holds the URL, which holds a bot token.
 """
 
+import asyncio
 import json
 from collections.abc import Callable, Mapping
 
@@ -14,6 +15,8 @@ from mouy.providers.protocol import OutboundMedia
 # The larger of Telegram's download limit (20 MB) and Messenger's attachment limit.
 MAX_DOWNLOAD_BYTES = 25 * 1024 * 1024
 MAX_REDIRECTS = 5
+# httpx's timeout applies to each read, so it does not end a response that is only slow.
+DOWNLOAD_TIMEOUT_SECONDS = 35
 ERRORS_BEFORE_SENDING = (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout)
 
 
@@ -60,18 +63,24 @@ async def download_file(
 ) -> bytes:
     """Return the body at `url`. Each redirect target must also pass `is_allowed_url`."""
     try:
-        target = httpx.URL(url)
-        for _ in range(MAX_REDIRECTS + 1):
-            if not is_allowed_url(target):
-                raise RejectedError("media_rejected", f"host {target.host!r} is not allowed")
-            async with http_client.stream("GET", target, follow_redirects=False) as response:
-                if response.next_request is None:
-                    return await _read_download(response)
-                target = response.next_request.url
+        async with asyncio.timeout(DOWNLOAD_TIMEOUT_SECONDS):
+            return await _follow_redirects(http_client, httpx.URL(url), is_allowed_url)
     except httpx.InvalidURL:
         raise RejectedError("media_rejected", "download URL is invalid") from None
-    except httpx.HTTPError as error:
+    except (httpx.HTTPError, TimeoutError) as error:
         raise RetryableError("provider_unavailable", type(error).__name__) from None
+
+
+async def _follow_redirects(
+    http_client: httpx.AsyncClient, url: httpx.URL, is_allowed_url: Callable[[httpx.URL], bool]
+) -> bytes:
+    for _ in range(MAX_REDIRECTS + 1):
+        if not is_allowed_url(url):
+            raise RejectedError("media_rejected", f"host {url.host!r} is not allowed")
+        async with http_client.stream("GET", url, follow_redirects=False) as response:
+            if response.next_request is None:
+                return await _read_download(response)
+            url = response.next_request.url
     raise RejectedError("media_rejected", f"download exceeds {MAX_REDIRECTS} redirects")
 
 

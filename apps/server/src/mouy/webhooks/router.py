@@ -11,7 +11,14 @@ from mouy.providers import messenger
 from mouy.webhooks import service
 from mouy.webhooks.batching import Batcher
 from mouy.webhooks.errors import WebhookForbiddenError
-from mouy.webhooks.service import EventsByPageId, TelegramWebhook
+from mouy.webhooks.meta_router import router as meta_router
+from mouy.webhooks.service import (
+    BATCH_LOCK_TIMEOUT,
+    RETRY_LOCK_TIMEOUT,
+    EventsByPageId,
+    Refusals,
+    TelegramWebhook,
+)
 
 router = APIRouter(tags=["webhooks"])
 
@@ -20,7 +27,9 @@ router = APIRouter(tags=["webhooks"])
 async def receive_telegram_update(channel_id: UUID, request: Request) -> Response:
     secret_token = request.headers.get("X-Telegram-Bot-Api-Secret-Token", "")
     webhook = TelegramWebhook(channel_id, secret_token, await request.body())
-    await _get_telegram_batcher(request.app).submit_item(webhook)
+    refusals = await _get_telegram_batcher(request.app).submit_item(webhook)
+    if webhook in refusals:
+        raise refusals[webhook]
     # Telegram executes a `method` in the response body, so the body is empty.
     return Response()
 
@@ -45,11 +54,16 @@ async def verify_messenger_subscription(request: Request, context: Context) -> s
     return query.get("hub.challenge", "")
 
 
-@cache
-def _get_telegram_batcher(app: FastAPI) -> Batcher[TelegramWebhook]:
-    return Batcher(partial(service.store_telegram_webhooks, app.state.context))
+router.include_router(meta_router)
 
 
 @cache
-def _get_messenger_batcher(app: FastAPI) -> Batcher[EventsByPageId]:
-    return Batcher(partial(service.store_messenger_webhooks, app.state.context))
+def _get_telegram_batcher(app: FastAPI) -> Batcher[TelegramWebhook, Refusals]:
+    store = partial(service.store_telegram_webhooks, app.state.context)
+    return Batcher(partial(store, BATCH_LOCK_TIMEOUT), retry=partial(store, RETRY_LOCK_TIMEOUT))
+
+
+@cache
+def _get_messenger_batcher(app: FastAPI) -> Batcher[EventsByPageId, None]:
+    store = partial(service.store_messenger_webhooks, app.state.context)
+    return Batcher(partial(store, BATCH_LOCK_TIMEOUT), retry=partial(store, RETRY_LOCK_TIMEOUT))

@@ -23,8 +23,7 @@ async def create_missing_conversations(
     if not missing:
         return
     await insert_conversations(
-        session,
-        [(channel.type, build_customer_values(channel, event)) for channel, event in missing],
+        session, [build_customer_values(channel, event) for channel, event in missing]
     )
     # A missing name is fetched at once. An avatar alone waits for the periodic run.
     if any(event.customer_name is None for _, event in missing):

@@ -1,17 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mouy.conversations.inbound.channels import InboundChannel
+from mouy.conversations.inbound.values import LockedConversation
 from mouy.conversations.models import Conversation, Message
-from mouy.providers.events import NewMessage
 
 
-def match_conversation(channel: InboundChannel, external_user_id: str) -> ColumnElement[bool]:
-    return and_(
-        Conversation.channel_id == channel.id, Conversation.external_user_id == external_user_id
-    )
+async def load_conversation(session: AsyncSession, locked: LockedConversation) -> Conversation:
+    # The batch statements bypass the ORM, so an instance already in the session can be stale.
+    return await session.get_one(Conversation, locked.id, populate_existing=True)
 
 
 async def list_message_parts(
@@ -27,20 +25,12 @@ async def list_message_parts(
 
 
 async def find_message_id(
-    session: AsyncSession, conversation_condition: ColumnElement[bool], external_id: str
+    session: AsyncSession, conversation_id: UUID, external_id: str
 ) -> UUID | None:
     return await session.scalar(
-        select(Message.id)
-        .join(Conversation)
-        .where(conversation_condition, Message.external_id == external_id)
-        .where(Message.attachment_index == 0)
+        select(Message.id).where(
+            Message.conversation_id == conversation_id,
+            Message.external_id == external_id,
+            Message.attachment_index == 0,
+        )
     )
-
-
-async def find_quoted_message_id(
-    session: AsyncSession, channel: InboundChannel, event: NewMessage
-) -> UUID | None:
-    if event.reply_to_external_id is None:
-        return None
-    is_target = match_conversation(channel, event.external_user_id)
-    return await find_message_id(session, is_target, event.reply_to_external_id)

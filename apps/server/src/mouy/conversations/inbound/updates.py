@@ -1,4 +1,4 @@
-"""Events that change a stored message or conversation."""
+"""Events that change a stored message or conversation. The caller holds its row lock."""
 
 from collections.abc import Mapping
 
@@ -10,18 +10,11 @@ from mouy.conversations.changes import (
     refresh_last_message,
 )
 from mouy.conversations.events import MessageUpdatedEvent
-from mouy.conversations.inbound.channels import InboundChannel
-from mouy.conversations.inbound.creation import create_missing_conversations
-from mouy.conversations.inbound.lookups import (
-    find_message_id,
-    list_message_parts,
-    match_conversation,
-)
-from mouy.conversations.inbound.messages import store_customer_message
-from mouy.conversations.inbound.values import build_content_values
-from mouy.conversations.models import Message
+from mouy.conversations.inbound.lookups import find_message_id, list_message_parts
+from mouy.conversations.inbound.messages import store_customer_messages
+from mouy.conversations.inbound.values import LockedConversation, build_content_values
+from mouy.conversations.models import Conversation, Message
 from mouy.conversations.send_status import mark_sent
-from mouy.conversations.service import lock_conversation, lock_message
 from mouy.core.clock import get_current_time
 from mouy.core.settings import Settings
 from mouy.core.transaction import enqueue_job
@@ -35,20 +28,18 @@ from mouy.providers.events import (
 )
 
 
+def convert_edit(event: MessageEdit) -> NewMessage:
+    return NewMessage(event.external_user_id, event.external_id, get_current_time(), (event.part,))
+
+
 async def apply_edit(
-    session: AsyncSession, settings: Settings, channel: InboundChannel, event: MessageEdit
+    session: AsyncSession, settings: Settings, conversation: Conversation, event: MessageEdit
 ) -> None:
-    is_target = match_conversation(channel, event.external_user_id)
-    if not await find_message_id(session, is_target, event.external_id):
+    if not await find_message_id(session, conversation.id, event.external_id):
         # The original is delayed or predates the link, so the seller has not seen this content.
-        original = NewMessage(
-            event.external_user_id, event.external_id, get_current_time(), (event.part,)
-        )
-        await create_missing_conversations(session, [(channel, original)])
-        await store_customer_message(session, settings, channel, original)
-    conversation = await lock_conversation(session, is_target)
-    if conversation is None:
-        return
+        locked = LockedConversation(conversation.id, conversation.shop_id, conversation.version)
+        await store_customer_messages(session, settings, [(locked, convert_edit(event))])
+        await session.refresh(conversation)
 
     message, *_ = await list_message_parts(session, conversation, event.external_id)
     if event.version < (message.edit_version or 0) or message.is_deleted:
@@ -68,12 +59,8 @@ async def apply_edit(
 
 
 async def apply_deletion(
-    session: AsyncSession, settings: Settings, channel: InboundChannel, event: MessageDeletion
+    session: AsyncSession, settings: Settings, conversation: Conversation, event: MessageDeletion
 ) -> None:
-    is_target = match_conversation(channel, event.external_user_id)
-    conversation = await lock_conversation(session, is_target)
-    if conversation is None:
-        return
     for message in await list_message_parts(session, conversation, event.external_id):
         _replace_content(message, build_content_values(MessagePart("text")))
         message.is_deleted = True
@@ -83,19 +70,17 @@ async def apply_deletion(
 
 
 async def apply_send_confirmation(
-    session: AsyncSession, settings: Settings, channel: InboundChannel, event: SendConfirmation
+    session: AsyncSession, settings: Settings, conversation: Conversation, event: SendConfirmation
 ) -> None:
-    is_target = match_conversation(channel, event.external_user_id)
-    if locked := await lock_message(session, event.message_id, is_target):
-        await mark_sent(session, settings, *locked, event.external_id)
+    message = await session.get(Message, event.message_id)
+    if message and message.conversation_id == conversation.id:
+        await mark_sent(session, settings, conversation, message, event.external_id)
 
 
 async def apply_block_change(
-    session: AsyncSession, settings: Settings, channel: InboundChannel, event: BlockChange
+    session: AsyncSession, settings: Settings, conversation: Conversation, event: BlockChange
 ) -> None:
-    is_target = match_conversation(channel, event.external_user_id)
-    conversation = await lock_conversation(session, is_target)
-    if conversation and conversation.is_blocked != event.is_blocked:
+    if conversation.is_blocked != event.is_blocked:
         conversation.is_blocked = event.is_blocked
         await publish_conversation_change(session, settings, conversation)
 

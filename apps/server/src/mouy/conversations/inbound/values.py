@@ -1,17 +1,29 @@
 """Conversion of a provider's message to column values."""
 
-from dataclasses import asdict
+from dataclasses import asdict, dataclass
 from datetime import datetime
 from typing import Any, TypedDict
 from uuid import UUID, uuid4
 
 from mouy.conversations.inbound.channels import InboundChannel
-from mouy.conversations.models import MediaStatus, MessageStatus, build_message_search_key
+from mouy.conversations.models import (
+    Conversation,
+    MediaStatus,
+    MessageStatus,
+    build_message_search_key,
+)
 from mouy.core.clock import get_current_time
 from mouy.core.search_key import build_search_key
 from mouy.customers.models import NameSource
 from mouy.customers.text_search import build_search_signature
 from mouy.providers.events import Direction, MessageKind, MessagePart, NewMessage
+
+
+@dataclass
+class LockedConversation:
+    id: UUID
+    shop_id: UUID
+    version: int
 
 
 class ContentValues(TypedDict):
@@ -31,6 +43,9 @@ class ContentValues(TypedDict):
 
 class MessageValues(ContentValues):
     id: UUID
+    shop_id: UUID
+    conversation_id: UUID
+    sequence: int
     direction: Direction
     status: MessageStatus
     external_id: str
@@ -72,13 +87,18 @@ def build_content_values(part: MessagePart) -> ContentValues:
     }
 
 
-def build_message_values(event: NewMessage, reply_to_id: UUID | None) -> list[MessageValues]:
+def build_message_values(
+    conversation: Conversation | LockedConversation, event: NewMessage, reply_to_id: UUID | None
+) -> list[MessageValues]:
     """Return one row for each part. Only the first one shows the quoted message."""
     now = get_current_time()
     return [
         {
             **build_content_values(part),
             "id": uuid4(),
+            "shop_id": conversation.shop_id,
+            "conversation_id": conversation.id,
+            "sequence": conversation.version + 1 + index,
             "direction": event.direction,
             "status": "received" if event.direction == "in" else "sent",
             "external_id": event.external_id,

@@ -116,6 +116,7 @@ def upgrade() -> None:
         sa.Column("health_check_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("history_import_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("history_cursor", sa.Text(), nullable=True),
+        sa.Column("history_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["shop_id"], ["shops.id"], name=op.f("fk_channels_shop_id"), ondelete="CASCADE"
         ),
@@ -217,6 +218,7 @@ def upgrade() -> None:
         sa.Column("shop_id", sa.Uuid(), nullable=False),
         sa.Column("state_hash", sa.Text(), nullable=True),
         sa.Column("link_token_hash", sa.Text(), nullable=True),
+        sa.Column("meta_user_id", sa.Text(), nullable=True),
         sa.Column("encrypted_grant", sa.Text(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -695,6 +697,7 @@ def upgrade() -> None:
         sa.Column("is_deleted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("send_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("claim_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_media_sent", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("download_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("download_reference", sa.Text(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),

@@ -70,8 +70,8 @@ def _convert_event(
     if message.is_deleted:
         return MessageDeletion(customer.id, mid)
     if metadata := _parse_own_metadata(message, app_id):
-        confirmation = SendConfirmation(customer.id, metadata.media_mid or mid, metadata.message_id)
-        return confirmation if metadata.is_final else None
+        confirmation = SendConfirmation(customer.id, mid, metadata.message_id)
+        return confirmation if metadata.is_complete else None
     return NewMessage(
         external_user_id=customer.id,
         external_id=mid,

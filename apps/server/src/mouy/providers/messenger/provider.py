@@ -5,7 +5,7 @@ import httpx
 import structlog
 
 from mouy.core.settings import Settings
-from mouy.providers.errors import BrokenChannelError, RejectedError, report_partial_send
+from mouy.providers.errors import BrokenChannelError, RejectedError
 from mouy.providers.messenger.client import GraphClient, inspect_token
 from mouy.providers.messenger.errors import PermissionDeniedError
 from mouy.providers.messenger.graph_schemas import Edge, Outcome, Profile, SendResult, Subscription
@@ -19,6 +19,7 @@ from mouy.providers.protocol import (
     HistoryPage,
     OutboundMedia,
     OutboundMessage,
+    SendReceipt,
 )
 from mouy.providers.transport import download_file
 
@@ -46,23 +47,15 @@ class MessengerProvider:
         self._client = GraphClient(settings, http_client, token)
         self._subscriptions_path = f"{page_id}/subscribed_apps"
 
-    async def send_message(self, message: OutboundMessage) -> str:
-        recipient_id = message.external_user_id
-        if not (message.media and message.text):
-            content = message.media or message.text or ""
-            return await self._send_content(
-                recipient_id, content, SendMetadata(message_id=message.id)
-            )
-
+    async def send_message(self, message: OutboundMessage) -> SendReceipt:
         # Messenger has no captions.
-        media_mid = await self._send_content(
-            recipient_id, message.media, SendMetadata(message_id=message.id, is_final=False)
+        is_complete = not (message.media and message.text)
+        mid = await self._send_content(
+            message.external_user_id,
+            message.media or message.text or "",
+            SendMetadata(message_id=message.id, is_complete=is_complete),
         )
-        with report_partial_send():
-            await self._send_content(
-                recipient_id, message.text, SendMetadata(message_id=message.id, media_mid=media_mid)
-            )
-        return media_mid
+        return SendReceipt(mid, is_complete)
 
     async def download_media(self, reference: str) -> bytes:
         return await download_file(

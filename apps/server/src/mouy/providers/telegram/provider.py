@@ -3,17 +3,14 @@ from uuid import UUID
 import httpx
 
 from mouy.core.settings import Settings
-from mouy.providers.errors import (
-    BrokenChannelError,
-    RejectedError,
-    report_partial_send,
-)
+from mouy.providers.errors import BrokenChannelError, RejectedError
 from mouy.providers.protocol import (
     CustomerProfile,
     HealthResult,
     HistoryPage,
     OutboundMedia,
     OutboundMessage,
+    SendReceipt,
 )
 from mouy.providers.telegram.client import BotClient
 from mouy.providers.telegram.schemas import (
@@ -44,17 +41,13 @@ class TelegramProvider:
         self._webhook_prefix = f"{settings.public_base_url}/webhooks/telegram/"
         self._webhook_url = f"{self._webhook_prefix}{channel_id}"
 
-    async def send_message(self, message: OutboundMessage) -> str:
+    async def send_message(self, message: OutboundMessage) -> SendReceipt:
         chat_id, text = message.external_user_id, message.text or ""
         if message.media is None:
-            return await self._send_text(chat_id, text)
-        if count_utf16_units(text) <= MAX_CAPTION_LENGTH:
-            return await self._send_media(chat_id, message.media, caption=text)
-
-        external_id = await self._send_media(chat_id, message.media, caption="")
-        with report_partial_send():
-            await self._send_text(chat_id, text)
-        return external_id
+            return SendReceipt(await self._send_text(chat_id, text))
+        fits_caption = count_utf16_units(text) <= MAX_CAPTION_LENGTH
+        external_id = await self._send_media(chat_id, message.media, text if fits_caption else "")
+        return SendReceipt(external_id, is_complete=fits_caption)
 
     async def download_media(self, reference: str) -> bytes:
         file = await self._client.call_method("getFile", Success[File], {"file_id": reference})

@@ -1,29 +1,23 @@
-"""Routes that Meta or the seller's browser calls, without a session."""
+"""Meta's deauthorization and data-deletion callbacks."""
 
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Form
-from fastapi.responses import PlainTextResponse, RedirectResponse
+from fastapi.responses import PlainTextResponse
 
-from mouy.channels import meta_callbacks
-from mouy.channels.page_authorizations import LoginFailedError, complete_authorization
-from mouy.channels.schemas import DataDeletionReceipt
+from mouy.channels.schemas import CallbackText, DataDeletionReceipt
 from mouy.core.dependencies import Context, DatabaseSession
 from mouy.core.errors import NotFoundError, UnauthorizedError
-from mouy.core.schemas import constrain_text
 from mouy.providers.messenger import parse_signed_request
-from mouy.providers.messenger.login import CALLBACK_PATH
+from mouy.webhooks import meta_callbacks
 
 router = APIRouter()
 
-APP_RETURN_URL = "mouy://channels/messenger"
 DATA_DELETION_PATH = "/oauth/messenger/data-deletion"
 DATA_DELETION_STATUS = (
     "Mouy បានលុបផេក អតិថិជន និងការសន្ទនា ដែលបានទទួលពី Facebook រួចហើយ។\n\n"
     "Mouy has deleted the Pages, customers and conversations that it received from Facebook.\n"
 )
-
-CallbackText = Annotated[str, constrain_text(0, 4096)]
 
 
 async def get_meta_user_id(
@@ -38,26 +32,14 @@ async def get_meta_user_id(
 MetaUserId = Annotated[str, Depends(get_meta_user_id)]
 
 
-@router.get(CALLBACK_PATH, status_code=302, response_class=RedirectResponse)
-async def complete_page_authorization(
-    context: Context, state: CallbackText = "", code: CallbackText | None = None
-) -> str:
-    try:
-        return f"{APP_RETURN_URL}?linkToken={await complete_authorization(context, state, code)}"
-    except LoginFailedError as error:
-        return f"{APP_RETURN_URL}?error={error.failure}"
-
-
 @router.post("/oauth/messenger/deauthorization")
 async def deauthorize_meta_user(meta_user_id: MetaUserId, session: DatabaseSession) -> None:
     await meta_callbacks.deauthorize_user(session, meta_user_id)
 
 
 @router.post(DATA_DELETION_PATH)
-async def delete_meta_user_data(
-    meta_user_id: MetaUserId, context: Context, session: DatabaseSession
-) -> DataDeletionReceipt:
-    await meta_callbacks.delete_user_data(session, meta_user_id)
+async def delete_meta_user_data(meta_user_id: MetaUserId, context: Context) -> DataDeletionReceipt:
+    await meta_callbacks.delete_user_data(context, meta_user_id)
     code = meta_callbacks.create_confirmation_code(context.settings)
     url = f"{context.settings.public_base_url}{DATA_DELETION_PATH}?code={code}"
     return DataDeletionReceipt(url=url, confirmation_code=code)

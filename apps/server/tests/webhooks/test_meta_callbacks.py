@@ -3,6 +3,11 @@ import hmac
 import json
 
 import pytest
+from sqlalchemy import select
+
+from dev.sample_media import create_image
+from mouy.channels.models import PageAuthorization
+from mouy.core.transaction import begin_transaction
 
 DEAUTHORIZATION_PATH = "/oauth/messenger/deauthorization"
 DATA_DELETION_PATH = "/oauth/messenger/data-deletion"
@@ -59,6 +64,38 @@ async def test_data_deletion_erases_the_pages_conversations(
     await anonymous_client.post(DATA_DELETION_PATH, data=build_form(page.owner.id))
 
     assert (await client.get("/conversations")).json()["items"] == []
+
+
+async def test_data_deletion_erases_the_address_on_an_order(
+    anonymous_client, client, page, page_conversation, create_order
+):
+    order = await create_order(
+        customerId=page_conversation["customerId"], recipientAddress="Street 271"
+    )
+
+    await anonymous_client.post(DATA_DELETION_PATH, data=build_form(page.owner.id))
+
+    assert (await client.get(f"/orders/{order['id']}")).json()["recipientAddress"] == ""
+
+
+async def test_data_deletion_erases_photos_and_avatars(
+    anonymous_client, page, run_jobs, shop_id, media_directory
+):
+    page.add_customer("1001", "Dara", avatar=create_image())
+    await page.send_photo("1001", create_image())
+    await run_jobs()
+
+    await anonymous_client.post(DATA_DELETION_PATH, data=build_form(page.owner.id))
+    await run_jobs()
+
+    assert list(media_directory.glob(f"{shop_id}/*")) == []
+
+
+async def test_data_deletion_erases_the_stored_login(anonymous_client, context, page):
+    await anonymous_client.post(DATA_DELETION_PATH, data=build_form(page.owner.id))
+
+    async with begin_transaction(context) as session:
+        assert await session.scalar(select(PageAuthorization)) is None
 
 
 async def test_data_deletion_covers_an_unlinked_page(
