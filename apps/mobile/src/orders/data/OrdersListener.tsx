@@ -32,14 +32,11 @@ export function OrdersListener() {
     if (!isOrderOperation(operation)) {
       return;
     }
-    const {
-      changedProducts: _changedProducts,
-      negativeStocks,
-      ...order
-    } = response as OrderWriteResponse;
+    // The catalogue stores `changedProducts`, so the persisted order lists omit them.
+    const order = { ...(response as OrderWriteResponse), changedProducts: [] };
     cacheOrder(queryClient, order);
-    if (negativeStocks.length > 0) {
-      const levels = formatStockLevels(negativeStocks);
+    if (order.negativeStocks.length > 0) {
+      const levels = formatStockLevels(order.negativeStocks);
       showToast(t("orders.stock.isNegative", { levels }), "warning");
     }
   });
