@@ -13,6 +13,8 @@ import {
 
 const DRAFT_TEXT = "Silk scarf is $10.80.";
 
+jest.useFakeTimers();
+
 test("shows progress after Draft is pressed", async () => {
   await renderDraftCard({ draft: null });
 
