@@ -17,7 +17,7 @@ export function createEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
-export async function createApiClient(email: string): Promise<Client<paths>> {
+async function createApiClient(email: string): Promise<Client<paths>> {
   const api = createClient<paths>({ baseUrl: API_URL });
   api.use({
     async onResponse({ request, response }) {

@@ -7,6 +7,10 @@ configure({ asyncUtilTimeout: 5_000 });
 
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// FlashList finishes loading in an animation frame, which would update state outside act().
+const requestFrame = requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => callback(time)));
+
 // The frames of a toast's animation would update state outside act().
 beforeEach(() => {
   jest.spyOn(Animated, "spring").mockReturnValue(Animated.sequence([]));
