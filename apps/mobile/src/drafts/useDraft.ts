@@ -20,6 +20,8 @@ export function useCurrentDraft(conversationId: string) {
     },
     queryKey,
     refetchInterval: ({ state }) => state.data?.status === "generating" && POLL_INTERVAL_MS,
+    // The server repeats the price check if a product was edited while the draft waited.
+    refetchOnMount: "always",
   });
   const isRequesting = useIsMutating({ mutationKey: queryKey }) > 0;
   return { draft, isGenerating: isRequesting || draft?.status === "generating" };

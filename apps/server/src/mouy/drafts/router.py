@@ -12,6 +12,7 @@ from mouy.core.schemas import Page
 from mouy.core.transaction import begin_transaction
 from mouy.drafts import ai_settings, service
 from mouy.drafts.loading import load_transcript, retrieve_transcript_products
+from mouy.drafts.recheck import recheck_waiting_draft
 from mouy.drafts.schemas import (
     AiSettingsBody,
     AiSettingsResponse,
@@ -51,8 +52,9 @@ async def create_draft(
 
 @router.get("/conversations/{conversation_id}/draft")
 async def get_current_draft(
-    conversation_id: UUID, shop: CurrentShop, session: DatabaseSession
+    conversation_id: UUID, shop: DetachedShop, session: DatabaseSession, context: Context
 ) -> CurrentDraftResponse:
+    await recheck_waiting_draft(context, shop.id, conversation_id)
     conversation = await get_conversation(session, shop.id, conversation_id)
     draft = await service.find_current_draft(session, conversation.id)
     return CurrentDraftResponse(
