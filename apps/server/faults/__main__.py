@@ -1,6 +1,7 @@
 """`npm run faults [-- NAME...]`: run the scenarios, and exit with 1 on a violated invariant."""
 
 import asyncio
+import logging
 from collections.abc import Sequence
 from typing import Annotated, get_args
 
@@ -60,6 +61,8 @@ async def run_on_new_cluster(names: Sequence[str]) -> list[str]:
         try:
             return await run_scenarios(cluster, names)
         finally:
+            # Stopping the fake providers would print a traceback for each call that still hangs.
+            logging.getLogger("uvicorn.error").disabled = True
             LOG_PATH.parent.mkdir(exist_ok=True)
             LOG_PATH.write_text("\n".join(cluster.read_log_lines()))
 
