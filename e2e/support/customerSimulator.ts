@@ -2,7 +2,7 @@ import type { ChannelResponse } from "../../apps/mobile/src/protocol/schema";
 import { PROVIDERS_URL } from "./addresses";
 import type { Seller } from "./seller";
 
-export const SIMULATOR_URL = `${PROVIDERS_URL}/simulator/`;
+const SIMULATOR_URL = `${PROVIDERS_URL}/simulator/`;
 
 type MessageKind = "text" | "image" | "voice" | "location" | "contact";
 

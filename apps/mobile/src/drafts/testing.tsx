@@ -13,7 +13,7 @@ import { DraftsListener } from "./DraftsListener";
 export const CURRENT_ROUTE = "GET /conversations/{conversation_id}/draft";
 export const REQUEST_ROUTE = "POST /conversations/{conversation_id}/draft";
 export const SEND_ROUTE = "POST /drafts/{draft_id}/send";
-export const REJECT_ROUTE = "POST /drafts/{draft_id}/reject";
+const REJECT_ROUTE = "POST /drafts/{draft_id}/reject";
 
 interface DraftCardOptions extends RenderOptions {
   conversation?: ConversationResponse;
