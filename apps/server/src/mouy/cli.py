@@ -23,6 +23,9 @@ SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection.
 KEEP_ALIVE_SECONDS = 130
 MAX_SOCKET_MESSAGE_BYTES = 1024
+# A shop receives no alerts until its dead socket is noticed.
+SOCKET_PING_INTERVAL_SECONDS = 10
+SOCKET_PING_TIMEOUT_SECONDS = 15
 
 
 def initialize_process() -> Settings:
@@ -77,6 +80,8 @@ def run_api(
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        ws_ping_interval=SOCKET_PING_INTERVAL_SECONDS,
+        ws_ping_timeout=SOCKET_PING_TIMEOUT_SECONDS,
         ws_per_message_deflate=False,
     )
 
