@@ -1,77 +1,40 @@
-from io import BytesIO
-
-import av
-from av.container import InputContainer, OutputContainer
+import os
+import subprocess
+import sys
 
 from mouy.media.errors import UnsupportedMediaError, VoiceTooLongError
 from mouy.media.schemas import PreparedMedia
 
-# Playlist formats such as HLS would make FFmpeg open the addresses that a file names.
-INPUT_OPTIONS = {"format_whitelist": "mov,ogg,matroska,mp3,aac,wav,flac,amr"}
-OUTPUT_SAMPLE_RATE = 24_000
-OUTPUT_BIT_RATE = 40_000
+# In a child process, FFmpeg cannot crash or stall the server, and its 25 MB are released.
+TRANSCODER_COMMAND = (sys.executable, "-P", "-m", "mouy.media.transcoder")
+TRANSCODER_TIMEOUT_SECONDS = 45
 
 
 def prepare_audio(content: bytes, max_duration_sec: int) -> PreparedMedia:
     """Convert `content` to AAC in M4A without metadata, which both platforms and providers play."""
-    output = BytesIO()
-    try:
-        duration_sec = _measure_duration(content)
-        if duration_sec > max_duration_sec:
-            raise VoiceTooLongError(f"duration {duration_sec:.1f} s exceeds {max_duration_sec} s")
-        with _open_input(content) as source, av.open(output, "w", format="ipod") as target:
-            if "m4a" in source.format.name and source.streams.audio[0].cctx.name == "aac":
-                _copy_packets(source, target)
-            else:
-                _encode_aac(source, target)
-    except (av.FFmpegError, ValueError) as error:
-        raise UnsupportedMediaError("file is not readable audio") from error
+    duration_line, _, converted = _call_transcoder(content, max_duration_sec).partition(b"\n")
+    duration_sec = float(duration_line)
+    if duration_sec > max_duration_sec:
+        raise VoiceTooLongError(f"duration {duration_sec:.1f} s exceeds {max_duration_sec} s")
     return PreparedMedia(
         kind="voice",
         content_type="audio/mp4",
-        content=output.getvalue(),
+        content=converted,
         duration_sec=max(1, round(duration_sec)),
     )
 
 
-def _open_input(content: bytes) -> InputContainer:
-    return av.open(BytesIO(content), "r", container_options=INPUT_OPTIONS)
-
-
-def _measure_duration(content: bytes) -> float:
-    # Streamed recordings have no duration in their header, so the packets are summed.
-    with _open_input(content) as source:
-        has_video = any(
-            not stream.disposition & av.stream.Disposition.attached_pic
-            for stream in source.streams.video
+def _call_transcoder(content: bytes, max_duration_sec: int) -> bytes:
+    try:
+        result = subprocess.run(
+            [*TRANSCODER_COMMAND, str(max_duration_sec)],
+            input=content,
+            capture_output=True,
+            timeout=TRANSCODER_TIMEOUT_SECONDS,
         )
-        if has_video or not source.streams.audio or not source.streams.audio[0].cctx:
-            raise UnsupportedMediaError("file is not an audio recording")
-        stream = source.streams.audio[0]
-        tick_count = sum(packet.duration or 0 for packet in source.demux(stream))
-        duration = tick_count * (stream.time_base or 0)
-    if not duration:
-        raise UnsupportedMediaError("audio recording is empty")
-    return float(duration)
-
-
-def _copy_packets(source: InputContainer, target: OutputContainer) -> None:
-    stream = target.add_stream_from_template(source.streams.audio[0])
-    for packet in source.demux(audio=0):
-        if packet.size:
-            packet.stream = stream
-            target.mux(packet)
-
-
-def _encode_aac(source: InputContainer, target: OutputContainer) -> None:
-    stream = target.add_stream(
-        "aac",
-        rate=OUTPUT_SAMPLE_RATE,
-        options={"aac_coder": "fast"},
-        layout="mono",
-        bit_rate=OUTPUT_BIT_RATE,
-    )
-    for frame in source.decode(audio=0):
-        frame.pts = None
-        target.mux(stream.encode(frame))
-    target.mux(stream.encode(None))
+    except subprocess.TimeoutExpired as error:
+        raise UnsupportedMediaError(f"conversion exceeded {error.timeout:.0f} s") from error
+    if result.returncode == os.EX_DATAERR:
+        raise UnsupportedMediaError("file is not a readable audio recording")
+    result.check_returncode()
+    return result.stdout

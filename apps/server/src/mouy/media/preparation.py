@@ -4,6 +4,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 
+from mouy.media.audio import prepare_audio
 from mouy.media.errors import ImageTooLargeError, UnsupportedMediaError, VoiceTooLongError
 from mouy.media.images import prepare_image
 from mouy.media.schemas import PreparedMedia
@@ -45,9 +46,6 @@ async def _convert_image(content: bytes) -> PreparedMedia:
 
 
 async def _convert_audio(content: bytes, max_duration_sec: int) -> PreparedMedia:
-    # FFmpeg takes 16 MB, and the drafts worker never needs it.
-    from mouy.media.audio import prepare_audio
-
     return await asyncio.wrap_future(
         audio_executor.submit(prepare_audio, content, max_duration_sec)
     )
