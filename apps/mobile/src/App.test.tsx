@@ -7,6 +7,7 @@ import {
   createFakeNetwork,
   createFakeStorage,
   type EnvironmentOptions,
+  pressButton,
 } from "./testing";
 import { quitApp, renderApp, renderSignedInApp } from "./testing/renderApp";
 
@@ -18,8 +19,6 @@ async function restartWithSavedInbox(options: EnvironmentOptions) {
   const savedServices = await quitApp(firstRun);
   await renderApp({ ...options, services: { ...savedServices, ...options.services } });
 }
-
-jest.useFakeTimers();
 
 describe("a cold start", () => {
   test("shows the saved inbox without a network", async () => {
@@ -79,7 +78,7 @@ describe("the error boundary", () => {
     jest.spyOn(keyValueStorage, "getMany").mockRejectedValueOnce(new Error("database is locked"));
     await renderApp({ services: { keyValueStorage } });
 
-    await fireEventAsync.press(await screen.findByRole("button", { name: "Restart" }));
+    await pressButton("Restart");
 
     expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
   });

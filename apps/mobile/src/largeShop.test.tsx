@@ -5,6 +5,7 @@ import { type Catalogue, CATALOGUE_QUERY_KEY, EMPTY_CATALOGUE } from "./products
 import { createProduct } from "./products/testing";
 import { restoreSession } from "./state";
 import { persistQueries } from "./state/queryPersistence";
+import { createShopStorage } from "./state/shopStorage";
 import {
   createFakeAppState,
   createFakeServices,
@@ -17,21 +18,20 @@ import { renderApp } from "./testing/renderApp";
 
 async function saveLargeShop() {
   const services = createFakeServices();
-  const { queryClient, shopStorage } = (await createSignedInSession(services)).getState();
+  const { queryClient } = (await createSignedInSession(services)).getState();
+  const shopStorage = createShopStorage(services.keyValueStorage, "shop-1");
   const appState = createFakeAppState();
   const products = Array.from({ length: 5_000 }, (_, index) =>
     createProduct({ description: "ក".repeat(200), id: `product-${index}` }),
   );
-  persistQueries(queryClient, shopStorage!, appState);
+  persistQueries(queryClient, shopStorage, appState);
   queryClient.setQueryDefaults([], { meta: { persist: true } });
   queryClient.setQueryData(getListKey("all"), createLoadedInbox(2_000));
   queryClient.setQueryData(CATALOGUE_QUERY_KEY, { ...EMPTY_CATALOGUE, products });
   appState.setForeground(false);
-  await shopStorage?.close();
+  await shopStorage.close();
   return services;
 }
-
-jest.useFakeTimers();
 
 describe("with 2,000 conversations and 5,000 products", () => {
   test("no stored value exceeds 1 MB", async () => {

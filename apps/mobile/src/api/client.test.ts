@@ -19,8 +19,6 @@ function createUnresponsiveClient() {
   return createApiClient({ baseUrl, fetch, token: null });
 }
 
-afterEach(() => jest.useRealTimers());
-
 test("sends the token as a bearer header", async () => {
   const { client, server } = createClient({ "GET /shop": {} });
 
@@ -73,7 +71,6 @@ test("does not report a wrong sign-in code as a rejected token", async () => {
 });
 
 test("a read times out after 15 seconds", async () => {
-  jest.useFakeTimers();
   const onError = jest.fn();
   createUnresponsiveClient().GET("/shop").catch(onError);
 
@@ -83,7 +80,6 @@ test("a read times out after 15 seconds", async () => {
 });
 
 test("a write times out after 30 seconds", async () => {
-  jest.useFakeTimers();
   const onError = jest.fn();
   createUnresponsiveClient().POST("/auth/sign-out").catch(onError);
 

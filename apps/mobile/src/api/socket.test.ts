@@ -19,12 +19,10 @@ async function openConnection() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, "random").mockReturnValue(0.5);
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   jest.restoreAllMocks();
 });
 

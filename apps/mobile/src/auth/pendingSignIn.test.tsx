@@ -1,18 +1,17 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { fillField, pressButton } from "../testing";
 import { quitApp, renderApp } from "../testing/renderApp";
 
 async function restartAfterCodeRequest(elapsedMinutes: number) {
   const firstRun = await renderApp({ routes: { "POST /auth/code": null } });
-  await fireEventAsync.changeText(await screen.findByLabelText("Email"), "dara@example.com");
-  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
+  await fillField("Email", "dara@example.com");
+  await pressButton("Continue");
   await screen.findByLabelText("Six-digit code");
   const services = await quitApp(firstRun);
   jest.setSystemTime(Date.now() + elapsedMinutes * 60_000);
   await renderApp({ services });
 }
-
-jest.useFakeTimers();
 
 test("a restart returns to the code that was requested", async () => {
   await restartAfterCodeRequest(9);

@@ -36,8 +36,6 @@ async function signInAfterExpiry({
   return { confirmations: services.dialogs.confirmations, storage };
 }
 
-jest.useFakeTimers();
-
 test.each([
   ["another shop", createShop({ id: "shop-2" })],
   ["a new account", createErrorResponse(404, "shop_not_found")],

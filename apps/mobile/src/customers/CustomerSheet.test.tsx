@@ -1,14 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
+import { createOrder, renderOrderScreen } from "../orders/testing";
 import {
-  createOrder,
+  createConversation,
+  createErrorResponse,
   createPage,
+  type FakeRoutes,
   fillField,
   findRequestBody,
   pressButton,
-  renderOrderScreen,
-} from "../orders/testing";
-import { createConversation, createErrorResponse, type FakeRoutes } from "../testing";
+} from "../testing";
 import { CustomerSheet } from "./CustomerSheet";
 
 const UPDATE_ROUTE = "PATCH /customers/{customer_id}";

@@ -1,22 +1,22 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { queryOptions, useQuery } from "@tanstack/react-query";
 
-import { unwrapData } from "../api";
+import { type ApiClient, unwrapData } from "../api";
 import type { DailySales, DashboardResponse } from "../protocol";
 import { useApi } from "../state";
-import { useSyncedListener } from "../sync";
 
 export type DashboardPeriod = DashboardResponse["period"];
 
-/** Any sale or message changes the figures, so they are refetched each time the tab is opened. */
-function useDashboardQuery(period: DashboardPeriod, enabled: boolean) {
-  const api = useApi();
-  return useQuery({
-    enabled,
+export const DASHBOARD_PERIODS: DashboardPeriod[] = ["today", "7d", "30d"];
+export const DASHBOARD_QUERY_KEY = ["dashboard"];
+
+export function createDashboardOptions(api: ApiClient, period: DashboardPeriod) {
+  return queryOptions({
     meta: { persist: true },
     queryFn: ({ signal }) =>
       unwrapData(api.GET("/dashboard", { params: { query: { period } }, signal })),
-    queryKey: ["dashboard", period],
+    queryKey: [...DASHBOARD_QUERY_KEY, period],
+    // Any sale or message changes the figures, so they are refetched each time the tab is opened.
     staleTime: 0,
   });
 }
@@ -28,12 +28,14 @@ function prependEarlierDays(days: DailySales[], otherDays: DailySales[]): DailyS
 
 /** A single bar has no scale, so the `chartDays` of "today" start with the six days before it. */
 export function useDashboard(period: DashboardPeriod) {
-  const queryClient = useQueryClient();
+  const api = useApi();
   const isFocused = useIsFocused();
   const isToday = period === "today";
-  const query = useDashboardQuery(period, isFocused);
-  const weekQuery = useDashboardQuery("7d", isFocused && isToday);
-  useSyncedListener(() => queryClient.invalidateQueries({ queryKey: ["dashboard"] }));
+  const query = useQuery({ ...createDashboardOptions(api, period), enabled: isFocused });
+  const weekQuery = useQuery({
+    ...createDashboardOptions(api, "7d"),
+    enabled: isFocused && isToday,
+  });
 
   const days = query.data?.dailySales ?? [];
   const chartDays = isToday ? prependEarlierDays(days, weekQuery.data?.dailySales ?? []) : days;

@@ -1,7 +1,14 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { AiSettingsResponse } from "../protocol";
-import { failConnection, type FakeRoutes, renderWithProviders } from "../testing";
+import {
+  failConnection,
+  type FakeRoutes,
+  fillField,
+  pressButton,
+  pressControl,
+  renderWithProviders,
+} from "../testing";
 import { AiSettingsForm } from "./AiSettingsForm";
 
 const SETTINGS: AiSettingsResponse = {
@@ -18,17 +25,13 @@ function renderForm(routes: FakeRoutes = { "PUT /ai-settings": SETTINGS }) {
   });
 }
 
-function pressSave() {
-  return userEvent.press(screen.getByRole("button", { name: "Save" }));
-}
-
 test("saves the tone, the language and the instructions", async () => {
   const { api } = await renderForm();
-  await userEvent.press(screen.getByRole("radio", { name: "Brief" }));
-  await userEvent.press(screen.getByRole("radio", { name: "Khmer" }));
-  await userEvent.paste(screen.getByLabelText("Extra instructions"), "ហៅអតិថិជនថាបង");
+  await pressControl("radio", "Brief");
+  await pressControl("radio", "Khmer");
+  await fillField("Extra instructions", "ហៅអតិថិជនថាបង");
 
-  await pressSave();
+  await pressButton("Save");
 
   await screen.findByText("Saved");
   expect(api.getRequests("PUT /ai-settings")).toMatchObject([
@@ -38,18 +41,18 @@ test("saves the tone, the language and the instructions", async () => {
 
 test("refuses instructions of 501 characters", async () => {
   await renderForm();
-  await userEvent.paste(screen.getByLabelText("Extra instructions"), "ក".repeat(501));
+  await fillField("Extra instructions", "ក".repeat(501));
 
-  await pressSave();
+  await pressButton("Save");
 
   expect(await screen.findByText("Too long. Use at most 500 characters.")).toBeOnTheScreen();
 });
 
 test("keeps the instructions when saving fails", async () => {
   await renderForm({ "PUT /ai-settings": failConnection });
-  await userEvent.paste(screen.getByLabelText("Extra instructions"), "No refunds");
+  await fillField("Extra instructions", "No refunds");
 
-  await pressSave();
+  await pressButton("Save");
 
   await screen.findByText("Can't reach server");
   expect(screen.getByLabelText("Extra instructions")).toHaveDisplayValue("No refunds");

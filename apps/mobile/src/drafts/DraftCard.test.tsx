@@ -1,19 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createMessage } from "../chat/testing";
-import { createFakeNetwork, failConnection } from "../testing";
-import {
-  createDraft,
-  CURRENT_ROUTE,
-  pressButton,
-  renderDraftCard,
-  REQUEST_ROUTE,
-  SEND_ROUTE,
-} from "./testing";
+import { createFakeNetwork, failConnection, pressButton } from "../testing";
+import { createDraft, CURRENT_ROUTE, renderDraftCard, REQUEST_ROUTE, SEND_ROUTE } from "./testing";
 
 const DRAFT_TEXT = "Silk scarf is $10.80.";
-
-jest.useFakeTimers();
 
 test("shows progress after Draft is pressed", async () => {
   await renderDraftCard({ draft: null });

@@ -1,12 +1,18 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { SEND_ROUTE as SEND_MESSAGE_ROUTE } from "../chat/testing";
-import { createConversation, createFakeDialogs, failConnection } from "../testing";
-import { createDraft, pressButton, renderDraftCard, SEND_ROUTE } from "./testing";
+import {
+  createConversation,
+  createFakeDialogs,
+  failConnection,
+  fillField,
+  pressButton,
+} from "../testing";
+import { createDraft, renderDraftCard, SEND_ROUTE } from "./testing";
 
 async function editDraft(text: string) {
   await pressButton("Edit");
-  fireEvent.changeText(screen.getByLabelText("Reply text"), text);
+  await fillField("Reply text", text);
 }
 
 test("sends the edited text", async () => {

@@ -5,7 +5,7 @@ import { getDraftKey, storeDraft } from "./draftCache";
 import { createDraft } from "./testing";
 
 function storeDrafts(...drafts: DraftResponse[]) {
-  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const queryClient = new QueryClient();
   drafts.forEach((draft) => storeDraft(queryClient, draft));
   return queryClient.getQueryData(getDraftKey("conversation-1"));
 }

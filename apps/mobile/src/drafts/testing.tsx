@@ -1,4 +1,3 @@
-import { screen, userEvent } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 
 import { ChatProvider } from "../chat";
@@ -72,8 +71,4 @@ export function renderDraftCard({
       wrapper: DraftProviders,
     },
   );
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 
 import { ChannelsListener } from "../channels";
 import { ChatProvider } from "../chat";
+import { DashboardListener } from "../dashboard";
+import { DeliveryZonesListener } from "../delivery";
 import { DraftsListener } from "../drafts";
 import { InboxListener } from "../inbox";
 import { OrdersListener } from "../orders";
@@ -21,6 +23,8 @@ export function ShopProviders({ children }: ShopProvidersProps) {
       <SyncProvider>
         <CatalogueListener />
         <ChannelsListener />
+        <DashboardListener />
+        <DeliveryZonesListener />
         <DraftsListener />
         <InboxListener />
         <OrdersListener />

@@ -1,10 +1,12 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
   createConversation,
   createErrorResponse,
   createFakeLinks,
   type FakeRoutes,
+  fillField,
+  pressButton,
 } from "../testing";
 import { renderApp, renderSignedInApp } from "../testing/renderApp";
 
@@ -15,8 +17,6 @@ const routes: FakeRoutes = {
   "POST /auth/code": null,
   "POST /auth/verify": { token: "token-1" },
 };
-
-jest.useFakeTimers();
 
 test("a link that launches the app opens its conversation", async () => {
   await renderSignedInApp({
@@ -43,9 +43,9 @@ test("a link that arrives before sign-in opens afterwards", async () => {
     services: { links: createFakeLinks({ initialUrl: CONVERSATION_LINK }) },
   });
 
-  await fireEventAsync.changeText(screen.getByLabelText("Email"), "dara@example.com");
-  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
-  await fireEventAsync.changeText(await screen.findByLabelText("Six-digit code"), "123456");
+  await fillField("Email", "dara@example.com");
+  await pressButton("Continue");
+  await fillField("Six-digit code", "123456");
 
   expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
 });

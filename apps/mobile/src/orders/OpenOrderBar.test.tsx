@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import type { OrderResponse } from "../protocol";
-import { createConversation } from "../testing";
+import { createConversation, createPage, pressButton } from "../testing";
 import { OpenOrderBar } from "./OpenOrderBar";
-import { createOrder, createPage, pressButton, renderOrderScreen } from "./testing";
+import { createOrder, renderOrderScreen } from "./testing";
 
 function renderBar(orders: OrderResponse[]) {
   return renderOrderScreen(() => <OpenOrderBar conversation={createConversation()} />, {

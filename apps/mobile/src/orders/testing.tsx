@@ -1,7 +1,7 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import type { ComponentType, ReactNode } from "react";
 
 import { ChatProvider } from "../chat";
+import { DeliveryZonesListener } from "../delivery";
 import { createZone } from "../delivery/testing";
 import {
   CatalogueProviders,
@@ -12,8 +12,9 @@ import {
 import type { OrderLineResponse, OrderWriteResponse } from "../protocol";
 import {
   createConversation,
-  type FakeApi,
+  createPage,
   type FakeRoutes,
+  pressButton,
   type RenderOptions,
   renderScreen,
 } from "../testing";
@@ -58,10 +59,6 @@ export function createOrder(overrides: Partial<OrderWriteResponse> = {}): OrderW
   };
 }
 
-export function createPage<Item>(items: Item[]) {
-  return { items, nextCursor: null };
-}
-
 const DEFAULT_ROUTES: FakeRoutes = {
   "GET /conversations/{conversation_id}": createConversation(),
   "GET /delivery-zones": createPage([createZone()]),
@@ -79,6 +76,7 @@ const DEFAULT_ROUTES: FakeRoutes = {
 function OrderProviders({ children }: { children: ReactNode }) {
   return (
     <CatalogueProviders>
+      <DeliveryZonesListener />
       <OrdersListener />
       <ChatProvider>{children}</ChatProvider>
     </CatalogueProviders>
@@ -94,25 +92,7 @@ export function renderOrderScreen<Props>(
   return renderScreen(component, { ...options, routes, wrapper: OrderProviders });
 }
 
-export async function pressControl(role: "button" | "radio" | "tab", name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-export function pressButton(name: string | RegExp) {
-  return pressControl("button", name);
-}
-
-export async function fillField(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function addProduct(name: string) {
   await pressButton("Add product");
   await pressButton(new RegExp(`^${name}`));
-}
-
-/** Waits for the queue to send a request to `route`, and returns its body. */
-export async function findRequestBody(api: FakeApi, route: keyof FakeRoutes) {
-  await waitFor(() => expect(api.getRequests(route)).not.toEqual([]));
-  return api.getRequests(route)[0]?.body;
 }

@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 
 import { createI18n } from "../i18n";
-import { renderHookWithProviders } from "../testing";
+import { createPage, renderHookWithProviders } from "../testing";
 import { formatKhqrCaption, useKhqrCurrencies } from "./orderKhqr";
 import { createKhqrCode } from "./testing";
 
@@ -27,7 +27,7 @@ test.each([
   const items = [createKhqrCode(), createKhqrCode({ currency: "KHR" })];
 
   const { result } = await renderHookWithProviders(() => useKhqrCurrencies(exchangeRate), {
-    routes: { "GET /shop/khqr-codes": { items } },
+    routes: { "GET /shop/khqr-codes": createPage(items) },
   });
 
   await waitFor(() => expect(result.current).toEqual(expected));

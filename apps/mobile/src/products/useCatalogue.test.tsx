@@ -30,7 +30,7 @@ async function renderCatalogue(routes: FakeRoutes = {}) {
   );
   await waitFor(() => expect(result.current.isLoaded).toBe(true));
 
-  async function refetchWith(page: object) {
+  async function refetchCatalogue(page: object) {
     api.setRoute("GET /products", page);
     await act(() => result.current.query.refetch());
   }
@@ -38,7 +38,7 @@ async function renderCatalogue(routes: FakeRoutes = {}) {
   return {
     api,
     listNames: () => result.current.products.map(({ name }) => name),
-    refetchWith,
+    refetchCatalogue,
     result,
   };
 }
@@ -57,12 +57,12 @@ test("downloads every page", async () => {
 });
 
 test("resumes an interrupted download at the missing page", async () => {
-  const { listNames, refetchWith } = await renderCatalogue({
+  const { listNames, refetchCatalogue } = await renderCatalogue({
     "GET /products": ({ query }: FakeRequest) =>
       query.cursor ? failConnection() : createProductPage([scarf], { nextCursor: "page-2" }),
   });
 
-  await refetchWith(({ query }: FakeRequest) =>
+  await refetchCatalogue(({ query }: FakeRequest) =>
     createProductPage(query.cursor === "page-2" ? [shirt] : []),
   );
 
@@ -70,9 +70,9 @@ test("resumes an interrupted download at the missing page", async () => {
 });
 
 test("refetches only the changes since the server's cursor", async () => {
-  const { api, refetchWith } = await renderCatalogue();
+  const { api, refetchCatalogue } = await renderCatalogue();
 
-  await refetchWith(createProductPage([]));
+  await refetchCatalogue(createProductPage([]));
 
   expect(api.getRequests("GET /products").at(-1)?.query).toEqual({
     changedSince: "sync-1",
@@ -81,10 +81,10 @@ test("refetches only the changes since the server's cursor", async () => {
 });
 
 test("downloads all products again before their photo URLs expire", async () => {
-  const { api, refetchWith } = await renderCatalogue();
+  const { api, refetchCatalogue } = await renderCatalogue();
   jest.spyOn(Date, "now").mockReturnValue(Date.now() + 15 * DAY_MS);
 
-  await refetchWith(createProductPage([]));
+  await refetchCatalogue(createProductPage([]));
 
   expect(api.getRequests("GET /products").filter(({ query }) => !query.changedSince)).toHaveLength(
     2,
@@ -92,17 +92,17 @@ test("downloads all products again before their photo URLs expire", async () => 
 });
 
 test("removes a product that another phone deleted", async () => {
-  const { listNames, refetchWith } = await renderCatalogue();
+  const { listNames, refetchCatalogue } = await renderCatalogue();
 
-  await refetchWith(createProductPage([], { deletedIds: [scarf.id] }));
+  await refetchCatalogue(createProductPage([], { deletedIds: [scarf.id] }));
 
   await waitFor(() => expect(listNames()).toEqual(["Shirt"]));
 });
 
 test("replaces a product only with a newer version", async () => {
-  const { listNames, refetchWith } = await renderCatalogue();
+  const { listNames, refetchCatalogue } = await renderCatalogue();
 
-  await refetchWith(
+  await refetchCatalogue(
     createProductPage([
       { ...scarf, name: "Older scarf", updatedAt: "2025-01-01T00:00:00Z" },
       { ...shirt, name: "Newer shirt", updatedAt: "2026-02-01T00:00:00Z" },

@@ -1,7 +1,15 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { SavedReplyResponse } from "../protocol";
-import { failConnection, type FakeRoutes, renderWithProviders } from "../testing";
+import {
+  failConnection,
+  type FakeRoutes,
+  fillField,
+  findRequestBody,
+  pressButton,
+  pressControl,
+  renderWithProviders,
+} from "../testing";
 import { SavedReplyEditor } from "./SavedReplyEditor";
 import { createSavedReply } from "./testing";
 
@@ -19,18 +27,10 @@ async function renderEditor(reply?: SavedReplyResponse, routes: FakeRoutes = {})
   return { ...result, waitUntilDone: () => waitFor(() => expect(onDone).toHaveBeenCalled()) };
 }
 
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
-
-function selectKind(name: string) {
-  return userEvent.press(screen.getByRole("radio", { name }));
-}
-
 test("creates a text reply", async () => {
   const { api, waitUntilDone } = await renderEditor();
-  await userEvent.paste(screen.getByLabelText("Name"), " Hours ");
-  await userEvent.paste(screen.getByLabelText("Message"), "Open 8:00 to 20:00");
+  await fillField("Name", " Hours ");
+  await fillField("Message", "Open 8:00 to 20:00");
 
   await pressButton("Save");
 
@@ -42,7 +42,7 @@ test("creates a text reply", async () => {
 
 test("replaces a text reply with an uploaded recording", async () => {
   const { api, services, waitUntilDone } = await renderEditor(createSavedReply());
-  await selectKind("Voice");
+  await pressControl("radio", "Voice");
   await pressButton("Start recording");
   act(() => services.recorder.emitProgress(4_000));
   await pressButton("Stop recording");
@@ -50,15 +50,15 @@ test("replaces a text reply with an uploaded recording", async () => {
   await pressButton("Save");
 
   await waitUntilDone();
-  const mediaId = api.getRequests("POST /media")[0]!.body.id;
+  const upload = await findRequestBody(api, "POST /media");
   expect(api.getRequests("PUT /saved-replies/{saved_reply_id}")).toMatchObject([
-    { body: { kind: "voice", mediaId, text: null } },
+    { body: { kind: "voice", mediaId: upload?.id, text: null } },
   ]);
 });
 
 test("disables Save during a recording", async () => {
   await renderEditor(createSavedReply());
-  await selectKind("Voice");
+  await pressControl("radio", "Voice");
 
   await pressButton("Start recording");
 
@@ -71,7 +71,7 @@ test.each([
   ["Voice", "Record the message."],
 ])("says what an empty %s reply needs", async (kind, expected) => {
   await renderEditor();
-  await selectKind(kind);
+  await pressControl("radio", kind);
 
   await pressButton("Save");
 
@@ -80,7 +80,7 @@ test.each([
 
 test("keeps the text when saving fails", async () => {
   await renderEditor(createSavedReply(), { "PUT /saved-replies/{saved_reply_id}": failConnection });
-  await userEvent.paste(screen.getByLabelText("Message"), "Delivery is $2.");
+  await fillField("Message", "Delivery is $2.");
 
   await pressButton("Save");
 

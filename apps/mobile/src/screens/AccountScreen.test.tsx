@@ -6,6 +6,9 @@ import {
   createShop,
   type EnvironmentOptions,
   failConnection,
+  fillField,
+  pressButton,
+  pressControl,
 } from "../testing";
 import { renderSignedInApp } from "../testing/renderApp";
 
@@ -18,17 +21,11 @@ async function openAccount(options?: EnvironmentOptions) {
   return app;
 }
 
-function pressButton(name: string | RegExp) {
-  return fireEventAsync.press(screen.getByRole("button", { name }));
-}
-
 async function submitDeletion(typedName: string) {
   await pressButton(/^Delete data/);
-  await fireEventAsync.changeText(screen.getByLabelText(/type your shop's name/), typedName);
+  await fillField(/type your shop's name/, typedName);
   await pressButton("Delete everything");
 }
-
-jest.useFakeTimers();
 
 test("shows the account's email", async () => {
   await openAccount({ routes: { "GET /account": { email: "dara@example.com" } } });
@@ -38,7 +35,7 @@ test("shows the account's email", async () => {
 
 test("Settings shows a saved shop name", async () => {
   await openAccount({ routes: { "PATCH /shop": ({ body }) => createShop(body) } });
-  await fireEventAsync.changeText(screen.getByLabelText("Shop name"), "Dara Shoes");
+  await fillField("Shop name", "Dara Shoes");
 
   await pressButton("Save");
 
@@ -47,19 +44,26 @@ test("Settings shows a saved shop name", async () => {
 
 test("a saved language applies at once", async () => {
   await openAccount({ routes: { "PATCH /shop": ({ body }) => createShop(body) } });
-  await fireEventAsync.press(screen.getByRole("radio", { name: "ខ្មែរ" }));
+  await pressControl("radio", "ខ្មែរ");
 
   await pressButton("Save");
 
   expect(await screen.findByRole("button", { name: "គណនី" })).toBeOnTheScreen();
 });
 
-test("signing out revokes the token and leads to Sign in", async () => {
-  const { api } = await openAccount({ routes: { "POST /auth/sign-out": null } });
+test("signing out leads to Sign in", async () => {
+  await openAccount();
 
   await pressButton("Sign out");
 
   expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+});
+
+test("signing out revokes the token", async () => {
+  const { api } = await openAccount({ routes: { "POST /auth/sign-out": null } });
+
+  await pressButton("Sign out");
+
   await waitFor(() => expect(api.getRequests("POST /auth/sign-out")).toHaveLength(1));
 });
 

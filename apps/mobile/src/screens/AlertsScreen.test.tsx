@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { AlertSettingsResponse } from "../protocol";
-import { createFakeLinks, renderScreen } from "../testing";
+import { createFakeLinks, pressButton, renderScreen } from "../testing";
 import { AlertsScreen } from "./AlertsScreen";
 
 const UNPAIRED = { accountName: null, botUsername: "SilkBot", status: "unpaired" } as const;
@@ -22,7 +22,7 @@ test("guides a seller without a bot to create one", async () => {
   const settings = { accountName: null, botUsername: null, status: "needs_bot" } as const;
   const { getCurrentRoute } = await renderAlerts(settings);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Create a bot" }));
+  await pressButton("Create a bot");
 
   expect(getCurrentRoute().name).toBe("LinkTelegram");
 });
@@ -31,7 +31,7 @@ test("opens the pairing link", async () => {
   const links = createFakeLinks();
   await renderAlerts(UNPAIRED, links);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Pair in Telegram" }));
+  await pressButton("Pair in Telegram");
 
   await waitFor(() => expect(links.openedUrls).toEqual(["https://t.me/SilkBot?start=code"]));
 });

@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createChannel, createChannelRoutes } from "../channels/testing";
 import type { ChannelResponse } from "../protocol";
-import { createFakeDialogs, type RenderOptions, renderScreen } from "../testing";
+import { createFakeDialogs, pressButton, type RenderOptions, renderScreen } from "../testing";
 import { ChannelsScreen } from "./ChannelsScreen";
 
 function renderChannels(channels: ChannelResponse[], services?: RenderOptions["services"]) {
@@ -10,10 +10,6 @@ function renderChannels(channels: ChannelResponse[], services?: RenderOptions["s
     routes: { ...createChannelRoutes(...channels), "DELETE /channels/{channel_id}": null },
     services,
   });
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 test("shows the empty state", async () => {

@@ -1,12 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
-import { pressButton, renderConversation } from "../chat/testing";
+import { renderConversation } from "../chat/testing";
 import { createDraft } from "../drafts/testing";
+import { pressButton } from "../testing";
 
 const DRAFT_TEXT = "It is $10.80.";
 
-async function renderWithDraft() {
+async function renderDraft() {
   const draft = createDraft({ text: DRAFT_TEXT });
   await renderConversation({ routes: { "GET /conversations/{conversation_id}/draft": { draft } } });
   await screen.findByText(DRAFT_TEXT);
@@ -30,7 +31,7 @@ test("opens the Order Editor for this conversation", async () => {
 });
 
 test("collapses the draft while the keyboard is open for the composer", async () => {
-  await renderWithDraft();
+  await renderDraft();
 
   emitKeyboardEvent("keyboardDidShow");
 
@@ -38,7 +39,7 @@ test("collapses the draft while the keyboard is open for the composer", async ()
 });
 
 test("gives the composer's space to a draft that is being edited", async () => {
-  await renderWithDraft();
+  await renderDraft();
 
   await pressButton("Edit");
   emitKeyboardEvent("keyboardDidShow");

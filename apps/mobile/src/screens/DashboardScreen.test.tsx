@@ -1,33 +1,21 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import type { DashboardResponse } from "../protocol";
+import { createDashboard } from "../dashboard/testing";
 import { SyncProvider } from "../sync";
-import { failConnection, type RenderOptions, renderScreen } from "../testing";
+import {
+  failConnection,
+  pressButton,
+  pressControl,
+  type RenderOptions,
+  renderScreen,
+} from "../testing";
 import { DashboardScreen } from "./DashboardScreen";
 
-const dashboard: DashboardResponse = {
-  conversationCount: 4,
-  dailySales: [
-    { date: "2020-01-06", orderCount: 2, total: "23.10" },
-    { date: "2020-01-07", orderCount: 0, total: "0" },
-    { date: "2020-01-08", orderCount: 1, total: "12.00" },
-  ],
-  generatedAt: "2020-01-08T05:00:00Z",
-  orderCounts: { cancelled: 0, confirmed: 1, paid: 3, pending: 2 },
-  paidOrderCount: 3,
-  paidSalesTotal: "35.10",
-  period: "7d",
-  receivedMessageCount: 19,
-  topProducts: [{ name: "Silk scarf", productId: "product-1", qty: 3, total: "33.60" }],
-};
+const dashboard = createDashboard();
 
 function renderDashboard(options: RenderOptions = {}) {
   const routes = { "GET /dashboard": dashboard };
   return renderScreen(DashboardScreen, { routes, wrapper: SyncProvider, ...options });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 test.each(["$35.10", "Silk scarf", "3 sold", "19"])("shows %s", async (text) => {
@@ -70,7 +58,7 @@ test.each(["6 Jan 2020: $23.10", "8 Jan 2020: $40.00"])(
       routes: { "GET /dashboard": ({ query }) => (query.period === "today" ? today : dashboard) },
     });
 
-    await userEvent.press(screen.getByRole("radio", { name: "Today" }));
+    await pressControl("radio", "Today");
 
     expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
   },
@@ -80,7 +68,7 @@ test("choosing a period loads its figures", async () => {
   const { api } = await renderDashboard();
   api.setRoute("GET /dashboard", { ...dashboard, paidSalesTotal: "1250.00" });
 
-  await userEvent.press(screen.getByRole("radio", { name: "30 days" }));
+  await pressControl("radio", "30 days");
 
   expect(await screen.findByText("$1,250.00")).toBeOnTheScreen();
 });
@@ -100,18 +88,4 @@ test("Retry loads the figures after a failure", async () => {
   await pressButton("Retry");
 
   expect(await screen.findByText("$35.10")).toBeOnTheScreen();
-});
-
-test("shows the last figures after an offline restart", async () => {
-  const { services, unmount } = await renderDashboard();
-  await waitFor(
-    () => expect([...services.keyValueStorage.values.values()].join()).toContain("35.10"),
-    { timeout: 5000 },
-  );
-  await unmount();
-  services.network.setOnline(false);
-
-  await renderDashboard({ routes: { "GET /dashboard": failConnection }, services });
-
-  expect(screen.getByText("$35.10")).toBeOnTheScreen();
 });

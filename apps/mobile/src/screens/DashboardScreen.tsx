@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import {
   ActivityPanel,
+  DASHBOARD_PERIODS,
   type DashboardPeriod,
   OrderCountsPanel,
   SalesPanel,
@@ -14,8 +15,6 @@ import { formatDateTime } from "../i18n";
 import type { TabScreenProps } from "../navigation";
 import { ErrorBanner, QueryFallback, usePullToRefresh } from "../state";
 import { SyncBanner } from "../sync";
-
-const PERIODS: DashboardPeriod[] = ["today", "7d", "30d"];
 
 export function DashboardScreen({ navigation }: TabScreenProps<"Dashboard">) {
   const { t } = useTranslation();
@@ -30,7 +29,10 @@ export function DashboardScreen({ navigation }: TabScreenProps<"Dashboard">) {
         isLabelHidden
         label={t("dashboard.period")}
         onChange={setPeriod}
-        options={PERIODS.map((value) => ({ label: t(`dashboard.periods.${value}`), value }))}
+        options={DASHBOARD_PERIODS.map((value) => ({
+          label: t(`dashboard.periods.${value}`),
+          value,
+        }))}
         value={period}
       />
       {dashboard === undefined ? (

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { createZone } from "../delivery/testing";
-import { fillField, findRequestBody, pressButton, renderOrderScreen } from "../orders/testing";
-import { createFakeNetwork } from "../testing";
+import { renderOrderScreen } from "../orders/testing";
+import { createFakeNetwork, fillField, findRequestBody, pressButton } from "../testing";
 import { DeliveryZonesScreen } from "./DeliveryZonesScreen";
 
 const SAVE_ROUTE = "PUT /delivery-zones/{zone_id}";

@@ -8,6 +8,8 @@ import {
   failConnection,
   type FakeRequest,
   type FakeRoutes,
+  pressButton,
+  pressControl,
 } from "../testing";
 import { renderSignedInApp } from "../testing/renderApp";
 
@@ -37,10 +39,8 @@ function renderInbox(routes: FakeRoutes = {}) {
 
 async function selectRowAction(rowName: RegExp, actionName: string) {
   await fireEventAsync(await screen.findByRole("button", { name: rowName }), "longPress");
-  await fireEventAsync.press(screen.getByRole("button", { name: actionName }));
+  await pressButton(actionName);
 }
-
-jest.useFakeTimers();
 
 test("a row gives the customer, unread count, snippet, channel and time", async () => {
   await renderInbox();
@@ -81,7 +81,7 @@ test("a filter shows only its conversations", async () => {
   await renderInbox();
   await screen.findByText("Sokha");
 
-  await fireEventAsync.press(screen.getByRole("radio", { name: "Messenger" }));
+  await pressControl("radio", "Messenger");
 
   expect(await screen.findByText("Vanna")).toBeOnTheScreen();
   expect(screen.queryByText("Sokha")).not.toBeOnTheScreen();
@@ -90,7 +90,7 @@ test("a filter shows only its conversations", async () => {
 test("an empty Needs reply filter says that everyone is answered", async () => {
   await renderInbox();
 
-  await fireEventAsync.press(screen.getByRole("radio", { name: "Needs reply" }));
+  await pressControl("radio", "Needs reply");
 
   expect(await screen.findByText("You've answered everyone")).toBeOnTheScreen();
 });
@@ -158,7 +158,7 @@ test("guides a shop without a channel to Channels", async () => {
     "GET /conversations": createConversationPage([]),
   });
 
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Link a channel" }));
+  await pressButton("Link a channel");
 
   expect(await screen.findByText("No channels yet. Link a Page or bot.")).toBeOnTheScreen();
 });

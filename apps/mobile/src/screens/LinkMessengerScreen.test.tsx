@@ -1,12 +1,14 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createChannel } from "../channels/testing";
 import type { ManagedPageResponse } from "../protocol";
 import {
   createErrorResponse,
   createFakeBrowser,
+  createPage,
   failConnection,
   type FakeRoutes,
+  pressButton,
   renderScreen,
 } from "../testing";
 import { LinkMessengerScreen } from "./LinkMessengerScreen";
@@ -19,12 +21,8 @@ const PAGES: ManagedPageResponse[] = [
 const ROUTES: FakeRoutes = {
   "POST /channels/messenger": createChannel({ displayName: "Bopha Beauty", type: "messenger" }),
   "POST /channels/messenger/authorizations": { authorizationUrl: "https://example.com/login" },
-  "POST /channels/messenger/pages": { items: PAGES },
+  "POST /channels/messenger/pages": createPage(PAGES),
 };
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
-}
 
 async function completeLogin(redirectUrl: string | undefined, routes?: FakeRoutes) {
   const rendered = await renderScreen(LinkMessengerScreen, {
@@ -64,7 +62,7 @@ test.each([
 });
 
 test("explains an empty Page list", async () => {
-  await completeLogin(SUCCESS_URL, { "POST /channels/messenger/pages": { items: [] } });
+  await completeLogin(SUCCESS_URL, { "POST /channels/messenger/pages": createPage([]) });
 
   expect(await screen.findByText("No Pages found")).toBeOnTheScreen();
 });
@@ -74,7 +72,7 @@ test("retries a failed Page list without a new login", async () => {
     "POST /channels/messenger/pages": failConnection,
   });
   await screen.findByText("Can't reach server");
-  api.setRoute("POST /channels/messenger/pages", { items: PAGES });
+  api.setRoute("POST /channels/messenger/pages", createPage(PAGES));
 
   await pressButton("Retry");
 

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createChannel } from "../channels/testing";
 import {
@@ -6,6 +6,8 @@ import {
   createFakeDialogs,
   type FakeRequest,
   type FakeRoutes,
+  fillField,
+  pressButton,
   type RenderOptions,
   renderScreen,
 } from "../testing";
@@ -21,8 +23,8 @@ function renderLinkTelegram(
 }
 
 async function submitToken(token = "7001:bot-secret") {
-  await fireEventAsync.changeText(screen.getByLabelText("Bot token"), token);
-  await fireEventAsync.press(screen.getByRole("button", { name: "Link bot" }));
+  await fillField("Bot token", token);
+  await pressButton("Link bot");
 }
 
 function respondWithForeignWebhook({ body }: FakeRequest) {
@@ -77,16 +79,13 @@ test("keeps another service's webhook without confirmation", async () => {
 
 test("writes the token to no storage", async () => {
   const { services } = await renderLinkTelegram();
-  const setItem = jest.spyOn(services.keyValueStorage, "setItem");
-  const setSecureItem = jest.spyOn(services.secureStorage, "setItem");
 
   await submitToken();
   await screen.findByText("Sokha Silk is connected");
   await act(async () => services.appState.setForeground(false));
 
-  expect(JSON.stringify([setItem.mock.calls, setSecureItem.mock.calls])).not.toContain(
-    "bot-secret",
-  );
+  const { keyValueStorage, secureStorage } = services;
+  expect([...keyValueStorage.values, ...secureStorage.values].join()).not.toContain("bot-secret");
 });
 
 test("names the bot in the steps for relinking", async () => {
@@ -98,7 +97,7 @@ test("names the bot in the steps for relinking", async () => {
 test("opens BotFather", async () => {
   const { services } = await renderLinkTelegram();
 
-  await fireEventAsync.press(screen.getByRole("button", { name: "Open BotFather" }));
+  await pressButton("Open BotFather");
 
   expect(services.links.openedUrls).toEqual(["https://t.me/BotFather"]);
 });

@@ -1,13 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  createLine,
-  createOrder,
-  findRequestBody,
-  pressButton,
-  renderOrderScreen,
-} from "../orders/testing";
-import { createFakeDialogs, type RenderOptions } from "../testing";
+import { createLine, createOrder, renderOrderScreen } from "../orders/testing";
+import { createFakeDialogs, findRequestBody, pressButton, type RenderOptions } from "../testing";
 import { OrderDetailScreen } from "./OrderDetailScreen";
 
 const STATUS_ROUTE = "POST /orders/{order_id}/status";

@@ -2,16 +2,15 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { Button } from "../design";
 import type { ScreenProps } from "../navigation";
+import { addProduct, renderOrderScreen } from "../orders/testing";
 import {
-  addProduct,
+  createFakeDialogs,
   createPage,
   fillField,
   findRequestBody,
   pressButton,
   pressControl,
-  renderOrderScreen,
-} from "../orders/testing";
-import { createFakeDialogs } from "../testing";
+} from "../testing";
 import { OrderEditorScreen } from "./OrderEditorScreen";
 
 const CHAT_OPTIONS = {

@@ -1,13 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  createOrder,
-  createPage,
-  pressButton,
-  pressControl,
-  renderOrderScreen,
-} from "../orders/testing";
-import { failConnection, type FakeRoutes } from "../testing";
+import { createOrder, renderOrderScreen } from "../orders/testing";
+import { createPage, failConnection, type FakeRoutes, pressButton, pressControl } from "../testing";
 import { OrdersScreen } from "./OrdersScreen";
 
 const ORDERS = [

@@ -1,25 +1,28 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createKhqrCode } from "../payments/testing";
 import {
   createErrorResponse,
   createFakeDialogs,
   createFakePhotoPicker,
+  createPage,
   createShop,
+  fillField,
+  pressButton,
   type RenderOptions,
   renderScreen,
 } from "../testing";
 import { PaymentsScreen } from "./PaymentsScreen";
 
 const code = createKhqrCode();
-const savedCodeRoutes = { "GET /shop/khqr-codes": { items: [code] } };
+const savedCodeRoutes = { "GET /shop/khqr-codes": createPage([code]) };
 
 async function renderPayments({ routes, ...options }: RenderOptions = {}) {
   const view = await renderScreen(PaymentsScreen, {
     ...options,
     routes: {
       "DELETE /shop/khqr-codes/{code_id}": {},
-      "GET /shop/khqr-codes": { items: [] },
+      "GET /shop/khqr-codes": createPage([]),
       "PATCH /shop": createShop({ exchangeRate: "4100" }),
       "POST /media": {},
       "POST /shop/khqr-codes": code,
@@ -31,13 +34,9 @@ async function renderPayments({ routes, ...options }: RenderOptions = {}) {
   return view;
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function saveRate(text: string) {
   await pressButton(/Set a rate/);
-  fireEvent.changeText(screen.getByLabelText("Riel per dollar"), text);
+  await fillField("Riel per dollar", text);
   await pressButton("Save");
 }
 
@@ -54,7 +53,7 @@ describe("KHQR codes", () => {
   test("lists the code once its payee is confirmed", async () => {
     const { api } = await renderPayments();
     await pressButton("Add QR screenshot");
-    api.setRoute("GET /shop/khqr-codes", { items: [code] });
+    api.setRoute("GET /shop/khqr-codes", createPage([code]));
 
     await pressButton("Yes, save this QR");
 

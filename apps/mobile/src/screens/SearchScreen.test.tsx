@@ -4,6 +4,8 @@ import type { SearchResult } from "../protocol";
 import {
   createConversation,
   createFakeNetwork,
+  createPage,
+  fillField,
   type RenderOptions,
   renderScreen,
 } from "../testing";
@@ -31,19 +33,17 @@ const ORDER_RESULT: SearchResult = {
   order: { id: "order-1", number: 12, total: "23.10" },
 };
 
-async function searchFor(text: string, items: SearchResult[], options?: RenderOptions) {
+async function submitSearch(text: string, items: SearchResult[], options?: RenderOptions) {
   const result = await renderScreen(SearchScreen, {
-    routes: { "GET /search": { items, nextCursor: null } },
+    routes: { "GET /search": createPage(items) },
     ...options,
   });
-  await fireEventAsync.changeText(screen.getByLabelText("Name, phone, order or message"), text);
+  await fillField("Name, phone, order or message", text);
   return result;
 }
 
-jest.useFakeTimers();
-
 test("sends the Khmer text without the spaces around it", async () => {
-  const { api } = await searchFor(" ក្រមា ", [MESSAGE_RESULT]);
+  const { api } = await submitSearch(" ក្រមា ", [MESSAGE_RESULT]);
 
   await screen.findByText("Sokha");
 
@@ -51,7 +51,7 @@ test("sends the Khmer text without the spaces around it", async () => {
 });
 
 test("a message result opens its conversation", async () => {
-  const { getCurrentRoute } = await searchFor("ក្រមា", [MESSAGE_RESULT]);
+  const { getCurrentRoute } = await submitSearch("ក្រមា", [MESSAGE_RESULT]);
 
   await fireEventAsync.press(await screen.findByText("ក្រមាសូត្រថ្លៃប៉ុន្មាន?"));
 
@@ -62,7 +62,7 @@ test("a message result opens its conversation", async () => {
 });
 
 test("an order result opens the order", async () => {
-  const { getCurrentRoute } = await searchFor("12", [ORDER_RESULT]);
+  const { getCurrentRoute } = await submitSearch("12", [ORDER_RESULT]);
 
   await fireEventAsync.press(await screen.findByText("Order #12"));
 
@@ -70,13 +70,15 @@ test("an order result opens the order", async () => {
 });
 
 test("says when nothing is found", async () => {
-  await searchFor("nobody", []);
+  await submitSearch("nobody", []);
 
   expect(await screen.findByText("Nothing found")).toBeOnTheScreen();
 });
 
 test("says that searching needs the internet", async () => {
-  await searchFor("Sokha", [], { services: { network: createFakeNetwork({ isOnline: false }) } });
+  await submitSearch("Sokha", [], {
+    services: { network: createFakeNetwork({ isOnline: false }) },
+  });
 
   expect(await screen.findByText("Connect to the internet to search.")).toBeOnTheScreen();
 });
@@ -85,7 +87,7 @@ test("shows the phone number of a matching customer", async () => {
   const conversation = createConversation();
   conversation.customer.phone = "+85512345678";
 
-  await searchFor("678", [{ ...MESSAGE_RESULT, conversation, kind: "customer", message: null }]);
+  await submitSearch("678", [{ ...MESSAGE_RESULT, conversation, kind: "customer", message: null }]);
 
   expect(await screen.findByText("012 345 678")).toBeOnTheScreen();
 });

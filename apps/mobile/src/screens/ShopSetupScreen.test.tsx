@@ -1,18 +1,22 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   createErrorResponse,
   createFakeStorage,
+  createPage,
   createShop,
   failConnection,
   type FakeRoutes,
+  fillField,
+  pressButton,
+  pressControl,
 } from "../testing";
 import { renderApp } from "../testing/renderApp";
 
 function renderShopSetup(routes: FakeRoutes = {}) {
   return renderApp({
     routes: {
-      "GET /channels": { items: [], nextCursor: null },
+      "GET /channels": createPage([]),
       "GET /shop": createErrorResponse(404, "shop_not_found"),
       "POST /shop": createShop(),
       ...routes,
@@ -22,15 +26,13 @@ function renderShopSetup(routes: FakeRoutes = {}) {
 }
 
 async function submitShopName(name: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText("Shop name"), name);
-  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
+  await fillField("Shop name", name);
+  await pressButton("Continue");
 }
-
-jest.useFakeTimers();
 
 test("creates the shop with the typed name, the currency and the language", async () => {
   const { api } = await renderShopSetup();
-  await fireEventAsync.press(await screen.findByRole("radio", { name: "Riel (៛)" }));
+  await pressControl("radio", "Riel (៛)");
 
   await submitShopName(" ហាងដារា\u200B");
 

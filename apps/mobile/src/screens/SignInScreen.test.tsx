@@ -1,35 +1,39 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { createErrorResponse, failConnection, type FakeRoutes } from "../testing";
+import {
+  createErrorResponse,
+  failConnection,
+  type FakeRoutes,
+  fillField,
+  pressButton,
+  pressControl,
+} from "../testing";
 import { renderApp } from "../testing/renderApp";
 
 async function submitEmail(routes: FakeRoutes = {}, email = "dara@example.com") {
   const app = await renderApp({
     routes: { "POST /auth/code": null, "POST /auth/verify": { token: "token-1" }, ...routes },
   });
-  await fireEventAsync.changeText(screen.getByLabelText("Email"), email);
-  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
+  await fillField("Email", email);
+  await pressButton("Continue");
   return app;
 }
 
 async function enterCode(code: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText("Six-digit code"), code);
+  await fillField("Six-digit code", code);
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test("switches the language before sign-in", async () => {
   await renderApp();
 
-  await fireEventAsync.press(screen.getByRole("radio", { name: "ខ្មែរ" }));
+  await pressControl("radio", "ខ្មែរ");
 
   expect(screen.getByRole("button", { name: "បន្ត" })).toBeOnTheScreen();
 });
 
 test("keeps the chosen language after a restart", async () => {
   const { services, unmount } = await renderApp();
-  await fireEventAsync.press(screen.getByRole("radio", { name: "ខ្មែរ" }));
+  await pressControl("radio", "ខ្មែរ");
   await unmount();
 
   await renderApp({ services });
@@ -106,7 +110,7 @@ test("resends the code after 30 seconds", async () => {
   await screen.findByLabelText("Six-digit code");
   await act(() => jest.advanceTimersByTimeAsync(30_000));
 
-  await fireEventAsync.press(screen.getByRole("button", { name: "Send a new code" }));
+  await pressButton("Send a new code");
   await screen.findByText("We sent a new code");
 
   expect(api.getRequests("POST /auth/code")).toHaveLength(2);

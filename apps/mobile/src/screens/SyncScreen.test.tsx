@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 
 import { type OperationInput, SyncProvider, useWriteQueue } from "../sync";
@@ -6,6 +6,7 @@ import { createOperationInput } from "../sync/testing";
 import {
   createErrorResponse,
   createFakeDialogs,
+  pressButton,
   type RenderOptions,
   renderScreen,
 } from "../testing";
@@ -48,7 +49,7 @@ test("marks the operation that the rejection blocks", async () => {
 test("Correct opens the operation's editor", async () => {
   const { getCurrentRoute } = await renderRejection();
 
-  await userEvent.press(screen.getByRole("button", { name: "Correct" }));
+  await pressButton("Correct");
 
   expect(getCurrentRoute()).toEqual({ name: "ProductEditor", params: { productId: "scarf" } });
 });
@@ -57,7 +58,7 @@ test("Retry sends the operation and its dependant", async () => {
   const { api } = await renderRejection();
   api.setRoute("POST /products", {});
 
-  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await pressButton("Retry");
 
   expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
 });
@@ -65,7 +66,7 @@ test("Retry sends the operation and its dependant", async () => {
 test("Discard warns about the dependant", async () => {
   const { services } = await renderRejection();
 
-  await userEvent.press(screen.getByRole("button", { name: "Discard" }));
+  await pressButton("Discard");
 
   expect(services.dialogs.confirmations[0]?.message).toContain("1 later change needs it");
 });
@@ -73,7 +74,7 @@ test("Discard warns about the dependant", async () => {
 test("a cancelled Discard keeps the operation", async () => {
   await renderRejection({ services: { dialogs: createFakeDialogs({ isConfirmed: false }) } });
 
-  await userEvent.press(screen.getByRole("button", { name: "Discard" }));
+  await pressButton("Discard");
 
   expect(screen.getByText("Add scarf")).toBeOnTheScreen();
 });

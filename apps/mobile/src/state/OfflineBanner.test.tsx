@@ -3,28 +3,26 @@ import { act, screen } from "@testing-library/react-native";
 import { renderWithProviders } from "../testing";
 import { OfflineBanner } from "./OfflineBanner";
 
-jest.useFakeTimers();
-
-async function renderBannerFor(elapsedMs: number) {
+async function renderBanner(elapsedMs: number) {
   const result = await renderWithProviders(<OfflineBanner />);
   await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
   return result;
 }
 
 test("stays hidden during a short connection attempt", async () => {
-  await renderBannerFor(4_000);
+  await renderBanner(4_000);
 
   expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
 });
 
 test("appears when the socket has not opened after 5 seconds", async () => {
-  await renderBannerFor(5_000);
+  await renderBanner(5_000);
 
   expect(screen.getByRole("alert")).toHaveTextContent("Connecting, showing saved data");
 });
 
 test("disappears when the socket opens", async () => {
-  const { socket } = await renderBannerFor(5_000);
+  const { socket } = await renderBanner(5_000);
 
   await socket.acceptConnection();
 

@@ -5,9 +5,6 @@ import { NetworkError } from "../api";
 import { renderHookWithProviders } from "../testing";
 import { useCatchUp } from "./RealtimeProvider";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test("catches up each time the socket opens", async () => {
   const handler = jest.fn();
   const { socket } = await renderHookWithProviders(() => useCatchUp(handler));

@@ -2,7 +2,7 @@ export { ErrorBanner } from "./ErrorBanner";
 export { OfflineBanner } from "./OfflineBanner";
 export { getPaginationProps } from "./pagination";
 export { savePendingEmail } from "./pendingSignIn";
-export { updateQueryData } from "./queryClient";
+export { PREFETCH_STALE_TIME_MS, updateQueryData } from "./queryClient";
 export { QueryFallback } from "./QueryFallback";
 export { truncatePages } from "./queryPersistence";
 export { RealtimeProvider, useCatchUp, useRealtimeEvent } from "./RealtimeProvider";

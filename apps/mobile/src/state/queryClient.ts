@@ -13,6 +13,9 @@ const STALE_TIME_MS = 30_000;
 // Garbage collection also removes a query's persisted copy.
 const GC_TIME_MS = 14 * 24 * 60 * 60 * 1000;
 
+/** For data that is fetched only to be available offline. A weak connection reconnects often. */
+export const PREFETCH_STALE_TIME_MS = 15 * 60_000;
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

@@ -23,9 +23,6 @@ async function startCache(storage = createShopStorage(createFakeStorage(), "shop
   return { appState, loadQuery, queryClient, restartCache, storage };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test("restores a persisted query after a restart", async () => {
   const { loadQuery, restartCache } = await startCache();
 
@@ -82,7 +79,7 @@ test("saves only the first two pages of an infinite query", async () => {
 });
 
 describe("when a group exceeds 40 queries", () => {
-  async function overfillGroup() {
+  async function exceedGroupLimit() {
     const { loadQuery, restartCache } = await startCache();
     await loadQuery(["catalogue"], ["product-1"]);
     await loadQuery(["messages", "oldest"], []);
@@ -92,11 +89,11 @@ describe("when a group exceeds 40 queries", () => {
   }
 
   test("drops the group's oldest query", async () => {
-    expect((await overfillGroup()).getQueryData(["messages", "oldest"])).toBeUndefined();
+    expect((await exceedGroupLimit()).getQueryData(["messages", "oldest"])).toBeUndefined();
   });
 
   test("keeps an older query of another group", async () => {
-    expect((await overfillGroup()).getQueryData(["catalogue"])).toEqual(["product-1"]);
+    expect((await exceedGroupLimit()).getQueryData(["catalogue"])).toEqual(["product-1"]);
   });
 });
 

@@ -3,6 +3,7 @@ import { act, waitFor } from "@testing-library/react-native";
 import {
   createErrorResponse,
   createFakeNetwork,
+  getLargestValueSize,
   renderHookWithProviders,
   type RenderOptions,
 } from "../testing";
@@ -59,8 +60,5 @@ test("stores a 6 MB queue in values under 1 MB", async () => {
 
   const { services } = await renderQueue(inputs, offline);
 
-  const byteSizes = [...services.keyValueStorage.values.values()].map(
-    (value) => new Blob([value]).size,
-  );
-  expect(Math.max(...byteSizes)).toBeLessThan(1_000_000);
+  expect(getLargestValueSize(services.keyValueStorage)).toBeLessThan(1_000_000);
 });

@@ -83,10 +83,6 @@ async function simulateSync(steps: Step[], faults: (typeof FAULTS)[number][]) {
   };
 }
 
-// Reading a request body uses these two, and would otherwise wait for the fake clock.
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
-afterEach(() => jest.useRealTimers());
-
 test("each operation applies once and in order despite lost messages and restarts", async () => {
   const step = fc.record({ delayMs: fc.nat(3_000), hasRestart: fc.boolean() });
   const property = fc.asyncProperty(

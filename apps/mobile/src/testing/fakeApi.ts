@@ -29,6 +29,10 @@ export function createErrorResponse(
   return new Response(JSON.stringify({ code, message: code, ...fields }), { status });
 }
 
+export function createPage<Item>(items: Item[]) {
+  return { items, nextCursor: null };
+}
+
 export function failConnection(): never {
   throw new TypeError("Network request failed");
 }

@@ -1,4 +1,3 @@
-export * from "./fakes";
 export { createConversation, createConversationPage, createLoadedInbox } from "./conversations";
 export {
   createEnvironment,
@@ -10,12 +9,15 @@ export {
 export {
   createErrorResponse,
   createFakeApi,
+  createPage,
   failConnection,
   type FakeApi,
   type FakeRequest,
   type FakeRoutes,
   neverRespond,
 } from "./fakeApi";
+export * from "./fakes";
+export { fillField, findRequestBody, pressButton, pressControl } from "./interactions";
 export {
   renderHookWithProviders,
   type RenderOptions,

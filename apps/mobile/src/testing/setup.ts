@@ -1,4 +1,4 @@
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { notifyManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 import { Animated } from "react-native";
 import "react-native-gesture-handler/jestSetup";
@@ -7,22 +7,15 @@ configure({ asyncUtilTimeout: 5_000 });
 
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
-// FlashList finishes loading in an animation frame, which would update state outside act().
-const requestFrame = requestAnimationFrame;
-globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => callback(time)));
+// A real timer could update state outside act(), or outlive its test. Reading a request body uses
+// the two functions in `doNotFake`, and would otherwise wait for the fake clock.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+});
 
 // The frames of a toast's animation would update state outside act().
 beforeEach(() => {
   jest.spyOn(Animated, "spring").mockReturnValue(Animated.sequence([]));
-});
-
-// A query's garbage collection timer would keep the Node process alive after the last test.
-timeoutManager.setTimeoutProvider({
-  clearInterval: (timer) => clearInterval(timer as number),
-  clearTimeout: (timer) => clearTimeout(timer as number),
-  setInterval: (callback, delay) => setInterval(callback, delay),
-  setTimeout: (callback, delay) =>
-    (setTimeout(callback, delay) as unknown as { unref(): number }).unref(),
 });
 
 jest.mock(

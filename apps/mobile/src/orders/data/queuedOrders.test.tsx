@@ -1,17 +1,16 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { createErrorResponse, type FakeRoutes } from "../../testing";
+import {
+  createErrorResponse,
+  createPage,
+  type FakeRoutes,
+  fillField,
+  pressButton,
+} from "../../testing";
 import { OrderDetail } from "../detail/OrderDetail";
 import { OrderEditor } from "../editor/OrderEditor";
 import { OrderList } from "../list/OrderList";
-import {
-  addProduct,
-  createOrder,
-  createPage,
-  fillField,
-  pressButton,
-  renderOrderScreen,
-} from "../testing";
+import { addProduct, createOrder, renderOrderScreen } from "../testing";
 import { useOrdersByStatus } from "./queries";
 
 /** The Pending tab above an editor of its first order, or of a new one. */

@@ -5,19 +5,16 @@ import { TextField } from "../../design";
 import { createKhqrCode } from "../../payments/testing";
 import {
   createConversation,
-  failConnection,
-  neverRespond,
-  type RenderOptions,
-} from "../../testing";
-import {
-  createOrder,
   createPage,
+  failConnection,
   fillField,
   findRequestBody,
+  neverRespond,
   pressButton,
   pressControl,
-  renderOrderScreen,
-} from "../testing";
+  type RenderOptions,
+} from "../../testing";
+import { createOrder, renderOrderScreen } from "../testing";
 import { OrderDetail } from "./OrderDetail";
 
 const KHQR_ROUTE = "POST /orders/{order_id}/khqr-code";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createConversation, neverRespond } from "../../testing";
-import { createPage, fillField, renderOrderScreen } from "../testing";
+import { createConversation, createPage, fillField, neverRespond } from "../../testing";
+import { renderOrderScreen } from "../testing";
 import { CustomerPicker } from "./CustomerPicker";
 
 const { customer } = createConversation();

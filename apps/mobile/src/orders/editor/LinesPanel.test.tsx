@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { addProduct, fillField, pressButton, pressControl, renderOrderScreen } from "../testing";
+import { fillField, pressButton, pressControl } from "../../testing";
+import { addProduct, renderOrderScreen } from "../testing";
 import { OrderEditor } from "./OrderEditor";
 
 const getTotal = () => screen.getByTestId("order-total");

@@ -1,7 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { createConversation, failConnection, type FakeRoutes } from "../../testing";
-import { createOrder, createPage, fillField, pressButton, renderOrderScreen } from "../testing";
+import {
+  createConversation,
+  createPage,
+  failConnection,
+  type FakeRoutes,
+  fillField,
+  pressButton,
+} from "../../testing";
+import { createOrder, renderOrderScreen } from "../testing";
 import { OrderEditor } from "./OrderEditor";
 
 const SUGGESTION_ROUTE = "GET /customers/{customer_id}/recipient-suggestion";

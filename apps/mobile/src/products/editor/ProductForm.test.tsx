@@ -1,21 +1,22 @@
-import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { createErrorResponse, createFakeDialogs, createFakeNetwork } from "../../testing";
-import { createProduct, createProductPage, createShirt } from "../testing";
 import {
-  CREATE_ROUTE,
-  DELETE_ROUTE,
-  fillFields,
+  createErrorResponse,
+  createFakeDialogs,
+  createFakeNetwork,
+  fillField,
   pressButton,
-  renderEditor,
-  saveProduct,
-  UPDATE_ROUTE,
-} from "./testing";
+  pressControl,
+} from "../../testing";
+import { createProduct, createProductPage, createShirt } from "../testing";
+import { CREATE_ROUTE, DELETE_ROUTE, renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
 
 test("creates a product from numbers typed on a Khmer keyboard", async () => {
   const { api } = await renderEditor();
 
-  await fillFields({ Name: " ក្រមា ", Price: "១២,៥០", Stock: "៥" });
+  await fillField("Name", " ក្រមា ");
+  await fillField("Price", "១២,៥០");
+  await fillField("Stock", "៥");
 
   expect(await saveProduct(api, CREATE_ROUTE)).toMatchObject({
     name: "ក្រមា",
@@ -27,8 +28,8 @@ test("creates a product from numbers typed on a Khmer keyboard", async () => {
 test("previews the final price", async () => {
   await renderEditor({ product: createProduct() });
 
-  await userEvent.press(screen.getByRole("radio", { name: "Percent" }));
-  await fillFields({ "Percent off": "10" });
+  await pressControl("radio", "Percent");
+  await fillField("Percent off", "10");
 
   expect(screen.getByText("$10.80")).toBeOnTheScreen();
 });
@@ -43,7 +44,7 @@ test.each([
 ])("names the cause of an invalid %s (case %#)", async (label, text, message) => {
   await renderEditor({ product: createProduct({ discountType: "percent", discountValue: "10" }) });
 
-  await fillFields({ [label]: text });
+  await fillField(label, text);
   await pressButton("Save");
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -64,7 +65,7 @@ test("does not restore stock that a sale reduced while the editor was open", asy
   api.setRoute("GET /products", createProductPage([createProduct({ stock: 3 })]));
   await act(() => queryClient.refetchQueries());
 
-  await fillFields({ Price: "15" });
+  await fillField("Price", "15");
 
   expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({ price: "15.00" });
 });
@@ -73,7 +74,8 @@ test("saves and closes while offline", async () => {
   const { getCurrentRoute } = await renderEditor({
     services: { network: createFakeNetwork({ isOnline: false }) },
   });
-  await fillFields({ Name: "Scarf", Price: "12" });
+  await fillField("Name", "Scarf");
+  await fillField("Price", "12");
 
   await pressButton("Save");
 
@@ -82,7 +84,8 @@ test("saves and closes while offline", async () => {
 
 test("stays open when the phone cannot store the edit", async () => {
   const { services } = await renderEditor();
-  await fillFields({ Name: "Scarf", Price: "12" });
+  await fillField("Name", "Scarf");
+  await fillField("Price", "12");
   jest.spyOn(services.keyValueStorage, "setMany").mockRejectedValue(new Error("disk is full"));
 
   await pressButton("Save");
@@ -94,7 +97,7 @@ test("stays open when the phone cannot store the edit", async () => {
 test("asks before leaving unsaved edits", async () => {
   const dialogs = createFakeDialogs({ isConfirmed: false });
   const { navigateBack } = await renderEditor({ product: createProduct(), services: { dialogs } });
-  await fillFields({ Price: "15" });
+  await fillField("Price", "15");
 
   await navigateBack();
 
@@ -139,12 +142,13 @@ test("a correction replaces a rejected edit and keeps its other changes", async 
     product,
     routes: { [UPDATE_ROUTE]: createErrorResponse(422, "invalid_request") },
   });
-  await fillFields({ Name: "Red scarf", Price: "99" });
+  await fillField("Name", "Red scarf");
+  await fillField("Price", "99");
   await saveProduct(rejected.api, UPDATE_ROUTE);
   await rejected.unmount();
   const { api } = await renderEditor({ product, services: rejected.services });
 
-  await fillFields({ Price: "15" });
+  await fillField("Price", "15");
 
   expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({ name: "Red scarf", price: "15.00" });
 });

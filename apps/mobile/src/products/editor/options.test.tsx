@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { fillField, pressButton } from "../../testing";
 import { createProduct, createShirt } from "../testing";
-import { fillFields, pressButton, renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
+import { renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
 
 function setStockByOption(isOn: boolean) {
   fireEvent(screen.getByLabelText("Stock by option"), "valueChange", isOn);
@@ -36,7 +37,7 @@ test.each([
 test("refuses two values that differ only in case", async () => {
   await renderEditor({ product: createShirt() });
 
-  await fillFields({ "Size choice 2": "m" });
+  await fillField("Size choice 2", "m");
   await pressButton("Save");
 
   expect(await screen.findByText("This name is already used.")).toBeOnTheScreen();
@@ -45,7 +46,7 @@ test("refuses two values that differ only in case", async () => {
 test("sends only the combination whose stock was edited", async () => {
   const { api } = await renderEditor({ product: createShirt() });
 
-  await fillFields({ "Stock of XL · Black": "7" });
+  await fillField("Stock of XL · Black", "7");
 
   expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({
     combinationStocks: [{ optionLabels: ["XL", "Black"], stock: 7 }],
@@ -55,7 +56,7 @@ test("sends only the combination whose stock was edited", async () => {
 test("a renamed value moves its stock without overwriting it", async () => {
   const { api } = await renderEditor({ product: createShirt() });
 
-  await fillFields({ "Colour choice 1": "Navy" });
+  await fillField("Colour choice 1", "Navy");
 
   expect(await saveProduct(api, UPDATE_ROUTE)).toEqual({
     combinationRenames: [
@@ -71,7 +72,7 @@ test("stock by option replaces the total", async () => {
   await pressButton("Size");
 
   setStockByOption(true);
-  await fillFields({ "Stock of M": "3" });
+  await fillField("Stock of M", "3");
 
   expect(await saveProduct(api, UPDATE_ROUTE)).toMatchObject({
     combinationStocks: [{ optionLabels: ["M"], stock: 3 }],
@@ -95,7 +96,7 @@ test("switching stock by option off stops tracking each combination", async () =
 test("names the cause of an invalid combination stock", async () => {
   await renderEditor({ product: createShirt() });
 
-  await fillFields({ "Stock of M · Black": "many" });
+  await fillField("Stock of M · Black", "many");
   await pressButton("Save");
 
   expect(await screen.findByText("Use digits only.")).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createErrorResponse, createFakePhotoPicker } from "../../testing";
+import { createErrorResponse, createFakePhotoPicker, fillField, pressButton } from "../../testing";
 import { createProduct } from "../testing";
-import { fillFields, pressButton, renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
+import { renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
 
 const product = createProduct({ photoIds: ["front", "back"] });
 
@@ -67,7 +67,7 @@ test("a correction sends a blocked edit without the rejected photo", async () =>
     routes: { "POST /media": createErrorResponse(413, "payload_too_large") },
   });
   await pickPhotos();
-  await fillFields({ Price: "15" });
+  await fillField("Price", "15");
   await pressButton("Save");
   await waitFor(() => expect(rejected.api.getRequests("POST /media")).toHaveLength(1));
   await rejected.unmount();

@@ -1,9 +1,15 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { ScreenProps } from "../../navigation";
 import type { ProductResponse } from "../../protocol";
 import { ProductEditorScreen } from "../../screens/ProductEditorScreen";
-import { type FakeApi, type RenderOptions, renderScreen } from "../../testing";
+import {
+  type FakeApi,
+  findRequestBody,
+  pressButton,
+  type RenderOptions,
+  renderScreen,
+} from "../../testing";
 import { CatalogueProviders, createProduct, createProductPage } from "../testing";
 
 export const CREATE_ROUTE = "POST /products";
@@ -38,20 +44,8 @@ export async function renderEditor({
   return { ...view, navigateBack: () => act(async () => goBack()) };
 }
 
-/** Replaces the text of each field, given by its label. */
-export async function fillFields(textByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await userEvent.paste(screen.getByLabelText(label), text);
-  }
-}
-
-export async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 /** Presses Save and returns the body of the request that the queue sends. */
 export async function saveProduct(api: FakeApi, route: typeof CREATE_ROUTE | typeof UPDATE_ROUTE) {
   await pressButton("Save");
-  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
-  return api.getRequests(route)[0]?.body ?? {};
+  return findRequestBody(api, route);
 }

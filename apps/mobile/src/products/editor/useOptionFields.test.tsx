@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createFakeDialogs } from "../../testing";
+import { createFakeDialogs, pressButton } from "../../testing";
 import { createShirt } from "../testing";
-import { pressButton, renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
+import { renderEditor, saveProduct, UPDATE_ROUTE } from "./testing";
 
 test.each(["Other", "Remove option Colour"])(
   "'%s' keeps the stock counts unless it is confirmed",
