@@ -41,9 +41,9 @@ export interface OperationInput {
 
 export interface OperationFailure {
   /** Null when a proxy, not the API, refused the request. */
-  code: ErrorCode | "missing_file" | null;
-  /** The server kept failing on this operation, which may be valid. The next start retries it. */
-  isServerFault?: boolean;
+  code: ErrorCode | "missing_file" | "upload_failed" | null;
+  /** The operation kept failing, although it may be valid. The next start retries it. */
+  isTransient?: boolean;
 }
 
 export interface QueuedOperation extends OperationInput {

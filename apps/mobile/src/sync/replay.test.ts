@@ -5,6 +5,7 @@ import type { OperationInput } from "./operations";
 import { startReplay } from "./replay";
 import { createOperationInput, createQueue, getOperation, listTitles } from "./testing";
 
+const PHOTO = { mimeType: "image/jpeg", name: "scarf.jpg", uri: "file:///scarf.jpg" };
 const rejection = new ApiError(422, { code: "invalid_request" });
 const first = createOperationInput("first");
 const second = createOperationInput("second");
@@ -37,9 +38,6 @@ async function replayScenario({ errors = [], inputs, isOnline, isServerHealthy =
   await jest.advanceTimersByTimeAsync(0);
   return { network, queue, replay, sentTitles };
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test("sends nothing while offline", async () => {
   const { sentTitles } = await replayScenario({ inputs: [first], isOnline: false });
@@ -116,7 +114,7 @@ test("does not retry after it is stopped", async () => {
 
 test.each([
   ["invalid_request", rejection],
-  ["missing_file", new MissingFileError({ mimeType: "image/jpeg", name: "a.jpg", uri: "a.jpg" })],
+  ["missing_file", new MissingFileError(PHOTO)],
 ])("marks a rejected operation with the reason %s", async (code, error) => {
   const { queue } = await replayScenario({ errors: [error], inputs: [first] });
 
@@ -158,7 +156,7 @@ describe("an operation that gets eight server errors", () => {
 
     expect(getOperation(queue, "first").failure).toEqual({
       code: "internal_error",
-      isServerFault: true,
+      isTransient: true,
     });
   });
 
@@ -172,6 +170,33 @@ describe("an operation that gets eight server errors", () => {
 
   test("is retried until it syncs if the whole server was down", async () => {
     const { queue } = await replayScenario({ errors, inputs: [first], isServerHealthy: false });
+
+    await jest.runAllTimersAsync();
+
+    expect(listTitles(queue)).toEqual([]);
+  });
+});
+
+describe("a request that keeps timing out", () => {
+  const errors = Array<Error>(2).fill(new NetworkError("timeout"));
+  const upload = createOperationInput("upload", { request: { file: PHOTO } });
+
+  test("no longer blocks a sale if it is an upload", async () => {
+    const { sentTitles } = await replayScenario({
+      errors,
+      inputs: [upload, createOperationInput("sale")],
+    });
+
+    await jest.runAllTimersAsync();
+
+    expect(sentTitles).toEqual(["upload", "upload", "sale"]);
+  });
+
+  test.each([
+    ["it is not an upload", { inputs: [first] }],
+    ["the server answers no other request", { inputs: [upload], isServerHealthy: false }],
+  ])("is retried until it syncs if %s", async (_name, scenario) => {
+    const { queue } = await replayScenario({ errors, ...scenario });
 
     await jest.runAllTimersAsync();
 

@@ -1,8 +1,7 @@
-import { isServerError } from "../api";
 import type { Network } from "../native";
 import { findNextOperation } from "./dependencies";
 import type { OperationFailure, QueuedOperation } from "./operations";
-import { calculateRetryDelayMs, getRejection, MAX_SERVER_ERRORS } from "./retryPolicy";
+import { calculateRetryDelayMs, getAttemptLimit, getRejection } from "./retryPolicy";
 import type { WriteQueue } from "./writeQueue";
 
 export type SyncedListener = (operation: QueuedOperation, response: unknown) => void;
@@ -29,18 +28,23 @@ export function startReplay(options: ReplayOptions): Replay {
   let isSending = false;
   let isStopped = false;
   let failureCount = 0;
-  let serverErrorCount = 0;
+  /** The consecutive failures during which the server answered other requests. */
+  let isolatedFailureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Returns null if the operation is to be retried before any other, as during an outage. */
-  async function classifyError(error: unknown): Promise<OperationFailure | null> {
-    if (!isServerError(error)) {
+  async function classifyError(
+    error: unknown,
+    operation: QueuedOperation,
+  ): Promise<OperationFailure | null> {
+    const limit = getAttemptLimit(error, operation);
+    if (limit === null) {
       return getRejection(error);
     }
-    serverErrorCount = (await checkServerHealth()) ? serverErrorCount + 1 : 0;
-    return serverErrorCount < MAX_SERVER_ERRORS
+    isolatedFailureCount = (await checkServerHealth()) ? isolatedFailureCount + 1 : 0;
+    return isolatedFailureCount < limit.maxAttempts
       ? null
-      : { code: "internal_error", isServerFault: true };
+      : { code: limit.code, isTransient: true };
   }
 
   // After stop() a newer queue may own the stored value, so a late response must not write to it.
@@ -52,7 +56,7 @@ export function startReplay(options: ReplayOptions): Replay {
         await queue.removeOperation(operation.id);
       }
     } catch (error) {
-      const failure = await classifyError(error);
+      const failure = await classifyError(error, operation);
       if (failure === null || isStopped) {
         throw error;
       }
@@ -72,7 +76,7 @@ export function startReplay(options: ReplayOptions): Replay {
     try {
       await syncOperation(operation);
       failureCount = 0;
-      serverErrorCount = 0;
+      isolatedFailureCount = 0;
     } catch (error) {
       scheduleRetry(error);
     }

@@ -9,6 +9,8 @@ export function translateFailure(t: TFunction, { code }: OperationFailure): stri
       return t("sync.missingFile");
     case "not_found":
       return t("sync.notFound");
+    case "upload_failed":
+      return t("common.serverUnreachable");
     default:
       return translateErrorCode(t, code);
   }

@@ -96,7 +96,7 @@ test("deletes a file with the last operation that lists it", async () => {
 
 test("a restart retries an operation that failed through a server fault", async () => {
   const { files, queue, storage } = await createQueue([createOperationInput("sale")]);
-  const failure = { code: "internal_error", isServerFault: true } as const;
+  const failure = { code: "internal_error", isTransient: true } as const;
   await queue.setFailure(getOperation(queue, "sale").id, failure);
 
   const restartedQueue = await loadWriteQueue(storage, files);

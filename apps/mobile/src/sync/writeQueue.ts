@@ -35,13 +35,13 @@ function listIds(operations: QueuedOperation[]): string[] {
   return operations.map((operation) => operation.id);
 }
 
-function clearServerFault(operation: QueuedOperation): QueuedOperation {
-  return operation.failure?.isServerFault ? { ...operation, failure: undefined } : operation;
+function clearTransientFailure(operation: QueuedOperation): QueuedOperation {
+  return operation.failure?.isTransient ? { ...operation, failure: undefined } : operation;
 }
 
 export async function loadWriteQueue(storage: QueueStorage, files: FileStore): Promise<WriteQueue> {
   const storedOperations = await readOperations(storage);
-  const store = createStore(() => ({ operations: storedOperations.map(clearServerFault) }));
+  const store = createStore(() => ({ operations: storedOperations.map(clearTransientFailure) }));
   let lastCommit = Promise.resolve();
 
   async function applyUpdate(update: Update): Promise<void> {
