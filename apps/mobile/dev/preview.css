@@ -42,6 +42,11 @@ textarea {
   outline: none;
 }
 
+/* A browser clips an input's text to the line box, which cuts off Khmer subscripts. */
+input {
+  line-height: 1.8 !important;
+}
+
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

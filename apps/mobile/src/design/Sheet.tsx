@@ -80,7 +80,13 @@ export function Sheet({
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    footer: {
+      borderTopColor: colors.border,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
     form: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
     header: { padding: spacing.sm, paddingLeft: spacing.lg },
     overlay: { backgroundColor: colors.overlay, flex: 1, justifyContent: "flex-end" },

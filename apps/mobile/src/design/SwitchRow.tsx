@@ -1,6 +1,6 @@
-import { type StyleProp, StyleSheet, Switch, type ViewStyle } from "react-native";
+import { Pressable, type StyleProp, StyleSheet, Switch, type ViewStyle } from "react-native";
 
-import { Column, Row } from "./layout";
+import { Row } from "./layout";
 import { Text } from "./Text";
 import { useTheme } from "./theme";
 import { TOUCH_TARGET_SIZE } from "./tokens";
@@ -17,15 +17,22 @@ interface SwitchRowProps {
 export function SwitchRow({ description, label, style, ...switchProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <Row gap="md" style={[styles.row, style]}>
-      <Column flex={1}>
+    <Row gap="md" style={style}>
+      {/* Enlarges the switch's touch target. A screen reader operates the switch itself. */}
+      <Pressable
+        accessible={false}
+        disabled={switchProps.disabled}
+        onPress={() => switchProps.onValueChange(!switchProps.value)}
+        style={styles.label}
+        tabIndex={-1}
+      >
         <Text variant="label">{label}</Text>
         {!!description && (
           <Text color="textMuted" variant="caption">
             {description}
           </Text>
         )}
-      </Column>
+      </Pressable>
       <Switch
         {...switchProps}
         aria-label={label}
@@ -37,5 +44,5 @@ export function SwitchRow({ description, label, style, ...switchProps }: SwitchR
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET_SIZE },
+  label: { flex: 1, justifyContent: "center", minHeight: TOUCH_TARGET_SIZE },
 });

@@ -4,6 +4,7 @@ export { Banner } from "./Banner";
 export { Button } from "./Button";
 export { Chip, ChipBar } from "./Chip";
 export { FormTextField } from "./FormTextField";
+export { HeaderTitle } from "./HeaderTitle";
 export { Icon, type IconComponent } from "./Icon";
 export { IconButton } from "./IconButton";
 export { Column, Row, Separator } from "./layout";
@@ -17,9 +18,9 @@ export { EmptyState, ErrorState, LoadingState } from "./states";
 export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
-export { createThemedStyles, useTheme } from "./theme";
+export { createThemedStyles, ThemeProvider, useTheme } from "./theme";
 export { Thumbnail } from "./Thumbnail";
-export { showToast, ToastHost } from "./toasts";
+export { hideStaleToast, showToast, ToastHost } from "./toasts";
 export {
   type ColorName,
   DISABLED_OPACITY,

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, {
   type ToastConfig,
@@ -11,30 +11,46 @@ import { Banner } from "./Banner";
 import { useTheme } from "./theme";
 import { spacing, type Tone, toneColors } from "./tokens";
 
-// Keeps the header's buttons reachable while a toast is visible.
-const HEADER_HEIGHT = 64;
+const MIN_VISIBILITY_MS = 1_000;
 
 let lastToast: ToastShowParams = {};
+let lastShownAt = 0;
 
 export function showToast(message: string, tone: Tone = "success"): void {
-  lastToast = {
-    props: { tone },
-    text1: message,
-    type: "banner",
-    visibilityTime: tone === "success" ? 2_500 : 5_000,
-  };
+  lastToast = { text1: message, type: tone, visibilityTime: tone === "success" ? 2_500 : 5_000 };
+  lastShownAt = Date.now();
   Toast.show(lastToast);
 }
 
-function ToastBanner({ props, text1 = "" }: ToastConfigParams<{ tone: Tone }>) {
+/** For a change of screen. A toast that was just shown stays: it reports why the screen changed. */
+export function hideStaleToast(): void {
+  if (Date.now() - lastShownAt >= MIN_VISIBILITY_MS) {
+    Toast.hide();
+  }
+}
+
+interface ToastBannerProps extends ToastConfigParams<unknown> {
+  tone: Tone;
+}
+
+function ToastBanner({ isVisible, text1 = "", tone }: ToastBannerProps) {
   const { colors } = useTheme();
-  const borderColor = colors[toneColors[props.tone].foreground];
+  const borderColor = colors[toneColors[tone].foreground];
+  // A hidden toast stays mounted off screen, where a screen reader would still find it.
   return (
-    <Banner isRounded message={text1} style={[styles.toast, { borderColor }]} tone={props.tone} />
+    <View aria-hidden={!isVisible} style={styles.frame}>
+      <Banner isRounded message={text1} style={[styles.banner, { borderColor }]} tone={tone} />
+    </View>
   );
 }
 
-const toastConfig: ToastConfig = { banner: (params) => <ToastBanner {...params} /> };
+const toastConfig: Record<Tone, ToastConfig[string]> = {
+  accent: (params) => <ToastBanner {...params} tone="accent" />,
+  danger: (params) => <ToastBanner {...params} tone="danger" />,
+  neutral: (params) => <ToastBanner {...params} tone="neutral" />,
+  success: (params) => <ToastBanner {...params} tone="success" />,
+  warning: (params) => <ToastBanner {...params} tone="warning" />,
+};
 
 /** Toasts appear in the host that was mounted last, so a modal mounts its own. */
 export function ToastHost() {
@@ -56,16 +72,13 @@ export function ToastHost() {
       config={toastConfig}
       onHide={() => (isShowing.current = false)}
       onShow={() => (isShowing.current = true)}
-      topOffset={insets.top + HEADER_HEIGHT}
+      topOffset={insets.top + spacing.xs}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    alignSelf: "stretch",
-    borderWidth: 1,
-    marginHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
+  banner: { borderWidth: 1, paddingVertical: spacing.xs },
+  // A toast covers the header instead of the content, and lets touches through to its buttons.
+  frame: { alignSelf: "stretch", marginHorizontal: spacing.sm, pointerEvents: "none" },
 });

@@ -1,3 +1,4 @@
+import { createContext, type PropsWithChildren } from "react";
 import { useColorScheme } from "react-native";
 
 import { type Colors, darkColors, lightColors } from "./tokens";
@@ -9,6 +10,13 @@ export interface Theme {
 
 const darkTheme: Theme = { colors: darkColors, isDark: true };
 const lightTheme: Theme = { colors: lightColors, isDark: false };
+
+const ThemeContext = createContext(lightTheme);
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
 
 export function useTheme(): Theme {
   return useColorScheme() === "dark" ? darkTheme : lightTheme;
