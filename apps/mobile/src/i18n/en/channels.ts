@@ -5,6 +5,7 @@ export const channels = {
   linkPage: "Link Facebook Page",
   linkBot: "Link Telegram bot",
   linked: "{{name}} is connected",
+  ready: "Your shop is ready for messages.",
   relink: "Relink",
   shareLink: "Share link",
   unlink: "Unlink",

@@ -1,5 +1,5 @@
 export const settings = {
-  accountHint: "Account, shop name and language",
+  accountHint: "Account and language",
   channelError: "Error",
   hints: {
     AiSettings: "Tone, language and instructions",

@@ -4,7 +4,7 @@ export const customers: typeof english = {
   search: "ស្វែងរកឈ្មោះ ឬលេខទូរសព្ទ",
   emptyTitle: "រកមិនឃើញអតិថិជនទេ",
   emptyMessage: "អតិថិជននឹងបង្ហាញនៅទីនេះ ក្រោយពេលគាត់ផ្ញើសារមកហាងរបស់អ្នក។",
-  editDetails: "កែព័ត៌មាន",
+  editDetails: "កែប្រែព័ត៌មាន",
   name: "ឈ្មោះ",
   nameRequired: "សូមបញ្ចូលឈ្មោះអតិថិជន។",
   orders: "ការបញ្ជាទិញ",

@@ -1,14 +1,14 @@
 import type { dashboard as english } from "../en/dashboard";
 
 export const dashboard: typeof english = {
-  activity: "ការជជែក",
+  activity: "ការឆាត",
   comparison: "ថ្ងៃនេះ ធៀបនឹងថ្ងៃមុនៗ",
   conversations: "ការសន្ទនា",
   messagesReceived: "សារដែលបានទទួល",
   nextDay: "ថ្ងៃបន្ទាប់",
   noSales: "ការលក់នឹងបង្ហាញនៅទីនេះ ពេលអ្នកកត់ថាការបញ្ជាទិញបានបង់ប្រាក់។",
-  orderCount_one: "{{count}} ការបញ្ជាទិញ",
-  orderCount_other: "{{count}} ការបញ្ជាទិញ",
+  orderCount_one: "ការបញ្ជាទិញ {{count}}",
+  orderCount_other: "ការបញ្ជាទិញ {{count}}",
   orders: "ការបញ្ជាទិញដែលបានបង្កើត",
   paidSales: "ការលក់ដែលបានបង់ប្រាក់",
   period: "រយៈពេល",

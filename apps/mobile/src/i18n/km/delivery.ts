@@ -3,7 +3,7 @@ import type { delivery as english } from "../en/delivery";
 export const delivery: typeof english = {
   title: "តំបន់ដឹកជញ្ជូន",
   addZone: "បន្ថែមតំបន់",
-  editZone: "កែតំបន់",
+  editZone: "កែប្រែតំបន់",
   deleteZone: "លុបតំបន់",
   deleteTitle: "លុប {{name}}?",
   deleteMessage: "ការបញ្ជាទិញមុនៗ នៅរក្សាថ្លៃដឹកដដែល។",
@@ -16,7 +16,7 @@ export const delivery: typeof english = {
   fee: "ថ្លៃដឹក",
   feeHint: "បញ្ចូល 0 បើដឹកឥតគិតថ្លៃ។",
   free: "ឥតគិតថ្លៃ",
-  usualTime: "រយៈពេលដឹក (មិនចាំបាច់)",
+  usualTime: "រយៈពេលដឹក (បើមាន)",
   usualTimePlaceholder: "1-2 ថ្ងៃ",
   phone: "លេខទូរសព្ទ",
   address: "អាសយដ្ឋាន",

@@ -2,20 +2,20 @@ import type { drafts as english } from "../en/drafts";
 
 export const drafts: typeof english = {
   changeProduct: "ប្តូរទំនិញ",
-  editing: "កែចម្លើយ",
+  editing: "កែប្រែចម្លើយ",
   failed: "ជំនួយការប្រើមិនបានទេ សូមវាយចម្លើយ",
   generating: "កំពុងសរសេរចម្លើយ…",
   needsProduct: "ជំនួយការមិនអាចមើលរូប ឬស្តាប់សំឡេងបានទេ។",
   outdated: "អតិថិជនបានផ្ញើសារថ្មី ក្រោយសេចក្តីព្រាងនេះ។",
   pickerTitle: "តើសួរពីទំនិញមួយណា?",
-  pickProduct: "រើសទំនិញ",
+  pickProduct: "ជ្រើសទំនិញ",
   regenerate: "សរសេរម្តងទៀត",
   reject: "បដិសេធ",
   request: "ព្រាងចម្លើយ",
   text: "អត្ថបទចម្លើយ",
   title: "សេចក្តីព្រាង",
   tooLong: "វែងពេក។ សូមសរសេរមិនឱ្យលើស {{max}} តួអក្សរ។",
-  unverifiedAmounts: "សូមពិនិត្យ {{amounts}} មុនផ្ញើ។ យើងរកមិនឃើញតម្លៃនេះក្នុងហាងអ្នកទេ។",
+  unverifiedAmounts: "សូមពិនិត្យ {{amounts}} មុនផ្ញើ។ តម្លៃនេះមិនមានក្នុងហាងរបស់អ្នកទេ។",
   settings: {
     automatic: "ព្រាងចម្លើយស្វ័យប្រវត្តិ",
     automaticHint:

@@ -2,7 +2,7 @@ import type { orders as english } from "../en/orders";
 
 export const orders: typeof english = {
   newOrder: "ការបញ្ជាទិញថ្មី",
-  editOrder: "កែការបញ្ជាទិញ",
+  editOrder: "កែប្រែការបញ្ជាទិញ",
   order: "ការបញ្ជាទិញ",
   numberedOrder: "ការបញ្ជាទិញ #{{number}}",
   walkInCustomer: "អតិថិជននៅហាង",
@@ -40,11 +40,11 @@ export const orders: typeof english = {
     pending: "បង្កើតការបញ្ជាទិញពីការសន្ទនា ឬចុច «ការបញ្ជាទិញថ្មី» សម្រាប់ការលក់នៅហាង។",
   },
   editor: {
-    chooseCustomerHint: "ចុចដើម្បីជ្រើសរើសអតិថិជន",
+    chooseCustomerHint: "ចុចដើម្បីជ្រើសអតិថិជន",
     customer: "អតិថិជន",
     addProduct: "បន្ថែមទំនិញ",
     addSuggestion: "បន្ថែម {{name}}",
-    suggestions: "បាននិយាយក្នុងការសន្ទនា",
+    suggestions: "ទំនិញក្នុងការសន្ទនា",
     addToOrder: "ដាក់ក្នុងការបញ្ជាទិញ",
     changeOptions: "ប្តូរជម្រើសរបស់ {{name}}",
     quantity: "ចំនួន {{name}}",
@@ -53,7 +53,7 @@ export const orders: typeof english = {
     removeLine: "ដក {{name}} ចេញ",
     unitPrice: "តម្លៃ {{name}}",
     quantityHint: "ចំនួន",
-    unitPriceHint: "តម្លៃក្នុងមួយ",
+    unitPriceHint: "តម្លៃរាយ",
     noteHint: "បង្ហាញក្នុងព័ត៌មានសម្រាប់អ្នកដឹក តែមិនបង្ហាញអតិថិជនទេ។",
     includesDelivery: "រួមទាំងថ្លៃដឹក {{fee}}",
     saleRecorded: "បានកត់ត្រាការលក់",
@@ -65,7 +65,7 @@ export const orders: typeof english = {
     invalidFields: "សូមពិនិត្យកន្លែងដែលមានពណ៌ក្រហម។",
   },
   stock: {
-    insufficient: "ស្តុកនៅតែ {{stock}}",
+    insufficient: "ស្តុកនៅសល់តែ {{stock}}",
     willBeNegative: "ស្តុកនឹងធ្លាក់ក្រោមសូន្យ៖\n{{levels}}",
     isNegative: "ស្តុកធ្លាក់ក្រោមសូន្យហើយ៖\n{{levels}}",
   },
@@ -80,13 +80,13 @@ export const orders: typeof english = {
     cancelTitle: "លុបចោលការបញ្ជាទិញនេះ?",
     cancelMessage: "ក្រោយលុបចោល មិនអាចបើកវិញបានទេ។",
     goBack: "ត្រឡប់ក្រោយ",
-    shareCourierNote: "ផ្ញើព័ត៌មានឲ្យអ្នកដឹក",
-    sendSummary: "ផ្ញើវិក្កយបត្រទៅអតិថិជន",
+    shareCourierNote: "ផ្ញើព័ត៌មានឱ្យអ្នកដឹក",
+    sendSummary: "ផ្ញើវិក្កយបត្រឱ្យអតិថិជន",
     sendSummaryAndQr: "ផ្ញើវិក្កយបត្រ និង QR",
     qrCurrency: "រូបិយប័ណ្ណរបស់ QR",
     qrFollows: "KHQR ចំនួន {{amount}} នឹងផ្ញើបន្ទាប់ពីសារនេះ។",
     paymentMethodChanges:
-      "ការបង់ប្រាក់នឹងប្តូរពី «{{method}}» ទៅផ្ទេរតាមធនាគារ។ បើបានផ្ញើព័ត៌មានឲ្យអ្នកដឹករួច សូមប្រាប់គាត់កុំឲ្យប្រមូលប្រាក់។",
+      "ការបង់ប្រាក់នឹងប្តូរពី «{{method}}» ទៅផ្ទេរតាមធនាគារ។ បើបានផ្ញើព័ត៌មានឱ្យអ្នកដឹករួច សូមប្រាប់គាត់កុំឱ្យប្រមូលប្រាក់។",
     waitingForSync: "អ្នកអាចផ្ញើវិក្កយបត្របាន ក្រោយពេលការបញ្ជាទិញនេះបញ្ជូនរួច។",
     chatLocked: "ឥឡូវនេះមិនអាចផ្ញើសារទៅអតិថិជននេះបានទេ។ សូមបើកការសន្ទនាដើម្បីមើលមូលហេតុ។",
   },
@@ -101,7 +101,7 @@ export const orders: typeof english = {
   moreOpenOrders: "+{{orderCount}} ទៀត",
   operations: {
     create: "ការបញ្ជាទិញថ្មី៖ {{description}}",
-    update: "កែការបញ្ជាទិញ៖ {{description}}",
+    update: "កែប្រែការបញ្ជាទិញ៖ {{description}}",
     changeStatus: "{{status}}៖ {{description}}",
   },
   errors: {

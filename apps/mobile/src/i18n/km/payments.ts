@@ -1,7 +1,7 @@
 import type { payments as english } from "../en/payments";
 
 export const payments: typeof english = {
-  title: "ការទូទាត់",
+  title: "ការបង់ប្រាក់",
   codes: {
     accounts: { KHR: "គណនីប្រាក់រៀល", USD: "គណនីប្រាក់ដុល្លារ" },
     add: "បន្ថែមរូប QR",
@@ -23,7 +23,7 @@ export const payments: typeof english = {
     message: "ប្រាក់របស់អតិថិជននឹងចូលគណនីនេះ។",
     name: "ឈ្មោះ",
     replacementNotice: "QR នេះនឹងជំនួស QR ចាស់របស់គណនី {{accountNumber}}។",
-    title: "តើនេះជាគណនីរបស់អ្នក?",
+    title: "តើនេះជាគណនីរបស់អ្នកមែនទេ?",
   },
   currencies: { KHR: "រៀល", USD: "ដុល្លារ" },
   rate: {
@@ -41,8 +41,9 @@ export const payments: typeof english = {
     withoutAmount: "សូមស្កេន ហើយបញ្ចូលចំនួន {{amount}} ដើម្បីបង់ទៅ {{payeeName}}។",
   },
   errors: {
-    exchange_rate_missing: "ការបញ្ជាទិញនេះគ្មានអត្រាប្តូរប្រាក់ទេ។ សូមបន្ថែម QR ជារូបិយប័ណ្ណរបស់ហាង ក្នុងការទូទាត់។",
-    khqr_code_missing: "សូមបន្ថែម QR ធនាគាររបស់អ្នក នៅផ្នែកការទូទាត់ក្នុងការកំណត់ជាមុនសិន។",
+    exchange_rate_missing:
+      "ការបញ្ជាទិញនេះគ្មានអត្រាប្តូរប្រាក់ទេ។ សូមបន្ថែម QR ជារូបិយប័ណ្ណរបស់ហាង នៅផ្នែក «ការបង់ប្រាក់»។",
+    khqr_code_missing: "សូមបន្ថែម QR ធនាគាររបស់អ្នក នៅផ្នែក «ការបង់ប្រាក់» ក្នុងការកំណត់ជាមុនសិន។",
     khqr_not_static: "QR នេះមានចំនួនទឹកប្រាក់ស្រាប់។ សូមថតអេក្រង់ QR ដែលគ្មានចំនួនទឹកប្រាក់។",
     order_not_payable: "មិនអាចបង្កើត QR សម្រាប់ចំនួនសរុបនេះបានទេ។",
     qr_not_found: "រកមិនឃើញកូដ QR ក្នុងរូបនេះទេ។ សូមជ្រើសរូបដែលឃើញកូដទាំងមូល។",

@@ -15,7 +15,7 @@ export const products: typeof english = {
   picker: {
     emptyMessage: "សូមបន្ថែមទំនិញ ឬដាក់លក់វាវិញ នៅក្នុងផ្ទាំងទំនិញ។",
     emptyTitle: "គ្មានទំនិញដាក់លក់ទេ",
-    title: "ជ្រើសរើសទំនិញ",
+    title: "ជ្រើសទំនិញ",
   },
   operations: {
     create: "បន្ថែម «{{name}}»",
@@ -27,12 +27,12 @@ export const products: typeof english = {
     active: "ដាក់លក់",
     activeHint: "បង្ហាញក្នុងសេចក្តីព្រាង និងការបញ្ជាទិញថ្មី",
     checkFields: "សូមពិនិត្យប្រអប់ដែលមានកំហុស។",
-    deleteMessage: "ការបញ្ជាទិញមុនៗនៅតែមានទំនិញនេះ។ ការលុបមិនអាចត្រឡប់វិញបានទេ។",
+    deleteMessage: "ការបញ្ជាទិញមុនៗនៅតែមានទំនិញនេះ។ លុបហើយមិនអាចយកមកវិញបានទេ។",
     deleteTitle: "លុប «{{name}}»?",
     deleted: "បានលុបទំនិញ",
     description: "ការពិពណ៌នា",
     descriptionPlaceholder: "សាច់ក្រណាត់ ម៉ូដ របៀបប្រើ",
-    duplicate: "ចម្លង",
+    duplicate: "ចម្លងទំនិញ",
     duplicateHint: "នេះជាច្បាប់ចម្លងដោយគ្មានស្តុក។ សូមកែអ្វីដែលខុសគ្នា រួចរក្សាទុក។",
     editTitle: "កែប្រែទំនិញ",
     missingMessage: "វាប្រហែលជាត្រូវបានលុបនៅលើទូរសព្ទផ្សេង។",
@@ -62,7 +62,7 @@ export const products: typeof english = {
     percent: "ភាគរយ",
     percentOff: "ភាគរយបញ្ចុះ",
     price: "តម្លៃ",
-    zeroPrice: "ជាមួយការបញ្ចុះតម្លៃនេះ អតិថិជនមិនបង់ប្រាក់ទេ។",
+    zeroPrice: "បើបញ្ចុះតម្លៃប៉ុណ្ណេះ អតិថិជនមិនបាច់បង់ប្រាក់ទេ។",
   },
   options: {
     add: "បន្ថែមក្រុមជម្រើស",
@@ -108,6 +108,6 @@ export const products: typeof english = {
   },
   errors: {
     invalid_discount: "ការបញ្ចុះតម្លៃមិនអាចលើសពី 100% ទេ។",
-    invalid_option_labels: "ទំនិញនេះលែងមានជម្រើសនេះហើយ។ សូមជ្រើសរើសម្តងទៀត។",
+    invalid_option_labels: "ទំនិញនេះលែងមានជម្រើសនេះហើយ។ សូមជ្រើសម្តងទៀត។",
   },
 };

@@ -2,7 +2,7 @@ import type { savedReplies as english } from "../en/savedReplies";
 
 export const savedReplies: typeof english = {
   add: "បន្ថែមចម្លើយស្រាប់",
-  caption: "អក្សរភ្ជាប់ជាមួយរូប (មិនចាំបាច់)",
+  caption: "អក្សរភ្ជាប់ជាមួយរូប (បើមាន)",
   changePhoto: "ប្តូររូបភាព",
   deleteTitle: "លុប «{{title}}»?",
   editTitle: "កែប្រែចម្លើយស្រាប់",

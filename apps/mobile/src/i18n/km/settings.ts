@@ -1,11 +1,11 @@
 import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
-  accountHint: "គណនី ឈ្មោះហាង និងភាសា",
+  accountHint: "គណនី និងភាសា",
   channelError: "មានបញ្ហា",
   hints: {
     AiSettings: "របៀបនិយាយ ភាសា និងការណែនាំ",
-    Alerts: "ដឹងពីសារថ្មី ពេលបិទកម្មវិធី",
+    Alerts: "ដឹងពីសារថ្មី ពេលបិទ Mouy",
     Channels: "ផេក Facebook និងបូត Telegram",
     DeliveryZones: "ថ្លៃដឹកជញ្ជូន និងរយៈពេល",
     Payments: "KHQR និងអត្រាប្តូរប្រាក់",
