@@ -8,6 +8,7 @@ export { HeaderTitle } from "./HeaderTitle";
 export { Icon, type IconComponent } from "./Icon";
 export { IconButton } from "./IconButton";
 export { Column, Row, Separator } from "./layout";
+export { List } from "./List";
 export { ListRow } from "./ListRow";
 export { ListPanel, Panel } from "./Panel";
 export { Screen } from "./Screen";

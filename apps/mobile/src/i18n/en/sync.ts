@@ -23,6 +23,8 @@ export const sync = {
   storageFailed: "Couldn't save on this phone. Free up some space and try again.",
   syncNow: "Sync now",
   title: "Sync",
+  uploadFailed:
+    "The connection is too weak to upload this photo. Try again on a better connection.",
   view: "View",
   waitingSince: "Waiting · {{time}}",
   errors: {},
