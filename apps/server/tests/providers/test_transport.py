@@ -1,3 +1,4 @@
+import asyncio
 from unittest.mock import Mock
 
 import httpx
@@ -63,6 +64,13 @@ async def test_redirect_loop_is_rejected():
 async def test_invalid_url_is_rejected():
     with pytest.raises(RejectedError, match="invalid"):
         await download_from_cdn(Mock(), "https://cdn.test:port/")
+
+
+async def test_slow_download_is_retryable(monkeypatch):
+    monkeypatch.setattr("mouy.providers.transport.DOWNLOAD_TIMEOUT_SECONDS", 0)
+
+    with pytest.raises(RetryableError):
+        await download_from_cdn(lambda _: asyncio.Event().wait())
 
 
 async def test_download_over_25_mb_is_too_large():

@@ -141,3 +141,9 @@ async def test_message_quotes_an_earlier_one_of_its_batch(page, get_last_message
     await page.deliver_events([original, reply])
 
     assert (await get_last_message())["quotedMessage"]["snippet"] == "Red scarf"
+
+
+async def test_policy_enforcement_restricts_the_channel(page, list_channels):
+    await page.deliver_events([{"policy-enforcement": {"action": "block", "reason": "Spam"}}])
+
+    assert (await list_channels())[0]["restrictionReason"] == "Spam"

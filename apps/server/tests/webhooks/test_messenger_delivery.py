@@ -4,6 +4,8 @@ from datetime import timedelta
 import pytest
 
 from mouy.core.clock import get_current_time
+from mouy.providers.events import MessagePart, NewMessage
+from mouy.webhooks.service import store_messenger_webhooks
 
 
 async def test_verification_returns_the_challenge_as_plain_text(anonymous_client, settings):
@@ -67,6 +69,18 @@ async def test_parallel_batches_in_opposite_order_are_both_stored(page, list_con
     await asyncio.gather(page.deliver_events(ascending), page.deliver_events(descending))
 
     assert [item["unreadCount"] for item in await list_conversations()] == [2] * 30
+
+
+async def test_first_messages_in_parallel_transactions_create_one_conversation(
+    context, page, list_conversations
+):
+    async def store_message(mid):
+        event = NewMessage("1001", mid, get_current_time(), (MessagePart("text", "Hello"),))
+        await store_messenger_webhooks(context, "10s", [{page.id: [event]}])
+
+    await asyncio.gather(*map(store_message, "abcd"))
+
+    assert [item["unreadCount"] for item in await list_conversations()] == [4]
 
 
 async def test_redelivered_event_is_stored_once(page, find_conversation):

@@ -43,6 +43,14 @@ async def test_caption_is_the_text_of_the_photo(bot, get_last_message):
     assert (await get_last_message())["text"] == "មានពណ៌ក្រហមទេ"
 
 
+async def test_caption_is_in_the_draft_prompt(bot, find_conversation, generate_draft, fake_llm):
+    await bot.send_photo("1001", create_image(), caption="មានពណ៌ក្រហមទេ")
+
+    await generate_draft(await find_conversation(bot))
+
+    assert "មានពណ៌ក្រហមទេ" in fake_llm.requests[-1].messages[-1].content
+
+
 async def test_album_is_one_message_per_item(bot, receive_content, find_conversation):
     photo = [{"file_id": bot.add_file(create_image()), "width": 80, "height": 60}]
 
