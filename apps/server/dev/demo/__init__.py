@@ -10,12 +10,14 @@ from dev.demo.data import DEMO_SHOP, call_api
 from dev.demo.sales import seed_sales
 from dev.fake_auth import DEMO_EMAIL
 from dev.fake_providers import FakeProviders
-from dev.sample_khqr import STATIC_USD_PAYLOAD, create_screenshot
+from dev.sample_khqr import STATIC_KHR_PAYLOAD, STATIC_USD_PAYLOAD, create_screenshot
 from dev.sellers import create_seller
 from dev.stack import API_URL, MEDIA_DIRECTORY, uses_fake_channels
 from mouy.auth.models import User
 from mouy.core.context import AppContext
 from mouy.core.transaction import begin_transaction
+from mouy.payments.codec import parse_payload, serialize_payload
+from mouy.payments.payloads import PAYEE_NAME_TAG
 from mouy.shops.models import Shop
 
 # Exists while the shop is incomplete.
@@ -53,6 +55,12 @@ async def _seed_settings(client: httpx.AsyncClient) -> None:
     for reply in DEMO_SHOP["savedReplies"]:
         body = {"id": str(uuid4()), "kind": "text", **reply}
         await call_api(client, "POST", "/saved-replies", json=body)
-    screenshot = create_screenshot(STATIC_USD_PAYLOAD)
+    for sample_payload in (STATIC_USD_PAYLOAD, STATIC_KHR_PAYLOAD):
+        await _save_khqr_code(client, sample_payload)
+
+
+async def _save_khqr_code(client: httpx.AsyncClient, sample_payload: str) -> None:
+    fields = {**parse_payload(sample_payload), PAYEE_NAME_TAG: DEMO_SHOP["payeeName"]}
+    screenshot = create_screenshot(serialize_payload(fields))
     media = await call_api(client, "POST", "/media", files={"file": screenshot})
     await call_api(client, "POST", "/shop/khqr-codes", json={"mediaId": media["id"]})

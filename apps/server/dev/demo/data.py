@@ -21,12 +21,14 @@ def list_chats() -> list[JsonObject]:
 def _build_past_chat(index: int, customer_name: str) -> JsonObject:
     products = DEMO_SHOP["products"]
     product_name = products[index % len(products)]["body"]["name"]
+    requests = DEMO_SHOP["pastRequests"]
+    request = requests[index % len(requests)].format(product=product_name)
     replies = DEMO_SHOP["pastReplies"]
     return {
         "customer": customer_name,
         "channel": "messenger" if index % 3 else "telegram",
         "minutesAgo": (4 + index) * MINUTES_PER_DAY + 10 * index,
-        "messages": [["text", f"យក {product_name} ១ បង"], ["reply", replies[index % len(replies)]]],
+        "messages": [["text", request], ["reply", replies[index % len(replies)]]],
         "order": {"product": product_name, "qty": 1, "status": "paid"},
     }
 

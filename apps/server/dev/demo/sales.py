@@ -8,9 +8,10 @@ import httpx
 from dev.demo.data import DEMO_SHOP, call_api, list_chats
 from dev.demo.pictures import create_picture
 from dev.fake_channel import JsonObject
-from mouy.core.clock import get_current_time
+from mouy.core.clock import CAMBODIA_TIMEZONE, get_current_time
 
-WALK_IN_SALE_COUNT = 70
+SALES_DAY_COUNT = 30
+OPENING_HOURS = (8, 20)
 ADDRESSES = ("ផ្ទះ ២៤ ផ្លូវ ៤៥០ ទួលទំពូង", "ជិតផ្សារដើមគរ", "បុរីប៉េងហួត ផ្លូវ ៦០ ម៉ែត្រ")
 
 
@@ -51,14 +52,26 @@ async def _create_product(client: httpx.AsyncClient, product: JsonObject) -> Jso
 def _build_walk_in_sales(products: list[JsonObject]) -> list[DemoOrder]:
     random = Random(1)
     sales = []
-    for index in range(WALK_IN_SALE_COUNT):
+    for index, age in enumerate(_generate_sale_ages(random)):
         lines = [
             _build_line(product, random.choice((1, 1, 1, 2)))
             for product in random.sample(products, 1 + index % 2)
         ]
         body = {"source": "walk_in", "paymentMethod": "cash", "lines": lines}
-        sales.append(DemoOrder(timedelta(hours=random.triangular(1, 720, 1)), "paid", body))
+        sales.append(DemoOrder(age, "paid", body))
     return sales
+
+
+def _generate_sale_ages(random: Random) -> list[timedelta]:
+    """Return the ages of a few sales a day, all within the shop's opening hours."""
+    now = get_current_time().astimezone(CAMBODIA_TIMEZONE)
+    time_of_day = timedelta(hours=now.hour, minutes=now.minute)
+    ages = [
+        timedelta(days=days_ago) + time_of_day - timedelta(hours=random.uniform(*OPENING_HOURS))
+        for days_ago in range(SALES_DAY_COUNT)
+        for _ in range(random.randint(2, 3))
+    ]
+    return [age for age in ages if age > timedelta(0)]
 
 
 async def _build_chat_orders(
@@ -71,7 +84,8 @@ async def _build_chat_orders(
     for index, (chat, conversation) in enumerate(zip(list_chats(), conversations, strict=False)):
         if order := chat.get("order"):
             line = _build_line(products_by_name[order["product"]], order["qty"])
-            body = {**_build_delivery(conversation["customer"], index), "lines": [line]}
+            delivery = await _build_delivery(client, conversation["customer"]["id"], index)
+            body = {**delivery, "lines": [line]}
             orders.append(DemoOrder(timedelta(minutes=chat["minutesAgo"]), order["status"], body))
     return orders
 
@@ -84,14 +98,17 @@ def _build_line(product: JsonObject, qty: int) -> JsonObject:
     }
 
 
-def _build_delivery(customer: JsonObject, customer_index: int) -> JsonObject:
+async def _build_delivery(
+    client: httpx.AsyncClient, customer_id: str, customer_index: int
+) -> JsonObject:
+    suggestion = await call_api(client, "GET", f"/customers/{customer_id}/recipient-suggestion")
     zone = DEMO_SHOP["deliveryZones"][0]
     return {
         "source": "chat",
-        "customerId": customer["id"],
+        "customerId": customer_id,
         "paymentMethod": "bank_transfer" if customer_index % 2 else "cash_on_delivery",
         "deliveryZoneName": zone["name"],
         "deliveryFee": zone["fee"],
-        "recipientPhone": customer["phone"] or f"012 555 {100 + customer_index}",
+        "recipientPhone": suggestion["phone"] or f"012 555 {100 + customer_index}",
         "recipientAddress": ADDRESSES[customer_index % len(ADDRESSES)],
     }
