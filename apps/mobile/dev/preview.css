@@ -47,6 +47,10 @@ input {
   line-height: 1.8 !important;
 }
 
+input::placeholder {
+  overflow: visible;
+}
+
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;
