@@ -1,4 +1,5 @@
 from concurrent.futures import ProcessPoolExecutor
+from datetime import UTC, datetime
 
 from celery import Celery
 
@@ -23,6 +24,8 @@ def build_schedule() -> dict[str, dict[str, object]]:
         name: {
             "task": name,
             "schedule": definition.interval_seconds,
+            # Due at start-up, so that frequent restarts cannot postpone an hourly job forever.
+            "last_run_at": datetime.fromtimestamp(0, UTC),
             # Runs that pile up while no worker is available are dropped.
             "options": {"queue": definition.queue, "expires": definition.interval_seconds * 2},
         }
