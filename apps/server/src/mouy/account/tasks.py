@@ -10,12 +10,12 @@ from mouy.core.transaction import begin_transaction
 from mouy.media.storage import delete_shop_objects
 
 # A download that started before the deletion can still write an object during this period.
-IN_FLIGHT_PERIOD = timedelta(minutes=5)
+GRACE_PERIOD = timedelta(minutes=5)
 
 
 @register_job("account.delete_pending_media", interval_seconds=60)
 async def delete_pending_media(context: AppContext) -> None:
-    cutoff = get_current_time() - IN_FLIGHT_PERIOD
+    cutoff = get_current_time() - GRACE_PERIOD
     async with begin_transaction(context) as session:
         shop_ids = (await session.scalars(select(PendingDeletion.shop_id))).all()
     for shop_id in shop_ids:

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from mouy.conversations.responses import build_snippet
 from mouy.core.text import truncate_text
+from mouy.providers.events import MessageKind
 from mouy.shops.models import Language
 
 MAX_LISTED_CONVERSATION_COUNT = 5
@@ -26,7 +27,7 @@ TEXTS: dict[Language, dict[str, str]] = {
         "remainder": "និង {count} នាក់ទៀត",
     },
 }
-KIND_LABELS: dict[str, dict[Language, str]] = {
+KIND_LABELS: dict[MessageKind, dict[Language, str]] = {
     "image": {"en": "Photo", "km": "រូបភាព"},
     "voice": {"en": "Voice message", "km": "សារសំឡេង"},
     "video": {"en": "Video", "km": "វីដេអូ"},
@@ -41,7 +42,7 @@ class AlertEntry:
     conversation_id: UUID
     customer_name: str
     message_text: str | None
-    message_kind: str
+    message_kind: MessageKind
     received_at: datetime
 
 

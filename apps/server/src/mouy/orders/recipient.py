@@ -37,12 +37,12 @@ async def suggest_recipient(session: AsyncSession, customer: Customer) -> Recipi
     messages = await _list_inbound_messages(session, customer)
     order = await _get_last_delivery(session, customer)
 
-    message_sources = [_parse_message(message, zone_ids) for message in messages]
+    message_sources = [_suggest_from_message(message, zone_ids) for message in messages]
     newer_count = sum(message.created_at > order.created_at for message in messages) if order else 0
     sources = [
         *message_sources[:newer_count],
         RecipientSuggestion(phone=customer.phone, address=customer.address),
-        _read_order(order, zone_ids) if order else RecipientSuggestion(),
+        _suggest_from_order(order, zone_ids) if order else RecipientSuggestion(),
         *message_sources[newer_count:],
     ]
     return RecipientSuggestion(
@@ -76,7 +76,7 @@ async def _get_last_delivery(session: AsyncSession, customer: Customer) -> Order
     return orders.first()
 
 
-def _read_order(order: Order, zone_ids: ZoneIdsBySearchKey) -> RecipientSuggestion:
+def _suggest_from_order(order: Order, zone_ids: ZoneIdsBySearchKey) -> RecipientSuggestion:
     return RecipientSuggestion(
         phone=order.recipient_phone,
         address=order.recipient_address,
@@ -84,7 +84,7 @@ def _read_order(order: Order, zone_ids: ZoneIdsBySearchKey) -> RecipientSuggesti
     )
 
 
-def _parse_message(message: Message, zone_ids: ZoneIdsBySearchKey) -> RecipientSuggestion:
+def _suggest_from_message(message: Message, zone_ids: ZoneIdsBySearchKey) -> RecipientSuggestion:
     if message.contact:
         return RecipientSuggestion(phone=normalize_phone_number(message.contact["phone"]))
     if message.location:

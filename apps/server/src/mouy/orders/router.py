@@ -22,7 +22,7 @@ from mouy.orders.schemas import (
     OrderWriteResponse,
     RecipientSuggestion,
 )
-from mouy.orders.status import apply_status, validate_status_change
+from mouy.orders.status import apply_status, require_allowed_status_change
 from mouy.products.responses import build_product_response
 from mouy.products.stock import StockReduction
 from mouy.shops.dependencies import CurrentShop
@@ -90,7 +90,7 @@ async def change_order_status(
 ) -> OrderWriteResponse:
     # With the row locked, the second of two racing payments sees the status that the first set.
     order = await queries.get_order(session, shop.id, order_id, for_update=True)
-    validate_status_change(order, body.status)
+    require_allowed_status_change(order, body.status)
     changed_at = body.changed_at or get_current_time()
     reduction = await apply_status(session, order, body.status, changed_at)
     return idempotency.record_response(_build_write_response(context.settings, order, reduction))

@@ -10,7 +10,7 @@ from mouy.orders.lines import build_lines, compute_total
 from mouy.orders.models import Order
 from mouy.orders.queries import get_order
 from mouy.orders.schemas import OrderCreate, OrderUpdate
-from mouy.orders.status import apply_status, ensure_order_is_open
+from mouy.orders.status import apply_status, require_open_order
 from mouy.products.stock import StockReduction
 from mouy.shops.models import Shop
 
@@ -34,7 +34,7 @@ async def create_order(
     delivery_fee = round_amount(body.delivery_fee, shop.currency)
     has_own_rate = "exchange_rate" in body.model_fields_set
 
-    number = await _lock_next_number(session, shop.id)
+    number = await _reserve_order_number(session, shop.id)
     if await session.scalar(select(Order.id).where(Order.id == body.id)):
         return await get_order(session, shop.id, body.id), StockReduction()
 
@@ -58,29 +58,27 @@ async def create_order(
     return order, reduction
 
 
-async def update_order(
-    session: AsyncSession, shop: Shop, order: Order, changes: OrderUpdate
-) -> None:
-    ensure_order_is_open(order)
-    if changes.lines:
-        order.lines = await build_lines(session, shop, changes.lines, order.lines)
-    if changes.delivery_fee is not None:
-        order.delivery_fee = round_amount(changes.delivery_fee, shop.currency)
+async def update_order(session: AsyncSession, shop: Shop, order: Order, body: OrderUpdate) -> None:
+    require_open_order(order)
+    if body.lines:
+        order.lines = await build_lines(session, shop, body.lines, order.lines)
+    if body.delivery_fee is not None:
+        order.delivery_fee = round_amount(body.delivery_fee, shop.currency)
     order.total = compute_total(order.lines, order.delivery_fee)
 
-    values = changes.model_dump(include=VERBATIM_FIELDS, by_alias=False, exclude_none=True)
+    values = body.model_dump(include=VERBATIM_FIELDS, by_alias=False, exclude_none=True)
     for name, value in values.items():
         setattr(order, name, value)
 
-    if "customer_id" in changes.model_fields_set:
-        if changes.customer_id:
-            await get_customer(session, shop.id, changes.customer_id)
-        order.customer_id = changes.customer_id
-        order.source = "chat" if changes.customer_id else "walk_in"
+    if "customer_id" in body.model_fields_set:
+        if body.customer_id:
+            await get_customer(session, shop.id, body.customer_id)
+        order.customer_id = body.customer_id
+        order.source = "chat" if body.customer_id else "walk_in"
         await _load_customer_columns(session, order)
 
 
-async def _lock_next_number(session: AsyncSession, shop_id: UUID) -> int:
+async def _reserve_order_number(session: AsyncSession, shop_id: UUID) -> int:
     """Serialise the shop's order creation until the commit, and return the next number."""
     # FOR NO KEY UPDATE does not block the inserts of other rows that reference the shop.
     await session.execute(select(Shop.id).where(Shop.id == shop_id).with_for_update(key_share=True))

@@ -16,15 +16,15 @@ NEXT_STATUSES: dict[OrderStatus, set[OrderStatus]] = {
 }
 
 
-def ensure_order_is_open(order: Order) -> None:
+def require_open_order(order: Order) -> None:
     if order.status == "paid":
         raise OrderAlreadyPaidError(f"order {order.id} has the final status 'paid'")
     if order.status == "cancelled":
         raise OrderAlreadyCancelledError(f"order {order.id} has the final status 'cancelled'")
 
 
-def validate_status_change(order: Order, status: OrderStatus) -> None:
-    ensure_order_is_open(order)
+def require_allowed_status_change(order: Order, status: OrderStatus) -> None:
+    require_open_order(order)
     if status not in NEXT_STATUSES[order.status]:
         raise InvalidStatusChangeError(f"status cannot change from {order.status!r} to {status!r}")
 

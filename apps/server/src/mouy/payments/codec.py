@@ -3,12 +3,13 @@
 import binascii
 import re
 
+from mouy.core.text import UNSTORABLE_CHARACTERS
+
 Fields = dict[str, str]
 
 MAX_VALUE_LENGTH = 99
 CRC_TAG = "63"
-FIELD_HEADER_PATTERN = re.compile(r"(?P<tag>[0-9]{2})(?P<length>[0-9]{2})")
-INVALID_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+FIELD_HEADER = re.compile(r"(?P<tag>[0-9]{2})(?P<length>[0-9]{2})")
 
 
 class KhqrFormatError(ValueError):
@@ -20,7 +21,7 @@ def parse_fields(text: str) -> Fields:
     fields: Fields = {}
     offset = 0
     while offset < len(text):
-        header = FIELD_HEADER_PATTERN.match(text, offset)
+        header = FIELD_HEADER.match(text, offset)
         if header is None:
             raise KhqrFormatError(f"expected a tag and a length at offset {offset}")
         tag = header["tag"]
@@ -42,7 +43,7 @@ def serialize_fields(fields: Fields) -> str:
 
 def parse_payload(payload: str) -> Fields:
     """Verify the CRC and return every other field, including unknown ones."""
-    if INVALID_CHARACTER_PATTERN.search(payload):
+    if UNSTORABLE_CHARACTERS.search(payload):
         raise KhqrFormatError("payload contains NUL or a lone surrogate")
     fields = parse_fields(payload)
     fields.pop(CRC_TAG, None)

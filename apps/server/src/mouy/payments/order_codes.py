@@ -15,7 +15,7 @@ from mouy.media.service import UPLOAD_RETENTION, store_media
 from mouy.media.urls import build_media_response
 from mouy.orders.models import Order
 from mouy.orders.queries import get_order
-from mouy.orders.status import ensure_order_is_open
+from mouy.orders.status import require_open_order
 from mouy.payments.card import PaymentCard, render_card
 from mouy.payments.errors import (
     ExchangeRateMissingError,
@@ -35,7 +35,7 @@ async def create_order_code(
     async with begin_transaction(context) as session:
         order = await get_order(session, shop.id, order_id)
         codes = await list_codes(session, shop)
-    ensure_order_is_open(order)
+    require_open_order(order)
     ttl = timedelta(minutes=context.settings.khqr_ttl_minutes)
     card = _build_card(order, shop.currency, _select_code(codes, currency), ttl)
 

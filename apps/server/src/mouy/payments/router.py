@@ -12,6 +12,7 @@ from mouy.payments.order_codes import create_order_code
 from mouy.payments.payloads import read_payee
 from mouy.payments.schemas import KhqrCodeCreate, KhqrCodeResponse, KhqrPayee, OrderKhqrResponse
 from mouy.shops.dependencies import CurrentShop, DetachedShop
+from mouy.shops.tenancy import get_shop_row
 
 router = APIRouter(tags=["payments"])
 
@@ -42,7 +43,7 @@ async def save_khqr_code(
 
 @router.delete("/shop/khqr-codes/{code_id}", status_code=204)
 async def delete_khqr_code(code_id: UUID, shop: CurrentShop, session: DatabaseSession) -> None:
-    await service.delete_code(session, shop.id, code_id)
+    await session.delete(await get_shop_row(session, KhqrCode, shop.id, code_id))
 
 
 @router.post("/orders/{order_id}/khqr-code", status_code=201)

@@ -7,7 +7,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.core.context import AppContext
-from mouy.core.errors import NotFoundError
 from mouy.core.transaction import begin_transaction
 from mouy.media.preparation import executor
 from mouy.media.service import get_media, read_media
@@ -46,10 +45,3 @@ async def save_code(session: AsyncSession, shop_id: UUID, payload: str) -> KhqrC
         .returning(KhqrCode)
     )
     return (await session.scalars(statement)).one()
-
-
-async def delete_code(session: AsyncSession, shop_id: UUID, code_id: UUID) -> None:
-    code = await session.get(KhqrCode, code_id)
-    if code is None or code.shop_id != shop_id:
-        raise NotFoundError(f"KHQR code {code_id} does not exist")
-    await session.delete(code)

@@ -14,7 +14,8 @@ from mouy.products.errors import InvalidDiscountError
 from mouy.products.models import Product, ProductPhoto
 from mouy.products.schemas import ProductCreate, ProductUpdate
 
-NON_NULL_FIELDS = (
+# The request fields that are stored without further processing.
+VERBATIM_FIELDS = (
     "name",
     "description",
     "price",
@@ -87,7 +88,7 @@ async def _apply_fields(
 ) -> None:
     if body.photo_ids is not None:
         product.photos = await _build_photos(session, product.shop_id, body.photo_ids)
-    for field in NON_NULL_FIELDS:
+    for field in VERBATIM_FIELDS:
         if (value := getattr(body, field)) is not None:
             setattr(product, field, value)
     if "stock" in body.model_fields_set:

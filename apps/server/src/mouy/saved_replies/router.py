@@ -10,6 +10,7 @@ from mouy.saved_replies import service
 from mouy.saved_replies.models import SavedReply
 from mouy.saved_replies.schemas import SavedReplyContent, SavedReplyCreate, SavedReplyResponse
 from mouy.shops.dependencies import CurrentShop
+from mouy.shops.tenancy import get_shop_row
 
 router = APIRouter(tags=["saved_replies"])
 
@@ -39,7 +40,7 @@ async def update_saved_reply(
     session: DatabaseSession,
     context: Context,
 ) -> SavedReplyResponse:
-    reply = await service.get_saved_reply(session, shop.id, saved_reply_id)
+    reply = await get_shop_row(session, SavedReply, shop.id, saved_reply_id)
     await service.update_saved_reply(session, reply, body)
     return _build_response(context.settings, reply)
 
@@ -48,7 +49,7 @@ async def update_saved_reply(
 async def delete_saved_reply(
     saved_reply_id: UUID, shop: CurrentShop, session: DatabaseSession
 ) -> None:
-    await session.delete(await service.get_saved_reply(session, shop.id, saved_reply_id))
+    await session.delete(await get_shop_row(session, SavedReply, shop.id, saved_reply_id))
 
 
 def _build_response(settings: Settings, reply: SavedReply) -> SavedReplyResponse:

@@ -3,12 +3,13 @@ from uuid import UUID
 
 from pydantic import model_validator
 
+from mouy.channels.limits import CHANNEL_LIMITS
 from mouy.core.schemas import ApiModel, constrain_text
 from mouy.media.schemas import MediaResponse
 from mouy.saved_replies.models import SavedReplyKind
 
-# Messenger's limit is the lowest, so a saved reply can be sent on every channel.
-MAX_TEXT_LENGTH = 2000
+# A saved reply can be sent on every channel.
+MAX_TEXT_LENGTH = min(limits.max_text_length for limits in CHANNEL_LIMITS.values())
 
 
 class SavedReplyContent(ApiModel):

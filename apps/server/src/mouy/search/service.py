@@ -41,10 +41,10 @@ async def _find_orders(
     orders = await search_orders(session, shop_id, query)
     if not orders:
         return []
-    has_match = Conversation.customer_id.in_({order.customer_id for order in orders})
+    is_match = Conversation.customer_id.in_({order.customer_id for order in orders})
     conversations_by_customer_id = {
         conversation.customer_id: conversation
-        for conversation in await find_conversations(session, settings, shop_id, has_match)
+        for conversation in await find_conversations(session, settings, shop_id, is_match)
     }
     return [
         SearchResult(
@@ -82,10 +82,10 @@ async def _find_messages(
     messages, next_cursor = split_page(
         rows, MESSAGE_PAGE_SIZE, lambda message: (message.created_at, message.id)
     )
-    has_match = Conversation.id.in_({message.conversation_id for message in messages})
+    is_match = Conversation.id.in_({message.conversation_id for message in messages})
     conversations_by_id = {
         conversation.id: conversation
-        for conversation in await find_conversations(session, settings, shop_id, has_match)
+        for conversation in await find_conversations(session, settings, shop_id, is_match)
     }
 
     def build_result(message: Message) -> SearchResult:

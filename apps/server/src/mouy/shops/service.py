@@ -27,10 +27,10 @@ async def get_session_shop(session: AsyncSession, claims: TokenClaims) -> Shop:
     return shop
 
 
-async def create_shop(session: AsyncSession, user_id: UUID, fields: ShopCreate) -> Shop:
+async def create_shop(session: AsyncSession, user_id: UUID, body: ShopCreate) -> Shop:
     shop = await session.scalar(
         insert(Shop)
-        .values(owner_user_id=user_id, **dict(fields))
+        .values(owner_user_id=user_id, **dict(body))
         .on_conflict_do_nothing()
         .returning(Shop)
     )
@@ -39,8 +39,8 @@ async def create_shop(session: AsyncSession, user_id: UUID, fields: ShopCreate) 
     return shop
 
 
-def update_shop(shop: Shop, changes: ShopUpdate) -> None:
-    shop.name = changes.name or shop.name
-    shop.language = changes.language or shop.language
-    if "exchange_rate" in changes.model_fields_set:
-        shop.exchange_rate = changes.exchange_rate
+def update_shop(shop: Shop, body: ShopUpdate) -> None:
+    shop.name = body.name or shop.name
+    shop.language = body.language or shop.language
+    if "exchange_rate" in body.model_fields_set:
+        shop.exchange_rate = body.exchange_rate

@@ -6,8 +6,10 @@ from mouy.core.dependencies import DatabaseSession
 from mouy.core.schemas import Page
 from mouy.orders.delivery_zones import service
 from mouy.orders.delivery_zones.schemas import DeliveryZoneInput, DeliveryZoneResponse
+from mouy.orders.models import DeliveryZone
 from mouy.shops.dependencies import CurrentShop
 from mouy.shops.idempotency import Idempotency
+from mouy.shops.tenancy import get_shop_row
 
 router = APIRouter()
 
@@ -39,4 +41,4 @@ async def save_delivery_zone(
 async def delete_delivery_zone(
     zone_id: UUID, shop: CurrentShop, session: DatabaseSession, idempotency: Idempotency
 ) -> None:
-    await service.delete_delivery_zone(session, shop.id, zone_id)
+    await session.delete(await get_shop_row(session, DeliveryZone, shop.id, zone_id))

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,7 +25,7 @@ async def list_delivery_zones(session: AsyncSession, shop_id: UUID) -> Sequence[
 
 
 async def save_delivery_zone(
-    session: AsyncSession, shop: Shop, zone_id: UUID, fields: DeliveryZoneInput
+    session: AsyncSession, shop: Shop, zone_id: UUID, body: DeliveryZoneInput
 ) -> DeliveryZone:
     other_zone_count = await session.execute(
         select(func.count()).where(DeliveryZone.shop_id == shop.id, DeliveryZone.id != zone_id)
@@ -33,7 +33,7 @@ async def save_delivery_zone(
     if other_zone_count.scalar_one() >= MAX_ZONE_COUNT:
         raise TooManyDeliveryZonesError(f"a shop can have at most {MAX_ZONE_COUNT} delivery zones")
 
-    values = {**dict(fields), "fee": round_amount(fields.fee, shop.currency)}
+    values = {**dict(body), "fee": round_amount(body.fee, shop.currency)}
     zone = await session.scalar(
         insert(DeliveryZone)
         .values(id=zone_id, shop_id=shop.id, **values)
@@ -45,13 +45,3 @@ async def save_delivery_zone(
     if zone is None:
         raise NotFoundError(f"delivery zone {zone_id} does not exist")
     return zone
-
-
-async def delete_delivery_zone(session: AsyncSession, shop_id: UUID, zone_id: UUID) -> None:
-    deleted_id = await session.scalar(
-        delete(DeliveryZone)
-        .where(DeliveryZone.shop_id == shop_id, DeliveryZone.id == zone_id)
-        .returning(DeliveryZone.id)
-    )
-    if deleted_id is None:
-        raise NotFoundError(f"delivery zone {zone_id} does not exist")

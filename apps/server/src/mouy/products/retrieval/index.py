@@ -32,9 +32,9 @@ class ProductIndex:
         self._product_ids = list(names_by_id)
         self._length_factors = [len(name) ** NAME_LENGTH_EXPONENT for name in names_by_id.values()]
         postings: dict[Feature, array[int]] = defaultdict(lambda: array("I"))
-        for position, name in enumerate(names_by_id.values()):
+        for product_index, name in enumerate(names_by_id.values()):
             for feature in extract_features(name):
-                postings[feature].append(position)
+                postings[feature].append(product_index)
         self._postings = dict(postings)
 
     @property
@@ -51,23 +51,23 @@ class ProductIndex:
         return Retrieval(list(dict.fromkeys(discussed_ids + candidate_ids)), discussed_ids)
 
     def _rank_products(self, messages: Sequence[set[Feature]]) -> list[UUID]:
-        ages: dict[Feature, int] = {}
+        ages_by_feature: dict[Feature, int] = {}
         for age, features in enumerate(messages):
             # Sorted, so that rounding breaks ties the same way in every process.
             for feature in sorted(self._postings.keys() & features):
-                ages.setdefault(feature, age)
+                ages_by_feature.setdefault(feature, age)
 
         scores = [0.0] * len(self._product_ids)
-        for feature, age in ages.items():
+        for feature, age in ages_by_feature.items():
             weight = self._weigh_feature(feature) * AGE_DECAY**age
-            for position in self._postings[feature]:
-                scores[position] += weight
-        best_positions = heapq.nlargest(
+            for product_index in self._postings[feature]:
+                scores[product_index] += weight
+        best_indexes = heapq.nlargest(
             MAX_CANDIDATE_COUNT,
             range(len(scores)),
-            key=lambda position: scores[position] * self._length_factors[position],
+            key=lambda product_index: scores[product_index] * self._length_factors[product_index],
         )
-        return [self._product_ids[position] for position in best_positions]
+        return [self._product_ids[product_index] for product_index in best_indexes]
 
     def _weigh_name(self, product_id: UUID) -> WeightedName:
         features = extract_features(self._names_by_id[product_id])
