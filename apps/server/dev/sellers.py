@@ -31,16 +31,25 @@ async def create_seller(
     email: str | None = None,
     **shop_fields: str,
 ) -> Seller:
+    client = httpx.AsyncClient(
+        transport=transport, base_url=api_url, timeout=REQUEST_TIMEOUT_SECONDS
+    )
+    await authorize_client(context, client, email)
+    return Seller(await create_shop(client, **shop_fields), client)
+
+
+async def authorize_client(
+    context: AppContext, client: httpx.AsyncClient, email: str | None
+) -> None:
+    """Give `client` a new session of `email`, or of a new user."""
     async with begin_transaction(context) as session:
         token = await create_session_token(
             session, context.settings, email or f"{uuid4().hex}@example.com"
         )
-    client = httpx.AsyncClient(
-        transport=transport,
-        base_url=api_url,
-        headers={"Authorization": f"Bearer {token}"},
-        timeout=REQUEST_TIMEOUT_SECONDS,
-    )
-    shop = {"name": "Sokha Silk", "currency": "USD", "language": "en", **shop_fields}
-    response = await client.post("/shop", json=shop)
-    return Seller(UUID(response.raise_for_status().json()["id"]), client)
+    client.headers["Authorization"] = f"Bearer {token}"
+
+
+async def create_shop(client: httpx.AsyncClient, **fields: str) -> UUID:
+    body = {"name": "Sokha Silk", "currency": "USD", "language": "en", **fields}
+    response = await client.post("/shop", json=body)
+    return UUID(response.raise_for_status().json()["id"])

@@ -6,6 +6,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from dev.environment import HOST
+from mouy.cli import KEEP_ALIVE_SECONDS
 
 
 class EmbeddedServer(uvicorn.Server):
@@ -19,7 +20,12 @@ class EmbeddedServer(uvicorn.Server):
 async def serve_app(app: FastAPI, port: int) -> AsyncIterator[None]:
     """Serve `app` on loopback from the running event loop."""
     config = uvicorn.Config(
-        app, HOST, port, log_config=None, timeout_keep_alive=130, timeout_graceful_shutdown=1
+        app,
+        HOST,
+        port,
+        log_config=None,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=1,
     )
     server = EmbeddedServer(config)
     task = asyncio.create_task(server.serve())

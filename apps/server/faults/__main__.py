@@ -13,7 +13,7 @@ from faults.invariants import find_log_violations
 from faults.load import TEXT_MARKER
 from faults.runner import check_recovery, run_scenario
 from faults.scenarios import NORMAL_LLM_BEHAVIOUR, SCENARIOS
-from faults.shop import create_shop
+from faults.shop import create_simulated_shop
 from mouy.channels.models import ChannelType
 
 SHOPS_PER_CHANNEL_TYPE = 5
@@ -30,7 +30,9 @@ async def run_scenarios(cluster: Cluster, names: Sequence[str]) -> list[str]:
     cluster.providers.llm.set_behaviour(NORMAL_LLM_BEHAVIOUR)
     channel_types = get_args(ChannelType) * SHOPS_PER_CHANNEL_TYPE
     async with asyncio.timeout(SCENARIO_TIMEOUT_SECONDS):
-        shops = [await create_shop(cluster, channel_type) for channel_type in channel_types]
+        shops = [
+            await create_simulated_shop(cluster, channel_type) for channel_type in channel_types
+        ]
         await asyncio.gather(*map(check_recovery, shops))
 
     violations = []

@@ -4,11 +4,11 @@ import json
 from collections import Counter
 from collections.abc import Iterable, Iterator, Sequence
 
-from faults.load import Chat
+from faults.load import SimulatedChat
 from mouy.conversations.models import Message
 
 
-def find_inbound_violations(chat: Chat, messages: Sequence[Message]) -> Iterator[str]:
+def find_inbound_violations(chat: SimulatedChat, messages: Sequence[Message]) -> Iterator[str]:
     stored_counts = Counter(message.text for message in messages)
     for text in chat.questions:
         if stored_counts[text] != 1:
@@ -21,7 +21,7 @@ def find_inbound_violations(chat: Chat, messages: Sequence[Message]) -> Iterator
 
 
 def find_outbound_violations(
-    chat: Chat, messages: Sequence[Message], allows_unknown_outcomes: bool
+    chat: SimulatedChat, messages: Sequence[Message], allows_unknown_outcomes: bool
 ) -> Iterator[str]:
     replies = [message for message in messages if message.direction == "out"]
     if [reply.text for reply in replies] != chat.replies:

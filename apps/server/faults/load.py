@@ -17,7 +17,7 @@ PHOTO = create_image()
 
 
 @dataclass
-class Chat:
+class SimulatedChat:
     """A conversation and the texts that the server has acknowledged in it."""
 
     shop: SimulatedShop
@@ -32,7 +32,7 @@ class Chat:
 
 
 @asynccontextmanager
-async def generate_load(shops: Sequence[SimulatedShop]) -> AsyncIterator[list[Chat]]:
+async def generate_load(shops: Sequence[SimulatedShop]) -> AsyncIterator[list[SimulatedChat]]:
     """Exchange messages in new conversations. On exit, every request has been acknowledged."""
     chats = await asyncio.gather(
         *(_start_chat(shop) for shop in shops for _ in range(CHATS_PER_SHOP))
@@ -45,12 +45,12 @@ async def generate_load(shops: Sequence[SimulatedShop]) -> AsyncIterator[list[Ch
         stopped.set()
 
 
-async def _start_chat(shop: SimulatedShop) -> Chat:
+async def _start_chat(shop: SimulatedShop) -> SimulatedChat:
     customer_id = create_numeric_id()
-    return Chat(shop, customer_id, await shop.start_conversation(customer_id))
+    return SimulatedChat(shop, customer_id, await shop.start_conversation(customer_id))
 
 
-async def _exchange_messages(chat: Chat, first_index: int, stopped: asyncio.Event) -> None:
+async def _exchange_messages(chat: SimulatedChat, first_index: int, stopped: asyncio.Event) -> None:
     """Chats differ in `first_index`, which spreads their photos and drafts over time."""
     pauses = random.Random(first_index)
     index = first_index

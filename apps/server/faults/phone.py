@@ -12,7 +12,7 @@ from dev.sellers import Seller
 RECONNECT_DELAY_SECONDS = 0.5
 
 
-class Phone:
+class SimulatedPhone:
     """Keeps a socket open and catches up after each reconnection, as the app does."""
 
     def __init__(self, seller: Seller) -> None:

@@ -10,7 +10,7 @@ from dev.cluster import Cluster
 from dev.fake_channel import create_numeric_id
 from dev.processes import wait_until
 from faults.invariants import find_inbound_violations, find_outbound_violations
-from faults.load import Chat, generate_load
+from faults.load import SimulatedChat, generate_load
 from faults.scenarios import Scenario
 from faults.shop import SimulatedShop
 from mouy.conversations.models import Message
@@ -90,7 +90,7 @@ async def _drain_backlogs(context: AppContext) -> list[Backlog]:
     return backlogs
 
 
-async def _list_messages(context: AppContext, chat: Chat) -> Sequence[Message]:
+async def _list_messages(context: AppContext, chat: SimulatedChat) -> Sequence[Message]:
     statement = select(Message).where(Message.conversation_id == chat.conversation_id)
     async with begin_transaction(context) as session:
         return (await session.scalars(statement.order_by(Message.sequence))).all()

@@ -1,14 +1,10 @@
 import math
-from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
 
 from dev.sample_media import create_image
-from mouy.core.clock import get_current_time
 from mouy.core.database import Base
 from mouy.core.errors import NotFoundError
-from mouy.core.transaction import begin_transaction
 from mouy.media.preparation import prepare_inbound_media
 from mouy.media.service import store_media
 
@@ -19,21 +15,11 @@ def delete_account(client):
 
 
 @pytest.fixture
-def list_populated_tables(context):
+def list_populated_tables(count_rows):
     async def list_populated_tables():
-        async with begin_transaction(context) as session:
-            return {
-                name
-                for name, table in Base.metadata.tables.items()
-                if await session.scalar(select(func.count()).select_from(table))
-            }
+        return {name for name, table in Base.metadata.tables.items() if await count_rows(table)}
 
     return list_populated_tables
-
-
-@pytest.fixture
-def list_media_files(media_directory, shop_id):
-    return lambda: list(media_directory.glob(f"{shop_id}/*"))
 
 
 async def test_fixture_populates_every_table(resource_ids, list_populated_tables):
@@ -43,10 +29,10 @@ async def test_fixture_populates_every_table(resource_ids, list_populated_tables
 
 
 async def test_deletion_empties_every_table(
-    resource_ids, delete_account, run_jobs, list_populated_tables, time_machine
+    resource_ids, delete_account, run_jobs, list_populated_tables, advance_clock
 ):
     await delete_account()
-    time_machine.move_to(get_current_time() + timedelta(minutes=6))
+    advance_clock(minutes=6)
     await run_jobs()
 
     assert await list_populated_tables() == set()

@@ -1,7 +1,6 @@
-import asyncio
-
 import pytest
 
+from dev.processes import wait_until
 from dev.sample_media import create_image
 from mouy.core.transaction import get_shop_topic
 
@@ -30,11 +29,12 @@ def receive_burst(receive_message, send_due_alerts, advance_clock):
 def close_socket(events, context, shop_id):
     """Close the shop's socket, and wait until the API has unsubscribed."""
 
+    async def is_unsubscribed():
+        return not await context.redis.pubsub_channels(get_shop_topic(shop_id))
+
     async def close_socket():
         await events.socket.close()
-        async with asyncio.timeout(5):
-            while await context.redis.pubsub_channels(get_shop_topic(shop_id)):
-                continue
+        await wait_until(is_unsubscribed)
 
     return close_socket
 

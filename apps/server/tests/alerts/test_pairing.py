@@ -2,6 +2,8 @@ import re
 
 import pytest
 
+from mouy.alerts.models import PairingCode
+
 
 @pytest.mark.usefixtures("page")
 async def test_shop_with_only_messenger_needs_a_bot(get_alert_settings):
@@ -94,3 +96,15 @@ async def test_code_sent_to_another_bot_does_not_pair(
     await other_bot.send_text("1001", await create_pairing_command())
 
     assert (await get_alert_settings())["status"] == "unpaired"
+
+
+@pytest.mark.parametrize(("age_hours", "expected_count"), [(23, 1), (25, 0)])
+async def test_code_is_deleted_a_day_after_it_has_expired(
+    create_pairing_command, advance_clock, run_job, count_rows, age_hours, expected_count
+):
+    await create_pairing_command()
+    advance_clock(hours=age_hours)
+
+    await run_job("alerts.delete_expired_codes")
+
+    assert await count_rows(PairingCode) == expected_count

@@ -1,10 +1,4 @@
-from datetime import timedelta
-
-from sqlalchemy import func, select
-
 from mouy.auth.models import UserSession
-from mouy.core.clock import get_current_time
-from mouy.core.transaction import begin_transaction
 
 
 async def test_sign_out_revokes_token(client):
@@ -21,8 +15,8 @@ async def test_sign_out_keeps_other_sessions(client, sign_in):
     assert (await second_phone.get("/shop")).status_code == 200
 
 
-async def test_session_expires_after_90_days(client, time_machine):
-    time_machine.move_to(get_current_time() + timedelta(days=91))
+async def test_session_expires_after_90_days(client, advance_clock):
+    advance_clock(days=91)
 
     assert (await client.get("/shop")).status_code == 401
 
@@ -33,12 +27,11 @@ async def test_altered_token_is_refused(client):
     assert (await client.get("/shop")).json()["code"] == "unauthorized"
 
 
-async def test_only_expired_sessions_are_deleted(context, sign_in, run_job, time_machine):
+async def test_only_expired_sessions_are_deleted(count_rows, sign_in, run_job, advance_clock):
     await sign_in()
-    time_machine.move_to(get_current_time() + timedelta(days=91))
+    advance_clock(days=91)
     await sign_in()
 
     await run_job("auth.delete_expired_credentials")
 
-    async with begin_transaction(context) as session:
-        assert await session.scalar(select(func.count(UserSession.id))) == 1
+    assert await count_rows(UserSession) == 1

@@ -1,13 +1,10 @@
 import asyncio
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
 from mouy.auth.models import SignInCode
-from mouy.core.clock import get_current_time
-from mouy.core.transaction import begin_transaction
 
 KHMER_DIGITS = str.maketrans("0123456789", "០១២៣៤៥៦៧៨៩")
 
@@ -55,8 +52,8 @@ async def test_code_is_single_use(verify_code, code):
     assert (await verify_code(code)).json()["code"] == "code_expired"
 
 
-async def test_code_expires_after_ten_minutes(verify_code, code, time_machine):
-    time_machine.move_to(get_current_time() + timedelta(minutes=10, seconds=1))
+async def test_code_expires_after_ten_minutes(verify_code, code, advance_clock):
+    advance_clock(minutes=10, seconds=1)
 
     assert (await verify_code(code)).json()["code"] == "code_expired"
 
@@ -83,11 +80,21 @@ async def test_code_in_spaced_khmer_digits_is_accepted(verify_code, code):
     assert response.status_code == 200
 
 
-async def test_code_is_stored_as_sha256_hash(context, code):
-    async with begin_transaction(context) as session:
-        code_hash = await session.scalar(select(SignInCode.code_hash))
+async def test_code_is_stored_as_sha256_hash(code, read_scalar):
+    code_hash = await read_scalar(select(SignInCode.code_hash))
 
     assert len(bytes.fromhex(code_hash)) == 32
+
+
+@pytest.mark.parametrize(("age_minutes", "expected_count"), [(9, 1), (11, 0)])
+async def test_code_is_deleted_once_it_has_expired(
+    code, advance_clock, run_job, count_rows, age_minutes, expected_count
+):
+    advance_clock(minutes=age_minutes)
+
+    await run_job("auth.delete_expired_credentials")
+
+    assert await count_rows(SignInCode) == expected_count
 
 
 async def test_sixth_code_for_one_email_is_rate_limited(anonymous_client, create_client, email):

@@ -3,7 +3,7 @@ from types import SimpleNamespace
 import pytest
 
 from faults.invariants import find_inbound_violations, find_log_violations, find_outbound_violations
-from faults.load import Chat
+from faults.load import SimulatedChat
 from mouy.conversations.models import Message
 
 
@@ -12,7 +12,7 @@ def create_chat(delivered_texts=(), **fields):
     shop = SimpleNamespace(
         channel=SimpleNamespace(received=received), phone=SimpleNamespace(message_texts={"a"})
     )
-    return Chat(shop, "1001", "conversation", **fields)
+    return SimulatedChat(shop, "1001", "conversation", **fields)
 
 
 @pytest.mark.parametrize(

@@ -6,7 +6,7 @@ from mouy.core.transaction import begin_transaction
 from mouy.customers.models import Customer
 
 
-def get_numbers(response):
+def list_order_numbers(response):
     return [order["number"] for order in response.json()["items"]]
 
 
@@ -14,22 +14,24 @@ async def test_newest_order_is_first(client, create_order):
     await create_order()
     await create_order()
 
-    assert get_numbers(await client.get("/orders")) == [2, 1]
+    assert list_order_numbers(await client.get("/orders")) == [2, 1]
 
 
-async def test_filters_by_status(client, create_order):
+async def test_list_is_filtered_by_status(client, create_order):
     await create_order(status="paid")
     await create_order()
 
-    assert get_numbers(await client.get("/orders", params={"status": "paid"})) == [1]
+    assert list_order_numbers(await client.get("/orders", params={"status": "paid"})) == [1]
 
 
-async def test_filters_by_customer(client, create_order, conversation):
+async def test_list_is_filtered_by_customer(client, create_order, conversation):
     customer_id = conversation["customer"]["id"]
     await create_order(source="chat", customerId=customer_id)
     await create_order()
 
-    assert get_numbers(await client.get("/orders", params={"customerId": customer_id})) == [1]
+    assert list_order_numbers(await client.get("/orders", params={"customerId": customer_id})) == [
+        1
+    ]
 
 
 async def test_new_order_does_not_shift_the_next_page(client, create_product, create_order):
@@ -38,7 +40,7 @@ async def test_new_order_does_not_shift_the_next_page(client, create_product, cr
     cursor = (await client.get("/orders")).json()["nextCursor"]
     await create_order()
 
-    assert get_numbers(await client.get("/orders", params={"cursor": cursor})) == [2, 1]
+    assert list_order_numbers(await client.get("/orders", params={"cursor": cursor})) == [2, 1]
 
 
 async def test_order_outlives_its_erased_customer(context, client, create_order, conversation):
@@ -47,10 +49,10 @@ async def test_order_outlives_its_erased_customer(context, client, create_order,
     async with begin_transaction(context) as session:
         await session.execute(delete(Customer))
 
-    assert get_numbers(await client.get("/orders")) == [1]
+    assert list_order_numbers(await client.get("/orders")) == [1]
 
 
 async def test_another_shop_sees_no_orders(other_client, create_order):
     await create_order()
 
-    assert get_numbers(await other_client.get("/orders")) == []
+    assert list_order_numbers(await other_client.get("/orders")) == []

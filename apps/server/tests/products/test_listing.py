@@ -1,8 +1,4 @@
-from datetime import timedelta
-
 import pytest
-
-from mouy.core.clock import get_current_time
 
 
 @pytest.fixture
@@ -15,9 +11,9 @@ def list_names(client):
 
 
 @pytest.fixture
-async def sync_cursor(client, shirt, time_machine):
+async def sync_cursor(client, shirt, advance_clock):
     """A cursor issued long enough after the creation of `shirt` to exclude it."""
-    time_machine.move_to(get_current_time() + timedelta(minutes=5))
+    advance_clock(minutes=5)
     return (await client.get("/products")).json()["syncCursor"]
 
 

@@ -1,5 +1,4 @@
 from decimal import Decimal
-from uuid import uuid4
 
 import pytest
 from hypothesis import given, seed, settings
@@ -27,7 +26,7 @@ def build_option(price_delta):
 
 
 @pytest.mark.parametrize("case", CASES["unitPrices"], ids=get_case_name)
-def test_unit_price(case):
+def test_unit_price_matches_the_shared_case(case):
     product = Product(
         price=Decimal(case["price"]),
         discount_type=case["discountType"],
@@ -41,26 +40,27 @@ def test_unit_price(case):
 
 
 @pytest.mark.parametrize("case", CASES["orderTotals"], ids=get_case_name)
-async def test_order_total(create_seller, create_product, case):
+async def test_order_total_matches_the_shared_case(
+    create_seller, create_product, create_order, case
+):
     client = await create_seller(currency=case["currency"])
     product = await create_product(client)
-    lines = [{"productId": product["id"], "optionLabels": [], **line} for line in case["lines"]]
-    body = {"id": str(uuid4()), "source": "walk_in", "paymentMethod": "cash", "lines": lines}
+    lines = [{"productId": product["id"], **line} for line in case["lines"]]
 
-    response = await client.post("/orders", json={**body, "deliveryFee": case["deliveryFee"]})
+    order = await create_order(client, lines=lines, deliveryFee=case["deliveryFee"])
 
-    assert response.json()["total"] == case["expected"]
+    assert order["total"] == case["expected"]
 
 
 @pytest.mark.parametrize("case", CASES["conversions"])
-def test_conversion(case):
+def test_conversion_matches_the_shared_case(case):
     amount, exchange_rate = Decimal(case["amount"]), Decimal(case["exchangeRate"])
 
     assert convert_amount(amount, case["currency"], exchange_rate) == Decimal(case["expected"])
 
 
 @pytest.mark.parametrize("case", CASES["formats"])
-def test_formatting(case):
+def test_formatting_matches_the_shared_case(case):
     assert format_amount(Decimal(case["amount"]), case["currency"]) == case["expected"]
 
 

@@ -48,7 +48,7 @@ async def test_transient_failure_is_retried(request_completion, status):
 @pytest.mark.parametrize(
     ("status", "retry_after_seconds", "expected_count"), [(500, 0, 2), (400, 0, 1), (429, 60, 1)]
 )
-async def test_request_count_after_lasting_failure(
+async def test_lasting_failure_is_retried_at_most_once(
     request_completion, fake_llm, status, retry_after_seconds, expected_count
 ):
     with pytest.raises(LlmError, match=f"status is {status}"):

@@ -81,9 +81,8 @@ async def test_customer_is_found(client, conversation, search_inbox, query):
 
 
 @pytest.mark.parametrize("query", ["1", "#1", "១", "096 234 5678"])
-async def test_order_is_found(conversation, create_product, create_order, search_inbox, query):
+async def test_order_is_found(conversation, create_order, search_inbox, query):
     await create_order(
-        product_id=(await create_product())["id"],
         source="chat",
         customerId=conversation["customerId"],
         recipientPhone="0962345678",
@@ -94,8 +93,8 @@ async def test_order_is_found(conversation, create_product, create_order, search
     assert (result["order"]["number"], result["conversation"]["id"]) == (1, conversation["id"])
 
 
-async def test_walk_in_order_has_no_conversation(create_product, create_order, search_inbox):
-    await create_order(product_id=(await create_product())["id"])
+async def test_walk_in_order_has_no_conversation(create_order, search_inbox):
+    await create_order()
 
     [result] = await search_inbox("#1")
 
@@ -109,8 +108,8 @@ async def test_query_without_a_match_returns_nothing(conversation, search_inbox,
 
 @pytest.mark.parametrize("query", ["hello", "dara", "#1"])
 async def test_other_shops_are_not_searched(
-    conversation, create_product, create_order, other_client, search_inbox, query
+    conversation, create_order, other_client, search_inbox, query
 ):
-    await create_order(product_id=(await create_product())["id"])
+    await create_order()
 
     assert await search_inbox(query, client=other_client) == []

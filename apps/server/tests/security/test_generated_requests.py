@@ -1,8 +1,8 @@
 import asyncio
+import json
 import os
 import sys
 from asyncio.subprocess import PIPE, STDOUT
-from json import dumps
 from pathlib import Path
 
 from dev.export_openapi import OPENAPI_PATH
@@ -28,7 +28,7 @@ async def test_schemathesis_finds_no_server_error(client, settings, resource_ids
         env={
             **os.environ,
             "SCHEMATHESIS_HOOKS": str(Path(__file__).with_name("schemathesis_hooks.py")),
-            "RESOURCE_IDS": dumps(resource_ids),
+            "RESOURCE_IDS": json.dumps(resource_ids),
         },
         stdout=PIPE,
         stderr=STDOUT,
