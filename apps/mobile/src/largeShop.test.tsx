@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { getListKey } from "./inbox/conversationCache";
+import { getInboxQueryKey } from "./inbox/conversationCache";
 import { type Catalogue, CATALOGUE_QUERY_KEY, EMPTY_CATALOGUE } from "./products/catalogue";
 import { createProduct } from "./products/testing";
 import { restoreSession } from "./state";
@@ -26,7 +26,7 @@ async function saveLargeShop() {
   );
   persistQueries(queryClient, shopStorage, appState);
   queryClient.setQueryDefaults([], { meta: { persist: true } });
-  queryClient.setQueryData(getListKey("all"), createLoadedInbox(2_000));
+  queryClient.setQueryData(getInboxQueryKey("all"), createLoadedInbox(2_000));
   queryClient.setQueryData(CATALOGUE_QUERY_KEY, { ...EMPTY_CATALOGUE, products });
   appState.setForeground(false);
   await shopStorage.close();

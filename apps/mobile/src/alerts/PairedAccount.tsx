@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { Avatar, Badge, Banner, Button, ListPanel, ListRow, Screen, Text } from "../design";
-import { useServices } from "../native";
 import type { AlertSettingsResponse } from "../protocol";
-import { OfflineBanner } from "../state";
+import { OfflineBanner, useConfirm } from "../state";
 import { useStartPairing, useUnpairAccount } from "./useAlertSettings";
 
 interface PairedAccountProps extends AlertSettingsResponse {
@@ -18,16 +17,14 @@ export function PairedAccount({
   status,
 }: PairedAccountProps) {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const startPairing = useStartPairing();
   const unpairAccount = useUnpairAccount();
-  const isWorking = status === "paired";
+  const isPaired = status === "paired";
 
   async function confirmUnpairing() {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("alerts.unpair"),
-      isDestructive: true,
       message: t("alerts.unpairMessage"),
       title: t("alerts.unpairTitle", { name: accountName }),
     });
@@ -45,8 +42,8 @@ export function PairedAccount({
           title={accountName}
           trailing={
             <Badge
-              label={t(isWorking ? "alerts.on" : "alerts.stopped")}
-              tone={isWorking ? "success" : "danger"}
+              label={t(isPaired ? "alerts.on" : "alerts.stopped")}
+              tone={isPaired ? "success" : "danger"}
             />
           }
         />
@@ -67,7 +64,7 @@ export function PairedAccount({
           <Button label={t("alerts.openChannels")} onPress={onOpenChannels} />
         </>
       )}
-      {isWorking && (
+      {isPaired && (
         <Text color="textMuted" variant="secondary">
           {t("alerts.introduction")} {t("alerts.batching")}
         </Text>

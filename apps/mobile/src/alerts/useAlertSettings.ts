@@ -5,7 +5,7 @@ import { unwrapData } from "../api";
 import { useServices } from "../native";
 import { useApi, useOnlineMutation } from "../state";
 
-const ALERT_SETTINGS_KEY = ["alertSettings"] as const;
+const ALERT_SETTINGS_QUERY_KEY = ["alertSettings"];
 // Pairing finishes in Telegram, and no event reports it.
 const POLL_INTERVAL_MS = 3_000;
 
@@ -15,7 +15,7 @@ export function useAlertSettings() {
     enabled: useIsFocused(),
     meta: { persist: true },
     queryFn: ({ signal }) => unwrapData(api.GET("/alerts", { signal })),
-    queryKey: ALERT_SETTINGS_KEY,
+    queryKey: ALERT_SETTINGS_QUERY_KEY,
     refetchInterval: ({ state }) => state.data?.status !== "paired" && POLL_INTERVAL_MS,
     staleTime: 0,
   });
@@ -38,6 +38,6 @@ export function useUnpairAccount() {
   const queryClient = useQueryClient();
   return useOnlineMutation({
     mutationFn: () => api.DELETE("/alerts/pairing"),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ALERT_SETTINGS_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ALERT_SETTINGS_QUERY_KEY }),
   });
 }

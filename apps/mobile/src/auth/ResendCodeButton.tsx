@@ -17,7 +17,7 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps) {
   const requestCode = useRequestCode();
   const now = useNow(1_000);
   const [sentAt, setSentAt] = useState(now);
-  const secondsLeft = RESEND_DELAY_SECONDS - Math.floor(Math.max(0, now - sentAt) / 1_000);
+  const remainingSeconds = RESEND_DELAY_SECONDS - Math.floor(Math.max(0, now - sentAt) / 1_000);
 
   function resendCode() {
     requestCode.mutate(email, {
@@ -33,9 +33,13 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps) {
     <>
       <ErrorBanner error={requestCode.error} />
       <Button
-        disabled={secondsLeft > 0}
+        disabled={remainingSeconds > 0}
         isLoading={requestCode.isPending}
-        label={secondsLeft > 0 ? t("auth.resendIn", { seconds: secondsLeft }) : t("auth.resend")}
+        label={
+          remainingSeconds > 0
+            ? t("auth.resendIn", { seconds: remainingSeconds })
+            : t("auth.resend")
+        }
         onPress={resendCode}
         variant="secondary"
       />

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { countUnsentMessages } from "../chat";
-import { useServices } from "../native";
-import { type ShopStorage, useSession } from "../state";
+import { type ShopStorage, useConfirm, useSession } from "../state";
 import { countQueuedOperations } from "../sync";
 
 async function countUnsyncedItems(storage: ShopStorage): Promise<number> {
@@ -15,7 +14,7 @@ async function countUnsyncedItems(storage: ShopStorage): Promise<number> {
  */
 export function useConfirmShopChange() {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { findOtherShopStorage } = useSession();
 
   return async function confirmShopChange(shopId: string | undefined): Promise<boolean> {
@@ -24,10 +23,8 @@ export function useConfirmShopChange() {
     if (count === 0) {
       return true;
     }
-    return dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    return confirmAction({
       confirmLabel: t("common.discard"),
-      isDestructive: true,
       message: t("auth.otherShopWarning", { count }),
       title: t("common.discardTitle"),
     });

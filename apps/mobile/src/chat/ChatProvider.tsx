@@ -4,7 +4,7 @@ import { createContext, type ReactNode, useContext, useState } from "react";
 import { useServices } from "../native";
 import { useApi, useShop, useShopStorage } from "../state";
 import { type ComposerStore, createComposerStore } from "./composer/composerStore";
-import { storeMessage } from "./history/historyCache";
+import { cacheMessage } from "./history/historyCache";
 import { useMessageEvents } from "./history/useMessageEvents";
 import { createOutbox, type Outbox } from "./outbox/createOutbox";
 
@@ -32,7 +32,7 @@ export function ChatProvider({ children }: ChatProviderProps) {
     outbox: createOutbox({
       api,
       files,
-      onAccepted: (message) => storeMessage(queryClient, message),
+      onAccepted: (message) => cacheMessage(queryClient, message),
       onLoadError: setLoadError,
       shopId: shop.id,
       storage,

@@ -23,7 +23,7 @@ export function ReplyNotice({ conversation, lock }: ReplyNoticeProps) {
   const navigation = useNavigation();
   const now = useNow(10_000);
   const { isBlocked, replyWindowEndsAt } = conversation;
-  const timeLeftMs = replyWindowEndsAt === null ? Infinity : Date.parse(replyWindowEndsAt) - now;
+  const remainingMs = replyWindowEndsAt === null ? Infinity : Date.parse(replyWindowEndsAt) - now;
 
   if (lock === "disconnected") {
     return (
@@ -41,8 +41,8 @@ export function ReplyNotice({ conversation, lock }: ReplyNoticeProps) {
   if (isBlocked) {
     return <Banner icon={Ban} message={t("chat.blocked")} tone="warning" />;
   }
-  if (timeLeftMs <= CLOSING_WINDOW_MS) {
-    const message = t("chat.windowClosing", { duration: formatDuration(t, timeLeftMs) });
+  if (remainingMs <= CLOSING_WINDOW_MS) {
+    const message = t("chat.windowClosing", { duration: formatDuration(t, remainingMs) });
     return <Banner icon={Hourglass} message={message} tone="warning" />;
   }
   return null;

@@ -3,7 +3,7 @@ export { Composer } from "./composer/Composer";
 export { SavedReplyButton } from "./composer/SavedReplyButton";
 export { SendProductButton } from "./composer/SendProductButton";
 export { useComposerText } from "./composer/useComposerText";
-export { useStoreMessage } from "./history/useStoreMessage";
+export { useCacheMessage } from "./history/useCacheMessage";
 export { MessageList } from "./list/MessageList";
 export { useSendMessage, useUnsentMessageCount } from "./outbox/hooks";
 export { countUnsentMessages } from "./outbox/outboxStore";

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 
 import { InboxListener } from "../inbox";
@@ -8,7 +8,10 @@ import { ConversationScreen } from "../screens/ConversationScreen";
 import {
   createConversation,
   createConversationPage,
+  createPage,
   type FakeRequest,
+  fillField,
+  pressButton,
   type RenderOptions,
   renderScreen,
 } from "../testing";
@@ -94,8 +97,6 @@ export async function renderConversation({
   messages = [createMessage()],
   ...options
 }: ConversationOptions = {}) {
-  // FlatList updates its state from a timer, which would otherwise fire outside act().
-  jest.useFakeTimers({ now: Date.now() });
   const conversation = createConversation(options.conversation);
   const result = await renderScreen(ConversationScreen, {
     params: { conversationId: conversation.id },
@@ -105,7 +106,7 @@ export async function renderConversation({
       "GET /conversations": createConversationPage([]),
       "GET /conversations/{conversation_id}": conversation,
       "GET /products": createProductPage([]),
-      "GET /saved-replies": { items: [] },
+      "GET /saved-replies": createPage([]),
       "POST /media": ({ body }) => ({ id: body.id, url: "https://media.test/upload/original" }),
       [LIST_ROUTE]: createMessagePage(messages),
       [SEND_ROUTE]: acceptMessage,
@@ -116,11 +117,7 @@ export async function renderConversation({
   return result;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 export async function sendText(text: string): Promise<void> {
-  await userEvent.paste(screen.getByLabelText("Message"), text);
+  await fillField("Message", text);
   await pressButton("Send");
 }

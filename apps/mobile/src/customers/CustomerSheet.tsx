@@ -7,7 +7,7 @@ import { ContactFields } from "../delivery";
 import { Button, FormTextField, Sheet } from "../design";
 import type { Order } from "../orders";
 import type { ConversationResponse } from "../protocol";
-import { useConfirmDiscard } from "../state";
+import { useGuardedClose } from "../state";
 import { CustomerProfile } from "./CustomerProfile";
 import { type CustomerDetails, useCustomerForm } from "./useCustomerForm";
 
@@ -22,21 +22,14 @@ interface CustomerSheetProps {
 export function CustomerSheet({ conversation, isVisible, onClose }: CustomerSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const [isEditing, setIsEditing] = useState(false);
   const { customer } = conversation;
   const { form, isSaving, submitForm } = useCustomerForm(customer.id, () => setIsEditing(false));
-  const { isDirty } = form.formState;
+  const cancelEditing = useGuardedClose(form.formState.isDirty, () => setIsEditing(false));
 
   function startEditing(details: CustomerDetails) {
     form.reset(details);
     setIsEditing(true);
-  }
-
-  async function cancelEditing() {
-    if (!isDirty || (await confirmDiscard())) {
-      setIsEditing(false);
-    }
   }
 
   function openOrder({ id }: Order) {

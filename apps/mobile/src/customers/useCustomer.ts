@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { unwrapData } from "../api";
 import { useApi } from "../state";
 
-export function getCustomerKey(customerId: string) {
+export function getCustomerQueryKey(customerId: string) {
   return ["customer", customerId];
 }
 
@@ -13,6 +13,6 @@ export function useCustomer(customerId: string) {
   return useQuery({
     meta: { persist: true },
     queryFn: ({ signal }) => unwrapData(api.GET("/customers/{customer_id}", { params, signal })),
-    queryKey: getCustomerKey(customerId),
+    queryKey: getCustomerQueryKey(customerId),
   });
 }

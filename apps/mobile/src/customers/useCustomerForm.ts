@@ -11,7 +11,7 @@ import { showToast } from "../design";
 import { useErrorMessage } from "../i18n";
 import type { CustomerUpdate } from "../protocol";
 import { useApi, useOnlineMutation } from "../state";
-import { getCustomerKey } from "./useCustomer";
+import { getCustomerQueryKey } from "./useCustomer";
 
 function createCustomerSchema(t: TFunction) {
   return z.object({
@@ -43,7 +43,7 @@ export function useCustomerForm(customerId: string, onSaved: () => void) {
       }
     },
     onSuccess(customer) {
-      queryClient.setQueryData(getCustomerKey(customerId), customer);
+      queryClient.setQueryData(getCustomerQueryKey(customerId), customer);
       onSaved();
     },
   });

@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import type { DeliveryZoneResponse } from "../protocol";
 import { updateQueryData } from "../state";
 import { useSyncedListener } from "../sync";
-import { useZonesQuery, ZONES_KEY } from "./useDeliveryZones";
+import { useZonesQuery, ZONES_QUERY_KEY } from "./useDeliveryZones";
 import { applyZoneOperation } from "./zoneOperations";
 
 /** Keeps the phone's copy of the zones current, whichever screen shows. */
@@ -11,7 +11,7 @@ export function DeliveryZonesListener() {
   const queryClient = useQueryClient();
   useZonesQuery();
   useSyncedListener((operation) =>
-    updateQueryData<DeliveryZoneResponse[]>(queryClient, ZONES_KEY, (zones) =>
+    updateQueryData<DeliveryZoneResponse[]>(queryClient, ZONES_QUERY_KEY, (zones) =>
       applyZoneOperation(zones, operation),
     ),
   );

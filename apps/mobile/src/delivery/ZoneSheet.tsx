@@ -5,12 +5,16 @@ import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
 
 import { Button, FormTextField, Sheet } from "../design";
-import { formatAmountInput, FormAmountField } from "../money";
-import { useServices } from "../native";
+import { FormAmountField, formatAmountInput } from "../money";
 import type { DeliveryZoneResponse } from "../protocol";
-import { useConfirmDiscard, useShop } from "../state";
+import { useConfirm, useGuardedClose, useShop } from "../state";
+import {
+  type OperationInput,
+  useBlockedOperations,
+  useQueueMutation,
+  useWriteQueue,
+} from "../sync";
 import { useDeliveryZones } from "./useDeliveryZones";
-import { useZoneWrite } from "./useZoneWrite";
 import { buildDeleteOperation, buildSaveOperation } from "./zoneOperations";
 import { createZoneSchema, MAX_ZONE_TEXT_LENGTH } from "./zoneSchema";
 
@@ -22,12 +26,17 @@ interface ZoneSheetProps {
 
 export function ZoneSheet({ onClose, zone }: ZoneSheetProps) {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { currency } = useShop();
   const { zones } = useDeliveryZones();
-  const confirmDiscard = useConfirmDiscard();
-  const write = useZoneWrite(onClose);
+  const queue = useWriteQueue();
   const [zoneId] = useState(() => zone?.id ?? createUuid());
+  // Each operation replaces the whole zone, so it supersedes the blocked ones.
+  const replacedIds = useBlockedOperations(zoneId).map(({ id }) => id);
+  const write = useQueueMutation(async (operation: OperationInput) => {
+    await queue.enqueueOperations([operation], replacedIds);
+    onClose();
+  });
   const otherNames = zones.filter(({ id }) => id !== zoneId).map(({ name }) => name);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: {
@@ -37,28 +46,20 @@ export function ZoneSheet({ onClose, zone }: ZoneSheetProps) {
     },
     resolver: zodResolver(createZoneSchema(t, currency, otherNames)),
   });
-  const { isDirty } = formState;
+  const requestClose = useGuardedClose(formState.isDirty, onClose);
 
   const saveZone = handleSubmit((fields) =>
     write.mutate(buildSaveOperation(t, { ...fields, id: zoneId })),
   );
 
   async function deleteZone(target: DeliveryZoneResponse) {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("common.delete"),
-      isDestructive: true,
       message: t("delivery.deleteMessage"),
       title: t("delivery.deleteTitle", { name: target.name }),
     });
     if (isConfirmed) {
       write.mutate(buildDeleteOperation(t, target));
-    }
-  }
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
     }
   }
 

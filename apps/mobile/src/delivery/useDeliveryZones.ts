@@ -5,14 +5,14 @@ import { useApi } from "../state";
 import { useQueuedOperations } from "../sync";
 import { applyZoneOperation } from "./zoneOperations";
 
-export const ZONES_KEY = ["deliveryZones"];
+export const ZONES_QUERY_KEY = ["deliveryZones"];
 
 export function useZonesQuery() {
   const api = useApi();
   return useQuery({
     meta: { persist: true },
     queryFn: async ({ signal }) => (await unwrapData(api.GET("/delivery-zones", { signal }))).items,
-    queryKey: ZONES_KEY,
+    queryKey: ZONES_QUERY_KEY,
   });
 }
 

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { DeliveryZoneInput, DeliveryZoneResponse } from "../protocol";
+import { upsertItem } from "../state";
 import type { OperationInput } from "../sync";
 
 const SAVE_KIND = "deliveryZone.save";
@@ -34,8 +35,8 @@ export function applyZoneOperation(
   { entityId, kind, metadata }: OperationInput,
 ): DeliveryZoneResponse[] {
   if (kind === SAVE_KIND) {
-    const zonesById = new Map(zones.map((zone) => [zone.id, zone]));
-    return [...zonesById.set(entityId, metadata as DeliveryZoneResponse).values()];
+    // buildSaveOperation stored the zone.
+    return upsertItem(zones, metadata as DeliveryZoneResponse);
   }
   return kind === DELETE_KIND ? zones.filter((zone) => zone.id !== entityId) : zones;
 }

@@ -57,13 +57,13 @@ export function AiSettingsForm({ onSaved, settings }: AiSettingsFormProps) {
   const { field: tone } = useController({ control, name: "tone" });
   const { field: replyLanguage } = useController({ control, name: "replyLanguage" });
   const { field: automaticDrafts } = useController({ control, name: "automaticDrafts" });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit((values) =>
     saveSettings.mutate(values, {
       onSuccess() {
         showToast(t("common.saved"), "success");
-        disableGuard();
+        disableDiscardGuard();
         onSaved();
       },
     }),

@@ -3,23 +3,21 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { Chip } from "../design";
-import type { ConversationResponse } from "../protocol";
 import { useIsOnline } from "../state";
 import { useCurrentDraft, useRequestDraft } from "./useDraft";
 
 interface DraftButtonProps {
-  conversation: ConversationResponse;
-  isLocked?: boolean;
+  conversationId: string;
 }
 
-export function DraftButton({ conversation, isLocked = false }: DraftButtonProps) {
+export function DraftButton({ conversationId }: DraftButtonProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { isGenerating } = useCurrentDraft(conversation.id);
-  const requestDraft = useRequestDraft(conversation.id);
+  const { isGenerating } = useCurrentDraft(conversationId);
+  const requestDraft = useRequestDraft(conversationId);
   return (
     <Chip
-      disabled={isLocked || !isOnline || isGenerating}
+      disabled={!isOnline || isGenerating}
       icon={Sparkles}
       label={t("drafts.request")}
       onPress={() => {

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSendMessage } from "../chat";
 import { Button, Column, Icon, Row, TextField } from "../design";
 import type { ConversationResponse, DraftResponse } from "../protocol";
-import { useConfirmDiscard, useDiscardGuard } from "../state";
+import { useDiscardGuard, useGuardedClose } from "../state";
 import { DraftFrame } from "./DraftFrame";
 import { DraftWarnings } from "./DraftWarnings";
 import { useSendDraft } from "./useDraft";
@@ -31,10 +31,10 @@ export function DraftEditor({
   const [input, setInput] = useState(draft.text);
   const sendDraft = useSendDraft(conversation.id, onClose);
   const sendMessage = useSendMessage(conversation.id);
-  const confirmDiscard = useConfirmDiscard();
   const text = input.trim();
   const isDirty = text !== draft.text;
   const isTooLong = text.length > conversation.maxTextLength;
+  const cancelEditing = useGuardedClose(isDirty, onClose);
   useDiscardGuard(isDirty);
 
   async function sendText() {
@@ -43,12 +43,6 @@ export function DraftEditor({
       onClose();
     } else {
       sendDraft.mutate({ id: draft.id, text });
-    }
-  }
-
-  async function cancelEditing() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
     }
   }
 

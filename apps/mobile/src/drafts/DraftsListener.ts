@@ -1,25 +1,27 @@
 import { useQueryClient } from "@tanstack/react-query";
 
 import { useCatchUp, useRealtimeEvent } from "../state";
-import { DRAFTS_KEY, storeDraft, updateDraft } from "./draftCache";
+import { cacheDraft, DRAFT_QUERY_KEY, updateCachedDraft } from "./draftCache";
 
 /** Keeps the cached drafts current while their conversations are not on screen too. */
 export function DraftsListener() {
   const queryClient = useQueryClient();
 
-  useRealtimeEvent("draft.ready", (draft) => storeDraft(queryClient, draft));
+  useRealtimeEvent("draft.ready", (draft) => cacheDraft(queryClient, draft));
 
   useRealtimeEvent("message.new", (message) =>
-    updateDraft(queryClient, message.conversationId, (draft) => {
+    updateCachedDraft(queryClient, message.conversationId, (draft) => {
       if (message.fromDraftId === draft.id) {
         return null;
       }
-      const isNewerQuestion = message.direction === "in" && message.id !== draft.forMessageId;
-      return isNewerQuestion ? { ...draft, isOutdated: true } : draft;
+      const isNewerInbound = message.direction === "in" && message.id !== draft.forMessageId;
+      return isNewerInbound ? { ...draft, isOutdated: true } : draft;
     }),
   );
 
-  useCatchUp(() => queryClient.invalidateQueries({ queryKey: DRAFTS_KEY }, { throwOnError: true }));
+  useCatchUp(() =>
+    queryClient.invalidateQueries({ queryKey: DRAFT_QUERY_KEY }, { throwOnError: true }),
+  );
 
   return null;
 }

@@ -3,7 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { DraftResponse } from "../protocol";
 import { updateQueryData } from "../state";
 
-export const DRAFTS_KEY = ["currentDraft"] as const;
+export const DRAFT_QUERY_KEY = ["currentDraft"];
 
 // A draft's status only ever moves to a later stage.
 const STATUS_STAGES: Record<DraftResponse["status"], number> = {
@@ -15,8 +15,8 @@ const STATUS_STAGES: Record<DraftResponse["status"], number> = {
   rejected: 2,
 };
 
-export function getDraftKey(conversationId: string) {
-  return [...DRAFTS_KEY, conversationId] as const;
+export function getDraftQueryKey(conversationId: string) {
+  return [...DRAFT_QUERY_KEY, conversationId];
 }
 
 function isNewer(draft: DraftResponse, other: DraftResponse): boolean {
@@ -26,8 +26,8 @@ function isNewer(draft: DraftResponse, other: DraftResponse): boolean {
 }
 
 /** Keeps a newer cached draft, because `draft.ready` can arrive before the request's response. */
-export function storeDraft(queryClient: QueryClient, draft: DraftResponse): void {
-  const queryKey = getDraftKey(draft.conversationId);
+export function cacheDraft(queryClient: QueryClient, draft: DraftResponse): void {
+  const queryKey = getDraftQueryKey(draft.conversationId);
   if (queryClient.getQueryData(queryKey) === undefined) {
     queryClient.setQueryData(queryKey, draft);
   }
@@ -36,14 +36,14 @@ export function storeDraft(queryClient: QueryClient, draft: DraftResponse): void
   );
 }
 
-export function updateDraft(
+export function updateCachedDraft(
   queryClient: QueryClient,
   conversationId: string,
   update: (draft: DraftResponse) => DraftResponse | null,
 ): void {
   updateQueryData<DraftResponse | null>(
     queryClient,
-    getDraftKey(conversationId),
+    getDraftQueryKey(conversationId),
     (cached) => cached && update(cached),
   );
 }

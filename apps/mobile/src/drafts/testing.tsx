@@ -56,7 +56,7 @@ export function renderDraftCard({
   return renderWithProviders(
     <>
       <DraftCard conversation={conversation} isLocked={isLocked} />
-      <DraftButton conversation={conversation} isLocked={isLocked} />
+      <DraftButton conversationId={conversation.id} />
     </>,
     {
       ...options,

@@ -4,14 +4,14 @@ import { unwrapData } from "../api";
 import type { AiSettingsBody } from "../protocol";
 import { useApi, useOnlineMutation } from "../state";
 
-const AI_SETTINGS_KEY = ["aiSettings"] as const;
+const AI_SETTINGS_QUERY_KEY = ["aiSettings"];
 
 export function useAiSettings() {
   const api = useApi();
   return useQuery({
     meta: { persist: true },
     queryFn: ({ signal }) => unwrapData(api.GET("/ai-settings", { signal })),
-    queryKey: AI_SETTINGS_KEY,
+    queryKey: AI_SETTINGS_QUERY_KEY,
   });
 }
 
@@ -20,6 +20,6 @@ export function useSaveAiSettings() {
   const queryClient = useQueryClient();
   return useOnlineMutation({
     mutationFn: (body: AiSettingsBody) => unwrapData(api.PUT("/ai-settings", { body })),
-    onSuccess: (settings) => queryClient.setQueryData(AI_SETTINGS_KEY, settings),
+    onSuccess: (settings) => queryClient.setQueryData(AI_SETTINGS_QUERY_KEY, settings),
   });
 }

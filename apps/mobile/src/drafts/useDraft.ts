@@ -1,16 +1,16 @@
 import { useIsMutating, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { unwrapData } from "../api";
-import { useStoreMessage } from "../chat";
+import { useCacheMessage } from "../chat";
 import { useApi, useOnlineMutation } from "../state";
-import { getDraftKey, storeDraft, updateDraft } from "./draftCache";
+import { cacheDraft, getDraftQueryKey, updateCachedDraft } from "./draftCache";
 
 // Covers a `draft.ready` event that is lost while the socket is down.
 const POLL_INTERVAL_MS = 5_000;
 
 export function useCurrentDraft(conversationId: string) {
   const api = useApi();
-  const queryKey = getDraftKey(conversationId);
+  const queryKey = getDraftQueryKey(conversationId);
   const { data: draft } = useQuery({
     meta: { persist: true },
     async queryFn({ signal }) {
@@ -38,15 +38,15 @@ export function useRequestDraft(conversationId: string) {
           params: { path: { conversation_id: conversationId } },
         }),
       ),
-    mutationKey: getDraftKey(conversationId),
-    onSuccess: (draft) => storeDraft(queryClient, draft),
+    mutationKey: getDraftQueryKey(conversationId),
+    onSuccess: (draft) => cacheDraft(queryClient, draft),
   });
 }
 
 export function useSendDraft(conversationId: string, onSent?: () => void) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const storeMessage = useStoreMessage();
+  const cacheMessage = useCacheMessage();
   return useOnlineMutation({
     mutationFn: ({ id, text }: { id: string; text: string }) =>
       unwrapData(
@@ -57,11 +57,11 @@ export function useSendDraft(conversationId: string, onSent?: () => void) {
         }),
       ),
     onError() {
-      queryClient.invalidateQueries({ queryKey: getDraftKey(conversationId) });
+      queryClient.invalidateQueries({ queryKey: getDraftQueryKey(conversationId) });
     },
     onSuccess({ message, ...draft }) {
-      storeMessage(message);
-      storeDraft(queryClient, draft);
+      cacheMessage(message);
+      cacheDraft(queryClient, draft);
       onSent?.();
     },
   });
@@ -74,6 +74,6 @@ export function useRejectDraft() {
     mutationFn: (id: string) =>
       unwrapData(api.POST("/drafts/{draft_id}/reject", { params: { path: { draft_id: id } } })),
     onSuccess: ({ conversationId, id }) =>
-      updateDraft(queryClient, conversationId, (draft) => (draft.id === id ? null : draft)),
+      updateCachedDraft(queryClient, conversationId, (draft) => (draft.id === id ? null : draft)),
   });
 }

@@ -7,7 +7,7 @@ import {
   type FakeRequest,
   renderWithProviders,
 } from "../testing";
-import { getListKey } from "./conversationCache";
+import { getInboxQueryKey } from "./conversationCache";
 import type { InboxFilter } from "./conversationList";
 import { InboxListener } from "./InboxListener";
 import { useConversation, useConversations } from "./queries";
@@ -71,7 +71,9 @@ test("a late event does not return a read conversation to the Unread filter", as
     type: "conversation.updated",
   });
 
-  expect(queryClient.getQueryData(getListKey("unread"))).toMatchObject({ pages: [{ items: [] }] });
+  expect(queryClient.getQueryData(getInboxQueryKey("unread"))).toMatchObject({
+    pages: [{ items: [] }],
+  });
 });
 
 test("catch-up adds a missed conversation and duplicates none", async () => {

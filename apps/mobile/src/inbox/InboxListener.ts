@@ -4,9 +4,9 @@ import { type ApiClient, unwrapData } from "../api";
 import { updateQueryData, useApi, useCatchUp, useRealtimeEvent } from "../state";
 import {
   cacheConversation,
-  DETAILS_KEY,
-  getListKey,
-  LISTS_KEY,
+  CONVERSATION_QUERY_KEY,
+  getInboxQueryKey,
+  INBOX_QUERY_KEY,
   reloadList,
 } from "./conversationCache";
 import { type ConversationList, INBOX_FILTERS, type InboxFilter } from "./conversationList";
@@ -16,7 +16,7 @@ async function catchUpList(
   queryClient: QueryClient,
   filter: InboxFilter,
 ): Promise<void> {
-  const queryKey = getListKey(filter);
+  const queryKey = getInboxQueryKey(filter);
   const query = queryClient.getQueryCache().find<ConversationList>({ queryKey });
   if (!query?.isActive()) {
     return query?.invalidate();
@@ -51,14 +51,14 @@ export function InboxListener() {
   );
 
   useRealtimeEvent("channel.status", () => {
-    void queryClient.invalidateQueries({ queryKey: LISTS_KEY });
-    void queryClient.invalidateQueries({ queryKey: DETAILS_KEY });
+    void queryClient.invalidateQueries({ queryKey: INBOX_QUERY_KEY });
+    void queryClient.invalidateQueries({ queryKey: CONVERSATION_QUERY_KEY });
   });
 
   useCatchUp(() =>
     Promise.all([
       ...INBOX_FILTERS.map((filter) => catchUpList(api, queryClient, filter)),
-      queryClient.invalidateQueries({ queryKey: DETAILS_KEY }, { throwOnError: true }),
+      queryClient.invalidateQueries({ queryKey: CONVERSATION_QUERY_KEY }, { throwOnError: true }),
     ]),
   );
 

@@ -10,11 +10,14 @@ import {
   mergeConversation,
 } from "./conversationList";
 
-export const LISTS_KEY = ["inbox"];
-export const DETAILS_KEY = ["conversation"];
+export const INBOX_QUERY_KEY = ["inbox"];
+export const CONVERSATION_QUERY_KEY = ["conversation"];
 
-export const getListKey = (filter: InboxFilter) => [...LISTS_KEY, filter];
-export const getDetailKey = (conversationId: string) => [...DETAILS_KEY, conversationId];
+export const getInboxQueryKey = (filter: InboxFilter) => [...INBOX_QUERY_KEY, filter];
+export const getConversationQueryKey = (conversationId: string) => [
+  ...CONVERSATION_QUERY_KEY,
+  conversationId,
+];
 
 /** The newest copy that any query holds. */
 export function findCachedConversation(
@@ -22,10 +25,13 @@ export function findCachedConversation(
   conversationId: string,
 ): ConversationResponse | undefined {
   const rows = INBOX_FILTERS.map((filter) => {
-    const list = queryClient.getQueryData<ConversationList>(getListKey(filter));
+    const list = queryClient.getQueryData<ConversationList>(getInboxQueryKey(filter));
     return list && findConversation(list, conversationId);
   });
-  return [queryClient.getQueryData<ConversationResponse>(getDetailKey(conversationId)), ...rows]
+  return [
+    queryClient.getQueryData<ConversationResponse>(getConversationQueryKey(conversationId)),
+    ...rows,
+  ]
     .filter((copy) => copy !== undefined)
     .sort((left, right) => right.version - left.version)[0];
 }
@@ -40,18 +46,20 @@ export function cacheConversation(
   const cached = findCachedConversation(queryClient, conversation.id);
   const newest = cached && cached.version > conversation.version ? cached : conversation;
   for (const filter of INBOX_FILTERS) {
-    updateQueryData<ConversationList>(queryClient, getListKey(filter), (list) =>
+    updateQueryData<ConversationList>(queryClient, getInboxQueryKey(filter), (list) =>
       mergeConversation(list, filter, newest),
     );
   }
-  updateQueryData<ConversationResponse>(queryClient, getDetailKey(newest.id), (current) =>
-    current.version > newest.version ? current : newest,
+  updateQueryData<ConversationResponse>(
+    queryClient,
+    getConversationQueryKey(newest.id),
+    (current) => (current.version > newest.version ? current : newest),
   );
 }
 
 /** Refetches the first page only, because each loaded page would cost a request. */
 export async function reloadList(queryClient: QueryClient, filter: InboxFilter): Promise<void> {
-  const queryKey = getListKey(filter);
+  const queryKey = getInboxQueryKey(filter);
   queryClient.setQueryData<ConversationList>(queryKey, (list) => list && truncatePages(list, 1));
   await queryClient.invalidateQueries({ queryKey }, { throwOnError: true });
 }

@@ -7,18 +7,21 @@ import {
 
 import { type ApiClient, unwrapData } from "../api";
 import { formatBadgeCount } from "../design";
-import { useApi } from "../state";
-import { findCachedConversation, getDetailKey, getListKey } from "./conversationCache";
+import { CURSOR_PAGINATION, useApi } from "../state";
+import {
+  findCachedConversation,
+  getConversationQueryKey,
+  getInboxQueryKey,
+} from "./conversationCache";
 import { type ConversationList, type InboxFilter, listConversations } from "./conversationList";
 
-function createListOptions(api: ApiClient, filter: InboxFilter) {
+function createInboxOptions(api: ApiClient, filter: InboxFilter) {
   return infiniteQueryOptions({
+    ...CURSOR_PAGINATION,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapData(api.GET("/conversations", { params: { query: { cursor, filter } }, signal })),
-    getNextPageParam: (page) => page.nextCursor,
-    initialPageParam: null as string | null,
     meta: { persist: true },
-    queryKey: getListKey(filter),
+    queryKey: getInboxQueryKey(filter),
     // Socket events and catch-up keep the list current.
     staleTime: Infinity,
     // Structural sharing compares by index, so it would copy every row that a new one shifts.
@@ -27,7 +30,7 @@ function createListOptions(api: ApiClient, filter: InboxFilter) {
 }
 
 export function useConversations(filter: InboxFilter) {
-  return useInfiniteQuery({ ...createListOptions(useApi(), filter), select: listConversations });
+  return useInfiniteQuery({ ...createInboxOptions(useApi(), filter), select: listConversations });
 }
 
 function formatUnreadBadge({ pages }: ConversationList): string | undefined {
@@ -39,7 +42,7 @@ function formatUnreadBadge({ pages }: ConversationList): string | undefined {
 
 /** The number of unread conversations, or `undefined` when there are none. */
 export function useUnreadBadge(): string | undefined {
-  return useInfiniteQuery({ ...createListOptions(useApi(), "unread"), select: formatUnreadBadge })
+  return useInfiniteQuery({ ...createInboxOptions(useApi(), "unread"), select: formatUnreadBadge })
     .data;
 }
 
@@ -57,7 +60,7 @@ export function useConversation(conversationId: string) {
           signal,
         }),
       ),
-    queryKey: getDetailKey(conversationId),
+    queryKey: getConversationQueryKey(conversationId),
     // A list's copy can have an outdated channelStatus, which changes without a new version.
     staleTime: 0,
   });

@@ -1,6 +1,5 @@
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow, Sheet } from "../design";
@@ -8,8 +7,6 @@ import { PermissionBanner } from "./PermissionBanner";
 import { type LocalPhoto, type PhotoSource, usePhotoPicker } from "./usePhotoPicker";
 
 interface PhotoSourceSheetProps {
-  /** Further rows. */
-  children?: ReactNode;
   isVisible: boolean;
   onClose: () => void;
   /** Called with at least one photo. */
@@ -19,7 +16,6 @@ interface PhotoSourceSheetProps {
 }
 
 export function PhotoSourceSheet({
-  children,
   isVisible,
   onClose,
   onPick,
@@ -58,7 +54,6 @@ export function PhotoSourceSheet({
         title={t("media.takePhoto")}
       />
       {isCameraDenied && <PermissionBanner permission="camera" />}
-      {children}
     </Sheet>
   );
 }

@@ -6,12 +6,12 @@ export type Currency = ShopResponse["currency"];
 
 export const CURRENCY_SIGNS: Record<Currency, string> = { KHR: "៛", USD: "$" };
 export const FRACTION_DIGITS: Record<Currency, number> = { KHR: 0, USD: 2 };
-const ROUNDING_PLACES: Record<Currency, number> = { KHR: -2, USD: 2 };
+const ROUNDING_DECIMAL_PLACES: Record<Currency, number> = { KHR: -2, USD: 2 };
 
 /** Rounds half-up to the cent or to 100 riel. */
 export function roundAmount(amount: BigSource, currency: Currency): string {
   return Big(amount)
-    .round(ROUNDING_PLACES[currency], Big.roundHalfUp)
+    .round(ROUNDING_DECIMAL_PLACES[currency], Big.roundHalfUp)
     .toFixed(FRACTION_DIGITS[currency]);
 }
 

@@ -7,5 +7,5 @@ export { OrderList } from "./list/OrderList";
 export { PastOrderRow } from "./list/PastOrderRow";
 export { StatusTabs } from "./list/StatusTabs";
 export { OpenOrderBar } from "./OpenOrderBar";
-export { isOpenOrder, type Order } from "./order";
+export { isOpenOrder, type Order, type OrderStatus } from "./order";
 export { formatOrderTitle } from "./orderLabels";

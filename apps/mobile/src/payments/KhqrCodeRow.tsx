@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { Icon, IconButton, ListRow, Text } from "../design";
 import type { Currency } from "../money";
-import { useServices } from "../native";
 import type { KhqrCodeResponse } from "../protocol";
+import { useConfirm } from "../state";
 import { useDeleteKhqrCode } from "./khqrCodes";
 
 interface KhqrCodeRowProps {
@@ -15,15 +15,13 @@ interface KhqrCodeRowProps {
 
 export function KhqrCodeRow({ code, currency }: KhqrCodeRowProps) {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const deleteCode = useDeleteKhqrCode();
   const title = t(`payments.codes.accounts.${currency}`);
 
   async function confirmRemoval(codeId: string) {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("common.remove"),
-      isDestructive: true,
       message: t("payments.codes.removeMessage"),
       title: t("payments.codes.removeTitle"),
     });

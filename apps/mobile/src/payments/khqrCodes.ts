@@ -7,7 +7,7 @@ import { useServices } from "../native";
 import type { KhqrPayee } from "../protocol";
 import { useApi, useOnlineMutation } from "../state";
 
-const KHQR_CODES_KEY = ["khqrCodes"];
+const KHQR_CODES_QUERY_KEY = ["khqrCodes"];
 
 export interface KhqrPreview {
   mediaId: string;
@@ -20,7 +20,7 @@ export function useKhqrCodes() {
     meta: { persist: true },
     queryFn: async ({ signal }) =>
       (await unwrapData(api.GET("/shop/khqr-codes", { signal }))).items,
-    queryKey: KHQR_CODES_KEY,
+    queryKey: KHQR_CODES_QUERY_KEY,
   });
 }
 
@@ -52,7 +52,7 @@ export function useSaveKhqrCode() {
   return useOnlineMutation({
     mutationFn: (mediaId: string) =>
       unwrapData(api.POST("/shop/khqr-codes", { body: { mediaId } })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: KHQR_CODES_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: KHQR_CODES_QUERY_KEY }),
   });
 }
 
@@ -62,6 +62,6 @@ export function useDeleteKhqrCode() {
   return useOnlineMutation({
     mutationFn: (codeId: string) =>
       api.DELETE("/shop/khqr-codes/{code_id}", { params: { path: { code_id: codeId } } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: KHQR_CODES_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: KHQR_CODES_QUERY_KEY }),
   });
 }

@@ -9,13 +9,13 @@ const { t } = createI18n("en");
 const khqr = { amount: "23.10", currency: "USD", payeeName: "SOKHA CHAN" } as const;
 
 test("the caption gives the expiry in Cambodian time", () => {
-  const caption = formatKhqrCaption({ ...khqr, expiresAt: "2020-01-09T18:30:00Z" }, t);
+  const caption = formatKhqrCaption(t, { ...khqr, expiresAt: "2020-01-09T18:30:00Z" });
 
   expect(caption).toBe("Scan to pay $23.10 to SOKHA CHAN. Valid until 10 Jan 2020, 01:30.");
 });
 
 test("the caption of a merchant code asks the customer to enter the amount", () => {
-  const caption = formatKhqrCaption({ ...khqr, expiresAt: null }, t);
+  const caption = formatKhqrCaption(t, { ...khqr, expiresAt: null });
 
   expect(caption).toBe("Scan and enter $23.10 to pay SOKHA CHAN.");
 });

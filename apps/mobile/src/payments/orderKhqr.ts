@@ -30,8 +30,8 @@ export function useCreateOrderKhqr() {
 
 /** The text that the customer receives with the image. */
 export function formatKhqrCaption(
-  khqr: Pick<OrderKhqrResponse, "amount" | "currency" | "expiresAt" | "payeeName">,
   t: TFunction,
+  khqr: Pick<OrderKhqrResponse, "amount" | "currency" | "expiresAt" | "payeeName">,
 ): string {
   const { expiresAt, payeeName } = khqr;
   const amount = formatAmount(khqr.amount, khqr.currency);

@@ -18,7 +18,7 @@ export function CatalogueListener() {
   const queryClient = useQueryClient();
   const { refetch } = useCatalogueQuery();
 
-  function storeChanges(operationId: string, changes: CatalogueChanges) {
+  function cacheChanges(operationId: string, changes: CatalogueChanges) {
     queryClient.setQueryData<Catalogue>(CATALOGUE_QUERY_KEY, (catalogue = EMPTY_CATALOGUE) => ({
       ...mergeChanges(catalogue, changes),
       lastOperationId: operationId,
@@ -27,15 +27,16 @@ export function CatalogueListener() {
 
   useCatchUp(() => refetch({ throwOnError: true }));
 
+  // The route of an operation determines the type of its response.
   useSyncedListener((operation, response) => {
     if (getProductChanges(operation)) {
-      storeChanges(operation.id, { items: [response as ProductResponse] });
+      cacheChanges(operation.id, { items: [response as ProductResponse] });
     } else if (isProductDeletion(operation)) {
-      storeChanges(operation.id, { deletedIds: [operation.entityId] });
+      cacheChanges(operation.id, { deletedIds: [operation.entityId] });
       // Replaces a request in flight, whose response could still contain the product.
       void refetch();
     } else if (getSoldItems(operation).length > 0) {
-      storeChanges(operation.id, { items: (response as OrderWriteResponse).changedProducts });
+      cacheChanges(operation.id, { items: (response as OrderWriteResponse).changedProducts });
     }
   });
 

@@ -6,8 +6,8 @@ import { StyleSheet } from "react-native";
 
 import { EmptyState, SearchField, Separator, spacing } from "../design";
 import type { ProductResponse } from "../protocol";
+import { filterByQuery } from "../text";
 import { ProductRow } from "./ProductRow";
-import { searchProducts } from "./searchProducts";
 
 interface ProductListProps {
   onRefresh?: () => void;
@@ -22,7 +22,10 @@ export function ProductList({ onRefresh, onSelect, products, refreshing }: Produ
   const listRef = useRef<FlashListRef<ProductResponse>>(null);
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchProducts(products, deferredQuery), [deferredQuery, products]);
+  const matches = useMemo(
+    () => filterByQuery(products, deferredQuery, ({ searchKey }) => searchKey),
+    [deferredQuery, products],
+  );
 
   function changeQuery(text: string) {
     setQuery(text);

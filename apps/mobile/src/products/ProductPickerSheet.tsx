@@ -1,39 +1,13 @@
-import Package from "lucide-react-native/icons/package";
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
-
-import { EmptyState, Sheet } from "../design";
+import { Sheet } from "../design";
 import type { ProductResponse } from "../protocol";
-import { QueryFallback } from "../state";
-import { ProductList } from "./ProductList";
-import { useCatalogue } from "./useCatalogue";
+import { ProductPicker } from "./ProductPicker";
 
 interface ProductPickerSheetProps {
   isVisible: boolean;
   onClose: () => void;
   /** Does not close the sheet. */
   onSelect: (product: ProductResponse) => void;
-  title?: string;
-}
-
-/** The searchable list of active products, for a sheet with `layout="list"`. */
-export function ProductPicker({ onSelect }: Pick<ProductPickerSheetProps, "onSelect">) {
-  const { t } = useTranslation();
-  const { isLoaded, products, query } = useCatalogue();
-  const activeProducts = useMemo(() => products.filter((product) => product.active), [products]);
-  if (activeProducts.length > 0) {
-    return <ProductList onSelect={onSelect} products={activeProducts} />;
-  }
-  if (!isLoaded) {
-    return <QueryFallback query={query} />;
-  }
-  return (
-    <EmptyState
-      icon={Package}
-      message={t("products.picker.emptyMessage")}
-      title={t("products.picker.emptyTitle")}
-    />
-  );
+  title: string;
 }
 
 export function ProductPickerSheet({
@@ -42,14 +16,8 @@ export function ProductPickerSheet({
   onSelect,
   title,
 }: ProductPickerSheetProps) {
-  const { t } = useTranslation();
   return (
-    <Sheet
-      isVisible={isVisible}
-      layout="list"
-      onClose={onClose}
-      title={title ?? t("products.picker.title")}
-    >
+    <Sheet isVisible={isVisible} layout="list" onClose={onClose} title={title}>
       <ProductPicker onSelect={onSelect} />
     </Sheet>
   );

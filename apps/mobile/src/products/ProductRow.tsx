@@ -17,7 +17,7 @@ interface ProductRowProps {
   product: ProductResponse;
 }
 
-export const ProductRow = memo(function ProductRowContent({ onPress, product }: ProductRowProps) {
+export const ProductRow = memo(function ProductRowView({ onPress, product }: ProductRowProps) {
   const { t } = useTranslation();
   const { currency } = useShop();
   const finalPrice = calculateFinalPrice(product, currency);

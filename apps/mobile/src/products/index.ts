@@ -1,10 +1,11 @@
 export { CatalogueListener } from "./CatalogueListener";
-export { ProductForm } from "./editor/ProductForm";
+export { ProductEditor } from "./editor/ProductEditor";
 export { useEditorSnapshot } from "./editor/useEditorSnapshot";
 export { formatProductCaption } from "./formatProductCaption";
 export { ProductList } from "./ProductList";
 export type { SaleMetadata } from "./productOperations";
-export { ProductPicker, ProductPickerSheet } from "./ProductPickerSheet";
+export { ProductPicker } from "./ProductPicker";
+export { ProductPickerSheet } from "./ProductPickerSheet";
 export { getAvailableStock, getCombinationStock } from "./stock";
 export { StockLabel } from "./StockLabel";
 export { useCatalogue } from "./useCatalogue";

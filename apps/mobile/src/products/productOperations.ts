@@ -89,6 +89,7 @@ export function buildDeleteOperation(t: TFunction, { id, name }: ProductReferenc
 
 /** Returns the body of an operation that creates or updates a product, and null for any other. */
 export function getProductChanges({ kind, request }: QueuedOperation): ProductChanges | null {
+  // The queue stores untyped JSON. Both builders of WRITE_KIND check the type of the body.
   return kind === WRITE_KIND && "body" in request ? (request.body as ProductChanges) : null;
 }
 

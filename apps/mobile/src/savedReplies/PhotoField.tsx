@@ -8,10 +8,10 @@ import { v4 as createUuid } from "uuid";
 import { Button, Panel, Text } from "../design";
 import { type LocalPhoto, PhotoSourceSheet } from "../media";
 import { useServices } from "../native";
-import type { SavedReplyValues } from "./savedReplyForm";
+import type { SavedReplyFormValues } from "./savedReplyForm";
 
 interface PhotoFieldProps {
-  control: Control<SavedReplyValues>;
+  control: Control<SavedReplyFormValues>;
 }
 
 export function PhotoField({ control }: PhotoFieldProps) {

@@ -6,12 +6,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button, FormTextField, Screen, SegmentedControl } from "../design";
-import { useServices } from "../native";
 import type { SavedReplyResponse } from "../protocol";
-import { OfflineBanner, useDiscardGuard } from "../state";
+import { OfflineBanner, useConfirm, useDiscardGuard } from "../state";
 import { PhotoField } from "./PhotoField";
 import { useDeleteReply, useSaveReply } from "./queries";
-import { createFormValues, createSavedReplySchema, type SavedReplyValues } from "./savedReplyForm";
+import {
+  buildFormValues,
+  createSavedReplySchema,
+  type SavedReplyFormValues,
+} from "./savedReplyForm";
 import { VoiceField } from "./VoiceField";
 
 const KINDS = ["text", "image", "voice"] as const;
@@ -24,11 +27,11 @@ interface SavedReplyEditorProps {
 
 export function SavedReplyEditor({ onDone, reply }: SavedReplyEditorProps) {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const saveReply = useSaveReply(reply?.id);
   const deleteReply = useDeleteReply();
-  const { control, formState, handleSubmit } = useForm<SavedReplyValues>({
-    defaultValues: createFormValues(reply),
+  const { control, formState, handleSubmit } = useForm<SavedReplyFormValues>({
+    defaultValues: buildFormValues(reply),
     resolver: zodResolver(createSavedReplySchema(t)),
   });
   const { field: kind } = useController({ control, name: "kind" });
@@ -41,10 +44,8 @@ export function SavedReplyEditor({ onDone, reply }: SavedReplyEditorProps) {
   }
 
   async function confirmDeletion({ id, title }: SavedReplyResponse) {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("common.delete"),
-      isDestructive: true,
       title: t("savedReplies.deleteTitle", { title }),
     });
     if (isConfirmed) {

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native";
 import { Button, EmptyState, Icon, SearchField, Separator, Sheet, spacing } from "../design";
 import type { SavedReplyResponse } from "../protocol";
 import { QueryFallback } from "../state";
-import { buildSearchKey, buildSearchTerms } from "../text";
+import { buildSearchKey, filterByQuery } from "../text";
 import { NoSavedReplies } from "./NoSavedReplies";
 import { useSavedReplies } from "./queries";
 import { SavedReplyRow } from "./SavedReplyRow";
@@ -24,12 +24,8 @@ interface SavedReplySheetProps {
   onSelect: (reply: SavedReplyResponse) => void;
 }
 
-function filterReplies(replies: SavedReplyResponse[], searchText: string) {
-  const terms = buildSearchTerms(searchText);
-  return replies.filter(({ text, title }) => {
-    const searchKey = buildSearchKey(`${title} ${text ?? ""}`);
-    return terms.every((term) => searchKey.includes(term));
-  });
+function buildReplySearchKey({ text, title }: SavedReplyResponse): string {
+  return buildSearchKey(`${title} ${text ?? ""}`);
 }
 
 export function SavedReplySheet({ isVisible, onAdd, onClose, onSelect }: SavedReplySheetProps) {
@@ -89,7 +85,7 @@ export function SavedReplySheet({ isVisible, onAdd, onClose, onSelect }: SavedRe
             value={searchText}
           />
           <FlashList
-            data={searchText === "" ? replies : filterReplies(replies, searchText)}
+            data={filterByQuery(replies, searchText, buildReplySearchKey)}
             ItemSeparatorComponent={Separator}
             keyboardShouldPersistTaps="handled"
             keyExtractor={(reply) => reply.id}

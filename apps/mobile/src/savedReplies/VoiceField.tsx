@@ -14,10 +14,10 @@ import {
   VoicePlayer,
 } from "../media";
 import { useServices } from "../native";
-import type { SavedReplyValues } from "./savedReplyForm";
+import type { SavedReplyFormValues } from "./savedReplyForm";
 
 interface VoiceFieldProps {
-  control: Control<SavedReplyValues>;
+  control: Control<SavedReplyFormValues>;
   onRecordingChange: (isRecording: boolean) => void;
 }
 

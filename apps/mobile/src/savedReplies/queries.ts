@@ -6,26 +6,18 @@ import { unwrapData } from "../api";
 import { uploadMedia } from "../media";
 import { useServices } from "../native";
 import type { SavedReplyContent, SavedReplyResponse } from "../protocol";
-import { updateQueryData, useApi, useOnlineMutation } from "../state";
-import type { SavedReplyValues } from "./savedReplyForm";
+import { updateQueryData, upsertItem, useApi, useOnlineMutation } from "../state";
+import type { SavedReplyFormValues } from "./savedReplyForm";
 
-const SAVED_REPLIES_KEY = ["savedReplies"];
+const SAVED_REPLIES_QUERY_KEY = ["savedReplies"];
 
 export function useSavedReplies() {
   const api = useApi();
   return useQuery({
     meta: { persist: true },
-    async queryFn({ signal }) {
-      return (await unwrapData(api.GET("/saved-replies", { signal }))).items;
-    },
-    queryKey: SAVED_REPLIES_KEY,
+    queryFn: async ({ signal }) => (await unwrapData(api.GET("/saved-replies", { signal }))).items,
+    queryKey: SAVED_REPLIES_QUERY_KEY,
   });
-}
-
-function upsertReply(replies: SavedReplyResponse[], reply: SavedReplyResponse) {
-  return replies.some(({ id }) => id === reply.id)
-    ? replies.map((current) => (current.id === reply.id ? reply : current))
-    : [...replies, reply];
 }
 
 /** Updates the reply `replyId`, or creates one if it is undefined. */
@@ -35,7 +27,7 @@ export function useSaveReply(replyId: string | undefined) {
   const { files } = useServices();
   const [newReplyId] = useState(() => createUuid());
 
-  async function uploadContent(values: SavedReplyValues): Promise<SavedReplyContent> {
+  async function uploadContent(values: SavedReplyFormValues): Promise<SavedReplyContent> {
     const { kind, text, title } = values;
     const media = kind === "text" ? null : values[kind];
     if (media?.file) {
@@ -45,7 +37,7 @@ export function useSaveReply(replyId: string | undefined) {
   }
 
   return useOnlineMutation({
-    async mutationFn(values: SavedReplyValues) {
+    async mutationFn(values: SavedReplyFormValues) {
       const body = await uploadContent(values);
       if (replyId === undefined) {
         return unwrapData(api.POST("/saved-replies", { body: { ...body, id: newReplyId } }));
@@ -54,8 +46,8 @@ export function useSaveReply(replyId: string | undefined) {
       return unwrapData(api.PUT("/saved-replies/{saved_reply_id}", { body, params }));
     },
     onSuccess: (reply) =>
-      updateQueryData<SavedReplyResponse[]>(queryClient, SAVED_REPLIES_KEY, (replies) =>
-        upsertReply(replies, reply),
+      updateQueryData<SavedReplyResponse[]>(queryClient, SAVED_REPLIES_QUERY_KEY, (replies) =>
+        upsertItem(replies, reply),
       ),
   });
 }
@@ -69,7 +61,7 @@ export function useDeleteReply() {
         params: { path: { saved_reply_id: replyId } },
       }),
     onSuccess: (_response, replyId) =>
-      updateQueryData<SavedReplyResponse[]>(queryClient, SAVED_REPLIES_KEY, (replies) =>
+      updateQueryData<SavedReplyResponse[]>(queryClient, SAVED_REPLIES_QUERY_KEY, (replies) =>
         replies.filter(({ id }) => id !== replyId),
       ),
   });

@@ -46,9 +46,9 @@ export function createSavedReplySchema(t: TFunction) {
     });
 }
 
-export type SavedReplyValues = z.infer<ReturnType<typeof createSavedReplySchema>>;
+export type SavedReplyFormValues = z.infer<ReturnType<typeof createSavedReplySchema>>;
 
-export function createFormValues(reply: SavedReplyResponse | undefined): SavedReplyValues {
+export function buildFormValues(reply: SavedReplyResponse | undefined): SavedReplyFormValues {
   const media = reply?.media
     ? { durationSec: reply.media.durationSec, id: reply.media.id, uri: reply.media.thumbnailUrl }
     : null;

@@ -31,12 +31,12 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">) {
     ),
   });
   const { field: language } = useController({ control, name: "language" });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit((values) =>
     updateShop.mutate(values, {
       onSuccess() {
-        disableGuard();
+        disableDiscardGuard();
         navigation.goBack();
       },
     }),

@@ -1,16 +1,11 @@
-import { Screen } from "../design";
 import { AiSettingsForm, useAiSettings } from "../drafts";
 import type { ScreenProps } from "../navigation";
-import { QueryFallback } from "../state";
+import { QueryFallbackScreen } from "../state";
 
 export function AiSettingsScreen({ navigation }: ScreenProps<"AiSettings">) {
   const query = useAiSettings();
   if (query.data) {
     return <AiSettingsForm onSaved={() => navigation.goBack()} settings={query.data} />;
   }
-  return (
-    <Screen>
-      <QueryFallback query={query} />
-    </Screen>
-  );
+  return <QueryFallbackScreen query={query} />;
 }

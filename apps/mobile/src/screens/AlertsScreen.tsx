@@ -1,16 +1,11 @@
 import { AlertSetup, PairedAccount, useAlertSettings } from "../alerts";
-import { Screen } from "../design";
 import type { ScreenProps } from "../navigation";
-import { QueryFallback } from "../state";
+import { QueryFallbackScreen } from "../state";
 
 export function AlertsScreen({ navigation }: ScreenProps<"Alerts">) {
   const query = useAlertSettings();
   if (!query.data) {
-    return (
-      <Screen>
-        <QueryFallback query={query} />
-      </Screen>
-    );
+    return <QueryFallbackScreen query={query} />;
   }
   const { accountName, botUsername, status } = query.data;
   if (accountName === null) {

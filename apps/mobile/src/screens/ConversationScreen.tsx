@@ -20,7 +20,7 @@ import { useConversation } from "../inbox";
 import type { ScreenProps } from "../navigation";
 import { OpenOrderBar } from "../orders";
 import type { ConversationResponse } from "../protocol";
-import { OfflineBanner, QueryFallback } from "../state";
+import { OfflineBanner, QueryFallbackScreen } from "../state";
 
 interface LoadedConversationProps {
   conversation: ConversationResponse;
@@ -59,7 +59,7 @@ function LoadedConversation({ conversation, initialMessageId }: LoadedConversati
       <ReplyNotice conversation={conversation} lock={lock} />
       {lock === null && !isEditingDraft && (
         <Composer conversation={conversation}>
-          <DraftButton conversation={conversation} />
+          <DraftButton conversationId={conversation.id} />
           <SavedReplyButton conversationId={conversation.id} />
           <SendProductButton conversationId={conversation.id} />
         </Composer>
@@ -76,11 +76,7 @@ function LoadedConversation({ conversation, initialMessageId }: LoadedConversati
 export function ConversationScreen({ route: { params } }: ScreenProps<"Conversation">) {
   const query = useConversation(params.conversationId);
   if (!query.data) {
-    return (
-      <Screen layout="list">
-        <QueryFallback query={query} />
-      </Screen>
-    );
+    return <QueryFallbackScreen query={query} />;
   }
   return <LoadedConversation conversation={query.data} initialMessageId={params.messageId} />;
 }

@@ -2,10 +2,10 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { IconButton, Screen } from "../design";
+import { IconButton } from "../design";
 import type { ScreenProps } from "../navigation";
 import { formatOrderTitle, isOpenOrder, OrderDetail, useOrder } from "../orders";
-import { QueryFallback, usePullToRefresh } from "../state";
+import { QueryFallbackScreen, usePullToRefresh } from "../state";
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<"OrderDetail">) {
   const { t } = useTranslation();
@@ -27,11 +27,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<"OrderDetai
   }, [isEditable, navigation, orderId, t, title]);
 
   if (order === undefined) {
-    return (
-      <Screen>
-        <QueryFallback query={query} />
-      </Screen>
-    );
+    return <QueryFallbackScreen query={query} />;
   }
   // The server does not know an order that has no number yet.
   return <OrderDetail order={order} {...(order.number !== null && pullToRefresh)} />;

@@ -4,7 +4,7 @@ import { showToast } from "../design";
 import { useConversation } from "../inbox";
 import type { ScreenProps } from "../navigation";
 import { type Order, OrderEditor, useOrder } from "../orders";
-import { QueryFallback } from "../state";
+import { QueryFallbackScreen } from "../state";
 
 interface LoaderProps {
   id: string;
@@ -13,7 +13,11 @@ interface LoaderProps {
 
 function ExistingOrderEditor({ id, onSaved }: LoaderProps) {
   const { order, query } = useOrder(id);
-  return order ? <OrderEditor onSaved={onSaved} order={order} /> : <QueryFallback query={query} />;
+  return order ? (
+    <OrderEditor onSaved={onSaved} order={order} />
+  ) : (
+    <QueryFallbackScreen query={query} />
+  );
 }
 
 function ChatOrderEditor({ id, onSaved }: LoaderProps) {
@@ -21,7 +25,7 @@ function ChatOrderEditor({ id, onSaved }: LoaderProps) {
   return query.data ? (
     <OrderEditor conversation={query.data} onSaved={onSaved} />
   ) : (
-    <QueryFallback query={query} />
+    <QueryFallbackScreen query={query} />
   );
 }
 

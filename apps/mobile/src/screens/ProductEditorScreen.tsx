@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState, Screen } from "../design";
 import type { ScreenProps } from "../navigation";
-import { ProductForm, useCatalogue, useEditorSnapshot } from "../products";
+import { ProductEditor, useCatalogue, useEditorSnapshot } from "../products";
 import { QueryFallback } from "../state";
 
 export function ProductEditorScreen({ navigation, route }: ScreenProps<"ProductEditor">) {
@@ -13,7 +13,7 @@ export function ProductEditorScreen({ navigation, route }: ScreenProps<"ProductE
 
   if (snapshot) {
     return (
-      <ProductForm
+      <ProductEditor
         onClose={navigation.goBack}
         onDuplicate={() =>
           navigation.replace("ProductEditor", { duplicateFromId: snapshot.productId })

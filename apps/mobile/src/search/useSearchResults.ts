@@ -1,19 +1,18 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { unwrapData } from "../api";
-import { useApi, useDebouncedValue } from "../state";
+import { CURSOR_PAGINATION, flattenPages, useApi, useDebouncedValue } from "../state";
 
 export function useSearchResults(text: string) {
   const api = useApi();
   const query = useDebouncedValue(text);
   return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapData(api.GET("/search", { params: { query: { cursor, query } }, signal })),
     gcTime: 0,
-    getNextPageParam: (page) => page.nextCursor,
-    initialPageParam: null as string | null,
     placeholderData: keepPreviousData,
     queryKey: ["search", query],
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }

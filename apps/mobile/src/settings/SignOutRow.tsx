@@ -2,8 +2,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../design";
-import { useServices } from "../native";
-import { useSession } from "../state";
+import { useConfirm, useSession } from "../state";
 
 interface SignOutRowProps {
   /** Queued edits and unsent messages, which signing out erases. */
@@ -12,14 +11,12 @@ interface SignOutRowProps {
 
 export function SignOutRow({ unsyncedCount }: SignOutRowProps) {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { signOut } = useSession();
 
   async function confirmSignOut() {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("account.signOut"),
-      isDestructive: true,
       message:
         unsyncedCount > 0
           ? t("account.unsyncedWarning", { count: unsyncedCount })

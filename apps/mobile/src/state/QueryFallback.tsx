@@ -1,7 +1,7 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, ErrorState, LoadingState } from "../design";
+import { EmptyState, ErrorState, LoadingState, Screen } from "../design";
 import { useErrorMessage } from "../i18n";
 import { useIsOnline } from "./useDeviceState";
 
@@ -27,4 +27,12 @@ export function QueryFallback({ query }: QueryFallbackProps) {
     return <ErrorState message={getErrorMessage(query.error)} onRetry={query.refetch} />;
   }
   return <LoadingState />;
+}
+
+export function QueryFallbackScreen({ query }: QueryFallbackProps) {
+  return (
+    <Screen>
+      <QueryFallback query={query} />
+    </Screen>
+  );
 }

@@ -3,7 +3,7 @@ import { act, waitFor } from "@testing-library/react-native";
 
 import { NetworkError } from "../api";
 import { renderHookWithProviders } from "../testing";
-import { useCatchUp } from "./RealtimeProvider";
+import { useCatchUp } from "./useCatchUp";
 
 test("catches up each time the socket opens", async () => {
   const handler = jest.fn();

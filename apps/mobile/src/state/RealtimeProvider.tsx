@@ -1,19 +1,11 @@
-import {
-  createContext,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useState,
-} from "react";
+import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
 
-import { isTransientError, maintainSocket } from "../api";
+import { maintainSocket } from "../api";
 import { useServices } from "../native";
 import type { RealtimeEvent } from "../protocol";
 import { refetchFailedQueries } from "./queryClient";
 import { useSession } from "./SessionProvider";
-
-const CATCH_UP_RETRY_DELAY_MS = 5_000;
+import { useListener } from "./useListener";
 
 type EventData = { [Event in RealtimeEvent as Event["type"]]: Event["data"] };
 type Notification = RealtimeEvent | { type: "socket.open" };
@@ -64,17 +56,12 @@ export function useIsSocketOpen(): boolean {
   return useContext(IsSocketOpenContext);
 }
 
-function useNotifications(listener: Listener): void {
+export function useNotifications(listener: Listener): void {
   const listeners = useContext(ListenersContext);
   if (listeners === null) {
     throw new Error("realtime hooks must be called inside RealtimeProvider");
   }
-  const handleNotification = useEffectEvent(listener);
-  useEffect(() => {
-    const subscription: Listener = (notification) => handleNotification(notification);
-    listeners.add(subscription);
-    return () => void listeners.delete(subscription);
-  }, [listeners]);
+  useListener(listeners, listener);
 }
 
 /** Calls `handler` with the `data` of each socket event of `type`. */
@@ -84,44 +71,8 @@ export function useRealtimeEvent<Type extends keyof EventData>(
 ): void {
   useNotifications((notification) => {
     if (notification.type !== "socket.open" && notification.type === type) {
+      // TypeScript does not narrow a union by a generic discriminant.
       handler(notification.data as EventData[Type]);
     }
   });
-}
-
-/**
- * Calls `handler` each time the socket opens, to fetch the changes that it did not deliver.
- * That includes the first time, because a response can predate the first connection.
- * After a transient error, `handler` is called again until it succeeds.
- */
-export function useCatchUp(handler: () => unknown): void {
-  const { appState, network } = useServices();
-  const [attemptCount, setAttemptCount] = useState(0);
-  const runHandler = useEffectEvent(async () => handler());
-
-  useNotifications(({ type }) => {
-    if (type === "socket.open") {
-      setAttemptCount((count) => count + 1);
-    }
-  });
-
-  useEffect(() => {
-    if (attemptCount === 0 || !network.isOnline() || !appState.isForeground()) {
-      return undefined;
-    }
-    let isCurrent = true;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    runHandler().catch((error: unknown) => {
-      if (isCurrent && isTransientError(error)) {
-        retryTimer = setTimeout(
-          () => setAttemptCount((count) => count + 1),
-          CATCH_UP_RETRY_DELAY_MS,
-        );
-      }
-    });
-    return () => {
-      isCurrent = false;
-      clearTimeout(retryTimer);
-    };
-  }, [appState, attemptCount, network]);
 }

@@ -1,6 +1,7 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from "@tanstack/react-query";
 
 import type { AppLifecycle } from "../native";
+import { truncatePages } from "./queryData";
 import type { ShopStorage } from "./shopStorage";
 
 const KEY_PREFIX = "query:";
@@ -20,13 +21,6 @@ interface CacheEntry {
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pageParams" in data;
-}
-
-export function truncatePages<Page, Param>(
-  data: InfiniteData<Page, Param>,
-  pageCount: number,
-): InfiniteData<Page, Param> {
-  return { pageParams: data.pageParams.slice(0, pageCount), pages: data.pages.slice(0, pageCount) };
 }
 
 function serializeQuery({ queryKey, state }: Query): string {

@@ -2,17 +2,16 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../native";
+import { useConfirm } from "./useConfirm";
 
 /** Returns a function that asks whether to discard unsaved edits. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   return () =>
-    dialogs.confirm({
+    confirmAction({
       cancelLabel: t("common.keepEditing"),
       confirmLabel: t("common.discard"),
-      isDestructive: true,
       message: t("common.discardMessage"),
       title: t("common.discardTitle"),
     });
@@ -36,4 +35,14 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   return useCallback(() => {
     isDisabled.current = true;
   }, []);
+}
+
+/** Returns a function that calls `onClose`, after a confirmation while `isDirty`. */
+export function useGuardedClose(isDirty: boolean, onClose: () => void): () => Promise<void> {
+  const confirmDiscard = useConfirmDiscard();
+  return async () => {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  };
 }

@@ -1,15 +1,13 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Banner, Button, Column, Panel, Row, Text } from "../design";
 import { formatDateTime } from "../i18n";
-import { useServices } from "../native";
-import { ErrorBanner } from "../state";
+import { useConfirm } from "../state";
 import { listDiscardedOperations } from "./dependencies";
-import { useQueuedOperations, useWriteQueue } from "./hooks";
+import { useQueuedOperations, useQueueMutation, useWriteQueue } from "./hooks";
 import type { OperationFailure, QueuedOperation } from "./operations";
 import { translateFailure } from "./translateFailure";
 
@@ -21,19 +19,17 @@ interface RejectedOperationPanelProps {
 export function RejectedOperationPanel({ failure, operation }: RejectedOperationPanelProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const queue = useWriteQueue();
   const dependantCount = listDiscardedOperations(useQueuedOperations(), operation).length - 1;
-  const retry = useMutation({ mutationFn: () => queue.setFailure(operation.id, undefined) });
-  const discard = useMutation({ mutationFn: () => queue.discardOperation(operation) });
+  const retry = useQueueMutation(() => queue.setFailure(operation.id, undefined));
+  const discard = useQueueMutation(() => queue.discardOperation(operation));
   const { dependsOn = [], editorRoute, isCreation } = operation;
   const isEntityDeleted = failure.code === "not_found" && !isCreation && dependsOn.length === 0;
 
   async function confirmDiscard() {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("common.discard"),
-      isDestructive: true,
       message:
         dependantCount > 0
           ? t("sync.discardDependants", { count: dependantCount })
@@ -54,7 +50,6 @@ export function RejectedOperationPanel({ failure, operation }: RejectedOperation
         </Text>
       </Column>
       <Banner isRounded message={translateFailure(t, failure)} tone="danger" />
-      <ErrorBanner error={retry.error ?? discard.error} />
       {editorRoute && !isEntityDeleted && (
         <Button
           icon={Pencil}

@@ -1,6 +1,10 @@
-import { useEffect, useEffectEvent } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { showToast } from "../design";
+import { useListener } from "../state";
+import { listBlockedOperations } from "./dependencies";
 import type { QueuedOperation } from "./operations";
 import type { SyncedListener } from "./replay";
 import { useSync } from "./SyncProvider";
@@ -15,13 +19,22 @@ export function useQueuedOperations(): QueuedOperation[] {
   return useStore(useWriteQueue().store, (state) => state.operations);
 }
 
+/** The rejected operations on `entityId` and those that they block. A correction replaces them. */
+export function useBlockedOperations(entityId: string): QueuedOperation[] {
+  return listBlockedOperations(useQueuedOperations()).filter(
+    (operation) => operation.entityId === entityId,
+  );
+}
+
 /** Calls `listener` with each accepted operation and its response, before it leaves the queue. */
 export function useSyncedListener(listener: SyncedListener): void {
-  const { listeners } = useSync();
-  const handleSynced = useEffectEvent(listener);
-  useEffect(() => {
-    const subscription: SyncedListener = (operation, response) => handleSynced(operation, response);
-    listeners.add(subscription);
-    return () => void listeners.delete(subscription);
-  }, [listeners]);
+  useListener(useSync().listeners, listener);
+}
+
+/** A mutation that changes the write queue, and reports a failure to store the change. */
+export function useQueueMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<void>,
+) {
+  const { t } = useTranslation();
+  return useMutation({ mutationFn, onError: () => showToast(t("sync.storageFailed"), "danger") });
 }

@@ -1,5 +1,11 @@
 export { listBlockedOperations } from "./dependencies";
-export { useQueuedOperations, useSyncedListener, useWriteQueue } from "./hooks";
+export {
+  useBlockedOperations,
+  useQueuedOperations,
+  useQueueMutation,
+  useSyncedListener,
+  useWriteQueue,
+} from "./hooks";
 export { NotSyncedBadge } from "./NotSyncedBadge";
 export { OperationList } from "./OperationList";
 export type { OperationInput, QueuedOperation } from "./operations";

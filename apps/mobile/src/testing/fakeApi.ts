@@ -48,6 +48,7 @@ function matchRoute(route: string, requestLine: string): Record<string, string> 
 
 async function readBody(request: Request): Promise<Record<string, unknown>> {
   if (request.headers.get("Content-Type")?.startsWith("multipart/")) {
+    // Node's FormData is iterable, unlike React Native's, whose type applies here.
     return Object.fromEntries((await request.formData()) as unknown as Iterable<[string, unknown]>);
   }
   return JSON.parse((await request.text()) || "{}");

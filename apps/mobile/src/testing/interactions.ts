@@ -16,7 +16,12 @@ export async function fillField(label: string | RegExp, text: string) {
 }
 
 /** Waits for the first request to `route`, and returns its body. */
-export async function findRequestBody(api: FakeApi, route: keyof FakeRoutes) {
-  await waitFor(() => expect(api.getRequests(route)).not.toEqual([]));
-  return api.getRequests(route)[0]?.body;
+export function findRequestBody(api: FakeApi, route: keyof FakeRoutes) {
+  return waitFor(() => {
+    const [request] = api.getRequests(route);
+    if (request === undefined) {
+      throw new Error(`no request matches route '${route}'`);
+    }
+    return request.body;
+  });
 }

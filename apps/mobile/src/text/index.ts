@@ -1,2 +1,2 @@
 export { countCodePoints, normalizeInput } from "./input";
-export { buildSearchKey, buildSearchTerms } from "./searchKey";
+export { buildSearchKey, filterByQuery } from "./searchKey";

@@ -28,3 +28,13 @@ export function buildSearchKey(text: string): string {
 export function buildSearchTerms(query: string): string[] {
   return normalizeInput(query).split(" ").map(buildSearchKey).filter(Boolean);
 }
+
+/** Returns the items whose search key contains every term of `query`. */
+export function filterByQuery<Item>(
+  items: Item[],
+  query: string,
+  getSearchKey: (item: Item) => string,
+): Item[] {
+  const terms = buildSearchTerms(query);
+  return items.filter((item) => terms.every((term) => getSearchKey(item).includes(term)));
+}

@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import type { MessageResponse } from "../../protocol";
-import { createMediaMessage, createMessage, pressButton, renderConversation } from "../testing";
+import { pressButton } from "../../testing";
+import { createMediaMessage, createMessage, renderConversation } from "../testing";
 
 type Fields = Partial<MessageResponse>;
 

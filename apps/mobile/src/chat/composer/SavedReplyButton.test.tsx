@@ -1,7 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createSavedReply } from "../../savedReplies/testing";
-import { pressButton, renderConversation, SEND_ROUTE } from "../testing";
+import { createPage, fillField, pressButton } from "../../testing";
+import { renderConversation, SEND_ROUTE } from "../testing";
 
 test("sends a saved reply in two taps", async () => {
   const { api } = await renderConversation({
@@ -19,10 +20,10 @@ test("sends a saved reply in two taps", async () => {
 test("searches a long list, ignoring zero-width spaces", async () => {
   const titles = ["ថ្លៃដឹក", "ថ្លៃអាវ", "Address", "Hours", "Sizes", "Bank", "Thanks"];
   const items = titles.map((title) => createSavedReply({ id: title, title }));
-  await renderConversation({ routes: { "GET /saved-replies": { items } } });
+  await renderConversation({ routes: { "GET /saved-replies": createPage(items) } });
   await pressButton("Saved replies");
 
-  await userEvent.paste(screen.getByLabelText("Search"), "ថ្លៃ\u200Bដឹក");
+  await fillField("Search", "ថ្លៃ\u200Bដឹក");
 
   expect(screen.getByText(/^ថ្លៃ/)).toHaveTextContent("ថ្លៃដឹក");
 });

@@ -1,6 +1,7 @@
 import { createProduct, createProductPage } from "../../products/testing";
 import type { ProductResponse } from "../../protocol";
-import { pressButton, renderConversation, SEND_ROUTE } from "../testing";
+import { pressButton } from "../../testing";
+import { renderConversation, SEND_ROUTE } from "../testing";
 
 async function sendProduct(product: ProductResponse) {
   const routes = { "GET /products": createProductPage([product]) };

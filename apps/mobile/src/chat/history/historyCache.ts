@@ -2,19 +2,19 @@ import { infiniteQueryOptions, type QueryClient } from "@tanstack/react-query";
 
 import { type ApiClient, unwrapData } from "../../api";
 import type { MessageResponse } from "../../protocol";
-import { truncatePages, updateQueryData } from "../../state";
+import { CURSOR_PAGINATION, truncatePages, updateQueryData } from "../../state";
 import { mergeMessage, type MessageHistory } from "./mergeMessage";
 
-const PREFETCHED_CONVERSATION_COUNT = 10;
+const HISTORY_QUERY_KEY = ["messages"];
 
-function getHistoryKey(conversationId: string) {
-  return ["messages", conversationId];
+function getHistoryQueryKey(conversationId: string) {
+  return [...HISTORY_QUERY_KEY, conversationId];
 }
 
 function fetchMessagePage(
   api: ApiClient,
   conversationId: string,
-  query: { changedSince?: string; cursor?: string },
+  query: { changedSince?: string; cursor?: string | null },
 ) {
   const params = { path: { conversation_id: conversationId }, query };
   return unwrapData(api.GET("/conversations/{conversation_id}/messages", { params }));
@@ -22,25 +22,26 @@ function fetchMessagePage(
 
 export function createHistoryOptions(api: ApiClient, conversationId: string) {
   return infiniteQueryOptions({
-    queryKey: getHistoryKey(conversationId),
+    ...CURSOR_PAGINATION,
+    queryKey: getHistoryQueryKey(conversationId),
     queryFn: ({ pageParam }) => fetchMessagePage(api, conversationId, { cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
     meta: { persist: true },
     // Structural sharing compares by index, so one new message would copy all the others.
     structuralSharing: false,
   });
 }
 
-export function storeMessage(queryClient: QueryClient, message: MessageResponse): void {
-  updateQueryData<MessageHistory>(queryClient, getHistoryKey(message.conversationId), (history) =>
-    mergeMessage(history, message),
+export function cacheMessage(queryClient: QueryClient, message: MessageResponse): void {
+  updateQueryData<MessageHistory>(
+    queryClient,
+    getHistoryQueryKey(message.conversationId),
+    (history) => mergeMessage(history, message),
   );
 }
 
 /** A refetch reloads every loaded page, so a closed conversation keeps only its newest one. */
 export function dropOlderPages(queryClient: QueryClient, conversationId: string): void {
-  updateQueryData<MessageHistory>(queryClient, getHistoryKey(conversationId), (history) =>
+  updateQueryData<MessageHistory>(queryClient, getHistoryQueryKey(conversationId), (history) =>
     truncatePages(history, 1),
   );
 }
@@ -71,35 +72,8 @@ export async function catchUpHistory(
 /** Closed conversations may have missed events, so each is refetched when it next opens. */
 export function invalidateClosedHistories(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({
-    queryKey: ["messages"],
+    queryKey: HISTORY_QUERY_KEY,
     refetchType: "none",
     type: "inactive",
   });
-}
-
-/** Fetches the newest page unless it already has the message `lastMessageId`. */
-export async function prefetchHistory(
-  queryClient: QueryClient,
-  api: ApiClient,
-  conversationId: string,
-  lastMessageId: string | null,
-): Promise<void> {
-  const options = createHistoryOptions(api, conversationId);
-  const newestPage = queryClient.getQueryData(options.queryKey)?.pages[0];
-  if (!newestPage?.items.some(({ id }) => id === lastMessageId)) {
-    await queryClient.prefetchInfiniteQuery(options);
-  }
-}
-
-/** Lets the newest conversations open at once, and offline. */
-export async function prefetchRecentHistories(
-  queryClient: QueryClient,
-  api: ApiClient,
-): Promise<void> {
-  const params = { query: { limit: PREFETCHED_CONVERSATION_COUNT } };
-  const { items: conversations } = await unwrapData(api.GET("/conversations", { params }));
-  // One request at a time leaves a slow connection free for what the seller is doing.
-  for (const { id, lastMessageId } of conversations) {
-    await prefetchHistory(queryClient, api, id, lastMessageId);
-  }
 }

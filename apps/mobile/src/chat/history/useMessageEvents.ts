@@ -3,12 +3,8 @@ import { useQueryClient } from "@tanstack/react-query";
 import type { MessageResponse } from "../../protocol";
 import { useApi, useCatchUp, useRealtimeEvent } from "../../state";
 import type { Outbox } from "../outbox/createOutbox";
-import {
-  invalidateClosedHistories,
-  prefetchHistory,
-  prefetchRecentHistories,
-  storeMessage,
-} from "./historyCache";
+import { cacheMessage, invalidateClosedHistories } from "./historyCache";
+import { prefetchHistory, prefetchRecentHistories } from "./prefetch";
 
 /** Keeps the cached messages of every conversation up to date. */
 export function useMessageEvents(outbox: Outbox): void {
@@ -16,7 +12,7 @@ export function useMessageEvents(outbox: Outbox): void {
   const queryClient = useQueryClient();
 
   function applyMessage(message: MessageResponse) {
-    storeMessage(queryClient, message);
+    cacheMessage(queryClient, message);
     outbox.removeEntry(message.id);
   }
 

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
-import { useApi, useCatchUp } from "../../state";
+import { flattenPages, useApi, useCatchUp } from "../../state";
 import { catchUpHistory, createHistoryOptions, dropOlderPages } from "./historyCache";
 
 const ERROR_REFETCH_INTERVAL_MS = 10_000;
@@ -26,9 +26,6 @@ export function useMessageHistory(conversationId: string) {
   useCatchUp(() => catchUpHistory(queryClient, api, conversationId));
   useEffect(() => () => dropOlderPages(queryClient, conversationId), [conversationId, queryClient]);
 
-  const messages = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
-    [query.data],
-  );
+  const messages = useMemo(() => flattenPages(query.data), [query.data]);
   return { messages, query };
 }

@@ -7,11 +7,10 @@ import { StyleSheet } from "react-native";
 import { unwrapData } from "../../api";
 import { Button, Column, IconButton, Row, spacing, Text } from "../../design";
 import { translateErrorCode } from "../../i18n";
-import { useServices } from "../../native";
-import { useApi, useOnlineMutation } from "../../state";
+import { useApi, useConfirm, useOnlineMutation } from "../../state";
 import type { ChatMessage } from "../chatMessage";
 import { useChatStores } from "../ChatProvider";
-import { useStoreMessage } from "../history/useStoreMessage";
+import { useCacheMessage } from "../history/useCacheMessage";
 import type { MessageRowData } from "./messageRows";
 
 function translateFailure(t: TFunction, { failureReason, outboxFailure }: ChatMessage): string {
@@ -19,7 +18,7 @@ function translateFailure(t: TFunction, { failureReason, outboxFailure }: ChatMe
     return t(`chat.failureReasons.${failureReason}`, t("common.unexpectedError"));
   }
   switch (outboxFailure) {
-    case "file_missing":
+    case "missing_file":
       return t("chat.fileMissing");
     case "server_unreachable":
       return t("chat.serverUnreachable");
@@ -31,9 +30,9 @@ function translateFailure(t: TFunction, { failureReason, outboxFailure }: ChatMe
 export function FailureNotice({ messages }: Pick<MessageRowData, "messages">) {
   const { t } = useTranslation();
   const api = useApi();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { outbox } = useChatStores();
-  const storeMessage = useStoreMessage();
+  const cacheMessage = useCacheMessage();
 
   const retry = useOnlineMutation({
     async mutationFn() {
@@ -42,17 +41,15 @@ export function FailureNotice({ messages }: Pick<MessageRowData, "messages">) {
           outbox.retryEntry(message);
         } else {
           const params = { path: { message_id: message.id } };
-          storeMessage(await unwrapData(api.POST("/messages/{message_id}/retry", { params })));
+          cacheMessage(await unwrapData(api.POST("/messages/{message_id}/retry", { params })));
         }
       }
     },
   });
 
   async function confirmDeletion() {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("common.delete"),
-      isDestructive: true,
       title: t("chat.deleteTitle"),
     });
     if (isConfirmed) {

@@ -94,7 +94,7 @@ export function MessageList({ conversation, initialMessageId }: MessageListProps
           onScroll={({ nativeEvent }) =>
             setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD)
           }
-          onScrollToIndexFailed={jump.approachTarget}
+          onScrollToIndexFailed={jump.scrollToEstimatedOffset}
           ref={listRef}
           // Clipping removes the row that maintainVisibleContentPosition tracks.
           removeClippedSubviews={false}

@@ -47,11 +47,11 @@ export function useMessageJump({
   }, [attemptCount, listRef, targetIndex]);
 
   // FlatList can only scroll to a row that it has measured, and measures the rows near the viewport.
-  function approachTarget(failure: { averageItemLength: number; index: number }) {
+  function scrollToEstimatedOffset(failure: { averageItemLength: number; index: number }) {
     const offset = failure.averageItemLength * failure.index;
     listRef.current?.scrollToOffset({ animated: false, offset });
     setAttemptCount((count) => count + 1);
   }
 
-  return { approachTarget, highlightedIndex: targetIndex, jumpToMessage: setTargetId };
+  return { scrollToEstimatedOffset, highlightedIndex: targetIndex, jumpToMessage: setTargetId };
 }

@@ -1,6 +1,6 @@
-import { failConnection, renderWithProviders } from "../../testing";
+import { failConnection, pressButton, renderWithProviders } from "../../testing";
 import { ChatProvider } from "../ChatProvider";
-import { pressButton, renderConversation, SEND_ROUTE, sendText } from "../testing";
+import { renderConversation, SEND_ROUTE, sendText } from "../testing";
 import { UnsentMessageBanner } from "./UnsentMessageBanner";
 
 test("opens the conversation of a message that was not sent", async () => {

@@ -25,7 +25,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 function classifyFailure(error: unknown): OutboxFailure {
   if (error instanceof MissingFileError) {
-    return "file_missing";
+    return "missing_file";
   }
   return error instanceof ApiError && error.code ? error.code : "server_unreachable";
 }
@@ -40,13 +40,13 @@ export function createOutbox({
   storage,
 }: OutboxOptions) {
   const store = createOutboxStore(storage, onLoadError);
-  const busyConversationIds = new Set<string>();
+  const sendingConversationIds = new Set<string>();
 
   function findEntry(id: string): OutboxEntry | undefined {
     return store.getState().entries.find((entry) => entry.id === id);
   }
 
-  function listWaitingEntries(conversationId: string): OutboxEntry[] {
+  function listPendingEntries(conversationId: string): OutboxEntry[] {
     const { entries } = store.getState();
     return entries.filter((entry) => entry.conversationId === conversationId && !entry.failure);
   }
@@ -87,18 +87,18 @@ export function createOutbox({
       // Later messages must not overtake one that is worth retrying. An entry that is gone was
       // confirmed by a socket event, so only its response was lost.
       const isBlocking = isTransientError(error) && findEntry(entry.id) !== undefined;
-      const failedEntries = isBlocking ? listWaitingEntries(entry.conversationId) : [entry];
+      const failedEntries = isBlocking ? listPendingEntries(entry.conversationId) : [entry];
       failedEntries.forEach(({ id }) => updateEntry(id, { failure: classifyFailure(error) }));
     }
   }
 
-  async function sendWaitingEntries(conversationId: string): Promise<void> {
-    const [entry] = listWaitingEntries(conversationId);
-    if (entry && !busyConversationIds.has(conversationId)) {
-      busyConversationIds.add(conversationId);
+  async function sendPendingEntries(conversationId: string): Promise<void> {
+    const [entry] = listPendingEntries(conversationId);
+    if (entry && !sendingConversationIds.has(conversationId)) {
+      sendingConversationIds.add(conversationId);
       await sendEntry(entry);
-      busyConversationIds.delete(conversationId);
-      await sendWaitingEntries(conversationId);
+      sendingConversationIds.delete(conversationId);
+      await sendPendingEntries(conversationId);
     }
   }
 
@@ -119,12 +119,12 @@ export function createOutbox({
     const write = store.setState(({ entries }) => ({ entries: [...entries, entry] }));
     // The entry is stored before its request starts, but a full disk does not prevent sending.
     await Promise.allSettled([write]);
-    void sendWaitingEntries(conversationId);
+    void sendPendingEntries(conversationId);
   }
 
   function retryEntry({ conversationId, id }: Pick<OutboxEntry, "conversationId" | "id">): void {
     updateEntry(id, { failure: null });
-    void sendWaitingEntries(conversationId);
+    void sendPendingEntries(conversationId);
   }
 
   return { addEntry, removeEntry, retryEntry, store };

@@ -4,14 +4,15 @@ import {
   createErrorResponse,
   createFakePhotoPicker,
   failConnection,
+  findRequestBody,
   neverRespond,
+  pressButton,
 } from "../../testing";
 import {
   acceptMessage,
   createMessage,
   createMessagePage,
   LIST_ROUTE,
-  pressButton,
   renderConversation,
   SEND_ROUTE,
   sendText,
@@ -35,7 +36,7 @@ test("shows a message as sending before the server answers", async () => {
 test("shows a message as sent after its status event", async () => {
   const { api, socket } = await renderConversation();
   await sendText("It is $10.80");
-  const message = acceptMessage(api.getRequests(SEND_ROUTE)[0]!);
+  const message = acceptMessage({ body: await findRequestBody(api, SEND_ROUTE) });
 
   await socket.emitEvent({
     data: { ...message, status: "sent", version: 1 },

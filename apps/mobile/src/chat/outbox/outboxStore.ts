@@ -20,7 +20,7 @@ export interface OutgoingMessage {
   text?: string | null;
 }
 
-export type OutboxFailure = ErrorCode | "file_missing" | "server_unreachable";
+export type OutboxFailure = ErrorCode | "missing_file" | "server_unreachable";
 
 /** A message that the server has not confirmed. `id` becomes the id of the message and its upload. */
 export interface OutboxEntry extends OutgoingMessage {

@@ -9,7 +9,7 @@ import { formatStockLevels } from "../negativeStock";
 import { ORDER_STATUSES } from "../order";
 import { cacheOrder } from "./orderCache";
 import { isOrderOperation } from "./orderOperations";
-import { createListOptions } from "./queries";
+import { createOrderListOptions } from "./queries";
 
 /** Keeps the phone's copy of the orders current, whichever screen shows. */
 export function OrdersListener() {
@@ -21,7 +21,7 @@ export function OrdersListener() {
     Promise.all(
       ORDER_STATUSES.map((status) =>
         queryClient.fetchInfiniteQuery({
-          ...createListOptions(api, { status }),
+          ...createOrderListOptions(api, { status }),
           staleTime: PREFETCH_STALE_TIME_MS,
         }),
       ),

@@ -1,21 +1,21 @@
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 
 import type { OrderResponse, PageOrderResponse } from "../../protocol";
-import { updateQueryData } from "../../state";
+import { flattenPages, updateQueryData } from "../../state";
 import type { Order, OrderStatus } from "../order";
 
 export type OrderFilter = { customerId: string | null } | { status: OrderStatus };
 type OrderPages = InfiniteData<PageOrderResponse>;
 
 // The persisted cache is bounded per first key element, so customers' lists cannot evict the tabs'.
-const STATUS_LISTS_KEY = ["orders"];
-const CUSTOMER_LISTS_KEY = ["customerOrders"];
+const STATUS_ORDERS_QUERY_KEY = ["orders"];
+const CUSTOMER_ORDERS_QUERY_KEY = ["customerOrders"];
 
-export function getListKey(filter: OrderFilter): QueryKey {
-  return [...("status" in filter ? STATUS_LISTS_KEY : CUSTOMER_LISTS_KEY), filter];
+export function getOrderListQueryKey(filter: OrderFilter): QueryKey {
+  return [...("status" in filter ? STATUS_ORDERS_QUERY_KEY : CUSTOMER_ORDERS_QUERY_KEY), filter];
 }
 
-export function getDetailKey(orderId: string): QueryKey {
+export function getOrderQueryKey(orderId: string): QueryKey {
   return ["order", orderId];
 }
 
@@ -25,12 +25,8 @@ export function matchesFilter(order: Order, filter: OrderFilter): boolean {
     : order.customerId !== null && order.customerId === filter.customerId;
 }
 
-export function flattenPages(data: OrderPages | undefined): OrderResponse[] {
-  return data?.pages.flatMap((page) => page.items) ?? [];
-}
-
 function getCachedLists(queryClient: QueryClient) {
-  return [STATUS_LISTS_KEY, CUSTOMER_LISTS_KEY].flatMap((queryKey) =>
+  return [STATUS_ORDERS_QUERY_KEY, CUSTOMER_ORDERS_QUERY_KEY].flatMap((queryKey) =>
     queryClient.getQueriesData<OrderPages>({ queryKey }),
   );
 }
@@ -54,9 +50,10 @@ function mergeOrder(data: OrderPages, order: OrderResponse, filter: OrderFilter)
 /** Applies a write's response to the order's own query and to every loaded list. */
 export function cacheOrder(queryClient: QueryClient, order: OrderResponse): void {
   // updateQueryData overrides a response in flight, but does not create a query.
-  queryClient.setQueryData(getDetailKey(order.id), order);
-  updateQueryData(queryClient, getDetailKey(order.id), () => order);
+  queryClient.setQueryData(getOrderQueryKey(order.id), order);
+  updateQueryData(queryClient, getOrderQueryKey(order.id), () => order);
   for (const [queryKey] of getCachedLists(queryClient)) {
+    // getOrderListQueryKey puts the filter last.
     const filter = queryKey.at(-1) as OrderFilter;
     updateQueryData<OrderPages>(queryClient, queryKey, (data) => mergeOrder(data, order, filter));
   }

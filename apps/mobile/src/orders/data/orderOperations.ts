@@ -114,6 +114,7 @@ export function isOrderOperation({ kind }: OperationInput): boolean {
 export function applyOrderOperations(syncedOrders: Order[], operations: OperationInput[]): Order[] {
   const ordersById = new Map(syncedOrders.map((order) => [order.id, order]));
   for (const operation of operations.filter(isOrderOperation)) {
+    // Every builder in this file stores an OrderMetadata.
     const { order } = operation.metadata as OrderMetadata;
     const number = ordersById.get(order.id)?.number ?? order.number;
     ordersById.set(order.id, { ...order, number });

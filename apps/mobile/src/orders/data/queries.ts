@@ -8,34 +8,32 @@ import {
 import { useMemo } from "react";
 
 import { type ApiClient, unwrapData } from "../../api";
-import { useApi } from "../../state";
+import { CURSOR_PAGINATION, flattenPages, useApi } from "../../state";
 import { useQueuedOperations } from "../../sync";
 import { compareNewestFirst, type OrderStatus } from "../order";
 import {
   findListedOrder,
-  flattenPages,
-  getDetailKey,
-  getListKey,
+  getOrderListQueryKey,
+  getOrderQueryKey,
   matchesFilter,
   type OrderFilter,
 } from "./orderCache";
 import { applyOrderOperations } from "./orderOperations";
 
-export function createListOptions(api: ApiClient, filter: OrderFilter) {
+export function createOrderListOptions(api: ApiClient, filter: OrderFilter) {
   return infiniteQueryOptions({
+    ...CURSOR_PAGINATION,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapData(api.GET("/orders", { params: { query: { ...filter, cursor } }, signal })),
-    getNextPageParam: (page) => page.nextCursor,
-    initialPageParam: null as string | null,
     meta: { persist: true },
-    queryKey: getListKey(filter),
+    queryKey: getOrderListQueryKey(filter),
   });
 }
 
 /** The loaded orders that match `filter`, newest first, with queued operations applied. */
 function useOrders(filter: OrderFilter, enabled = true) {
   const query = useInfiniteQuery({
-    ...createListOptions(useApi(), filter),
+    ...createOrderListOptions(useApi(), filter),
     enabled,
     // Returning to the screen refetches a stale list, which another phone may have changed.
     subscribed: useIsFocused(),
@@ -73,7 +71,7 @@ export function useOrder(orderId: string) {
       unwrapData(
         api.GET("/orders/{order_id}", { params: { path: { order_id: orderId } }, signal }),
       ),
-    queryKey: getDetailKey(orderId),
+    queryKey: getOrderQueryKey(orderId),
     staleTime: 0,
   });
   const [order] = applyOrderOperations(query.data ? [query.data] : [], operations);

@@ -13,7 +13,7 @@ interface RecipientPanelProps {
 }
 
 export function RecipientPanel({ order }: RecipientPanelProps) {
-  const { i18n, t } = useTranslation();
+  const { t } = useTranslation();
   const { share } = useServices();
   const shop = useShop();
   const { recipientAddress, recipientPhone } = order;
@@ -28,9 +28,7 @@ export function RecipientPanel({ order }: RecipientPanelProps) {
         <ListRow
           color="accent"
           icon={Truck}
-          onPress={() =>
-            share.shareText(formatCourierNote(i18n.getFixedT(shop.language), order, shop))
-          }
+          onPress={() => share.shareText(formatCourierNote(t, order, shop))}
           subtitle={formatCollectionLine(t, order, shop.currency)}
           title={t("orders.detail.shareCourierNote")}
         />

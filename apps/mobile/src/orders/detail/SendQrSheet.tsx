@@ -28,16 +28,15 @@ export function SendQrSheet({
   onSent,
   order,
 }: SendQrSheetProps) {
-  const { i18n, t } = useTranslation();
+  const { t } = useTranslation();
   const shop = useShop();
   const currencies = useKhqrCurrencies(order.exchangeRate);
   const [currency, setCurrency] = useState(defaultCurrency);
   const createKhqr = useCreateOrderKhqr();
   const orderWrite = useOrderWrite();
   const sendMessage = useSendMessage(conversation.id);
-  const translateForCustomer = i18n.getFixedT(shop.language);
   const transferOrder: Order = { ...order, paymentMethod: "bank_transfer" };
-  const summary = formatSummary(translateForCustomer, transferOrder, shop);
+  const summary = formatSummary(t, transferOrder, shop);
 
   function formatTotal(qrCurrency: Currency): string {
     return qrCurrency !== shop.currency && order.exchangeRate !== null
@@ -47,7 +46,7 @@ export function SendQrSheet({
 
   function sendMessages(khqr: OrderKhqrResponse) {
     const texts = splitMessage(summary, conversation.maxTextLength);
-    const caption = formatKhqrCaption(khqr, translateForCustomer);
+    const caption = formatKhqrCaption(t, khqr);
     const textMessages = texts.map((text) => ({ kind: "text" as const, text }));
     void sendMessage(...textMessages, { kind: "image", media: khqr, text: caption });
     onSent();

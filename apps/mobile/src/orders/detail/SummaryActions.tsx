@@ -20,7 +20,7 @@ interface SummaryActionsProps {
 }
 
 export function SummaryActions({ conversation, onOpenChat, order }: SummaryActionsProps) {
-  const { i18n, t } = useTranslation();
+  const { t } = useTranslation();
   const shop = useShop();
   const { appendText } = useComposerText(conversation.id);
   const [defaultQrCurrency] = useKhqrCurrencies(order.exchangeRate);
@@ -31,7 +31,7 @@ export function SummaryActions({ conversation, onOpenChat, order }: SummaryActio
   const isPayable = isOpenOrder(order) && Number(order.total) > 0;
 
   function composeSummary() {
-    appendText(formatSummary(i18n.getFixedT(shop.language), order, shop));
+    appendText(formatSummary(t, order, shop));
     onOpenChat();
   }
 

@@ -1,18 +1,17 @@
 import { useTranslation } from "react-i18next";
 
 import { formatDualAmount } from "../../money";
-import { useServices } from "../../native";
 import { useCatalogue } from "../../products";
-import { useShop } from "../../state";
+import { useConfirm, useShop } from "../../state";
 import { buildStatusOperation } from "../data/orderOperations";
 import { useOrderWrite } from "../data/useOrderWrite";
 import { formatStockLevels, listNegativeStocks } from "../negativeStock";
 import type { Order, OrderStatus } from "../order";
 
-/** The moves of an open order. The two final ones ask for confirmation. */
+/** The status transitions of an open order. The two final ones ask for confirmation. */
 export function useStatusChange(order: Order) {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { currency } = useShop();
   const { products } = useCatalogue();
   const { isPending, mutate } = useOrderWrite();
@@ -22,9 +21,10 @@ export function useStatusChange(order: Order) {
     const total = formatDualAmount(order.total, currency, order.exchangeRate);
     const levels = formatStockLevels(listNegativeStocks(order.lines, products));
     const message = t("orders.detail.markPaidMessage", { total });
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await confirmAction({
       cancelLabel: t("orders.detail.goBack"),
       confirmLabel: t("orders.detail.markPaid"),
+      isDestructive: false,
       message: levels ? `${message}\n\n${t("orders.stock.willBeNegative", { levels })}` : message,
       title: t("orders.detail.markPaidTitle"),
     });
@@ -34,10 +34,9 @@ export function useStatusChange(order: Order) {
   }
 
   async function cancelOrder() {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await confirmAction({
       cancelLabel: t("orders.detail.goBack"),
       confirmLabel: t("orders.detail.cancel"),
-      isDestructive: true,
       message: t("orders.detail.cancelMessage"),
       title: t("orders.detail.cancelTitle"),
     });

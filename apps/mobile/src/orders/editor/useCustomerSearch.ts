@@ -5,8 +5,8 @@ import { unwrapData } from "../../api";
 import { formatPhone } from "../../delivery";
 import { useConversations } from "../../inbox";
 import type { ConversationResponse, CustomerSummary } from "../../protocol";
-import { useApi, useDebouncedValue } from "../../state";
-import { buildSearchKey, buildSearchTerms } from "../../text";
+import { CURSOR_PAGINATION, flattenPages, useApi, useDebouncedValue } from "../../state";
+import { buildSearchKey, filterByQuery } from "../../text";
 
 interface CustomerMatch extends CustomerSummary {
   conversationId: string | null;
@@ -21,12 +21,11 @@ function buildEntry({ customer, id }: ConversationResponse) {
 function useServerSearch(search: string) {
   const api = useApi();
   return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapData(api.GET("/customers", { params: { query: { cursor, search } }, signal })),
     enabled: search !== "",
     gcTime: 60_000,
-    getNextPageParam: (page) => page.nextCursor,
-    initialPageParam: null as string | null,
     queryKey: ["customerSearch", search],
   });
 }
@@ -38,15 +37,13 @@ export function useCustomerSearch(search: string) {
   const searchQuery = useServerSearch(debouncedSearch);
 
   const inboxEntries = useMemo(() => inboxQuery.data?.map(buildEntry) ?? [], [inboxQuery.data]);
-  const terms = buildSearchTerms(search);
-  const inboxMatches = inboxEntries
-    .filter(({ searchKey }) => terms.every((term) => searchKey.includes(term)))
-    .map(({ match }) => match);
+  const inboxMatches = filterByQuery(inboxEntries, search, ({ searchKey }) => searchKey).map(
+    ({ match }) => match,
+  );
 
   const isTyping = search !== debouncedSearch;
   const inboxIds = new Set(inboxMatches.map(({ id }) => id));
-  const serverMatches = (isTyping ? [] : (searchQuery.data?.pages ?? []))
-    .flatMap((page) => page.items)
+  const serverMatches = (isTyping ? [] : flattenPages(searchQuery.data))
     .filter(({ id }) => !inboxIds.has(id))
     .map((customer): CustomerMatch => ({ ...customer, conversationId: null }));
   return {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useShop } from "../../state";
-import { listBlockedOperations, useQueuedOperations } from "../../sync";
+import { useBlockedOperations } from "../../sync";
 import { buildCreateOperation, buildUpdateOperation, WRITE_KIND } from "../data/orderOperations";
 import { useOrderWrite } from "../data/useOrderWrite";
 import type { Order } from "../order";
@@ -12,8 +12,8 @@ import type { OrderFields } from "./orderSchema";
 export function useSaveOrder(initialOrder: Order, isNew: boolean, onSaved: (order: Order) => void) {
   const { t } = useTranslation();
   const { currency } = useShop();
-  const blockedWrites = listBlockedOperations(useQueuedOperations()).filter(
-    ({ entityId, kind }) => entityId === initialOrder.id && kind === WRITE_KIND,
+  const blockedWrites = useBlockedOperations(initialOrder.id).filter(
+    ({ kind }) => kind === WRITE_KIND,
   );
   const write = useOrderWrite(blockedWrites.map(({ id }) => id));
 

@@ -12,7 +12,7 @@ interface CombinationStockFieldProps {
   label: string;
 }
 
-export const CombinationStockField = memo(function CombinationStockRow({
+export const CombinationStockField = memo(function CombinationStockFieldView({
   combinationKey,
   control,
   label,

@@ -18,7 +18,7 @@ import {
   TOUCH_TARGET_SIZE,
 } from "../../design";
 import { FormAmountField } from "../../money";
-import { createChoiceValues, type ProductFormValues } from "./formValues";
+import { createOptionValue, type ProductFormValues } from "./formValues";
 import { listSuggestedLabels } from "./optionPresets";
 import { MAX_VALUE_COUNT } from "./productSchema";
 
@@ -109,14 +109,14 @@ export function OptionPanel({ onRemove, optionIndex }: OptionPanelProps) {
               <Chip
                 icon={Plus}
                 label={t("products.options.addValue")}
-                onPress={() => append(createChoiceValues())}
+                onPress={() => append(createOptionValue())}
               />
               {listSuggestedLabels(t, option).map((label) => (
                 <Chip
                   icon={Plus}
                   key={label}
                   label={label}
-                  onPress={() => append(createChoiceValues(label), { shouldFocus: false })}
+                  onPress={() => append(createOptionValue(label), { shouldFocus: false })}
                 />
               ))}
             </ChipBar>

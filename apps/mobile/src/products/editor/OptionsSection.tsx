@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Chip, Column, Panel, Row, Text } from "../../design";
-import { createChoiceValues, type ProductFormValues } from "./formValues";
+import { createOptionValue, type ProductFormValues } from "./formValues";
 import { OptionPanel } from "./OptionPanel";
 import { buildPresetOption, listOptionPresets } from "./optionPresets";
 import { MAX_OPTION_COUNT } from "./productSchema";
@@ -47,7 +47,7 @@ export function OptionsSection() {
               <Chip
                 icon={Plus}
                 label={t("products.options.custom")}
-                onPress={() => addOption({ name: "", values: [createChoiceValues()] })}
+                onPress={() => addOption({ name: "", values: [createOptionValue()] })}
               />
             </Row>
           </Column>

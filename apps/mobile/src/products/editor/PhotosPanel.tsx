@@ -21,7 +21,7 @@ import {
 } from "../../design";
 import { type LocalPhoto, PhotoSourceSheet } from "../../media";
 import { useServices } from "../../native";
-import type { PhotoValues, ProductFormValues } from "./formValues";
+import type { FormPhoto, ProductFormValues } from "./formValues";
 import { MAX_PHOTO_COUNT } from "./productSchema";
 
 // Four tiles fit across a panel on a 360 dp screen.
@@ -34,7 +34,7 @@ export function PhotosPanel() {
   const { control, getValues } = useFormContext<ProductFormValues>();
   const { onChange, value: photos } = useController({ control, name: "photos" }).field;
   const [isSourceVisible, setIsSourceVisible] = useState(false);
-  const [selectedPhoto, setSelectedPhoto] = useState<PhotoValues>();
+  const [selectedPhoto, setSelectedPhoto] = useState<FormPhoto>();
   const otherPhotos = photos.filter((photo) => photo.id !== selectedPhoto?.id);
   const addButtonProps = {
     icon: ImagePlus,
@@ -53,7 +53,7 @@ export function PhotosPanel() {
     onChange([...getValues("photos"), ...newPhotos].slice(0, MAX_PHOTO_COUNT));
   }
 
-  function changePhotos(newPhotos: PhotoValues[]) {
+  function changePhotos(newPhotos: FormPhoto[]) {
     onChange(newPhotos);
     setSelectedPhoto(undefined);
   }

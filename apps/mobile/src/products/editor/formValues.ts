@@ -7,23 +7,23 @@ import type { ProductResponse } from "../../protocol";
 import { getCombinationStock } from "../stock";
 import { listCombinations } from "./combinations";
 
-export interface PhotoValues {
+export interface FormPhoto {
   /** The temporary file of a photo that was picked in this editor. */
   file?: LocalFile;
   id: string;
   uri: string;
 }
 
-export interface ChoiceValues {
+export interface FormOptionValue {
   /** Identifies the option value while its label is edited, so that it keeps its stock. */
   key: string;
   label: string;
   priceDelta: string;
 }
 
-export interface OptionValues {
+export interface FormOption {
   name: string;
-  values: ChoiceValues[];
+  values: FormOptionValue[];
 }
 
 /** The editor's fields, with numbers as the seller typed them. */
@@ -35,8 +35,8 @@ export interface ProductFormValues {
   discount: { amount: string; percent: string; type: ProductResponse["discountType"] };
   hasCombinationStock: boolean;
   name: string;
-  options: OptionValues[];
-  photos: PhotoValues[];
+  options: FormOption[];
+  photos: FormPhoto[];
   price: string;
   stock: string;
 }
@@ -54,7 +54,7 @@ export const EMPTY_FORM_VALUES: ProductFormValues = {
   stock: "",
 };
 
-export function createChoiceValues(label = "", priceDelta = ""): ChoiceValues {
+export function createOptionValue(label = "", priceDelta = ""): FormOptionValue {
   return { key: createUuid(), label, priceDelta };
 }
 
@@ -63,7 +63,7 @@ export function buildFormValues(product: ProductResponse, currency: Currency): P
   const options = product.options.map(({ name, values }) => ({
     name,
     values: values.map(({ label, priceDelta }) =>
-      createChoiceValues(
+      createOptionValue(
         label,
         Big(priceDelta).eq(0) ? "" : formatAmountInput(priceDelta, currency),
       ),

@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
 
-import { createChoiceValues, type OptionValues } from "./formValues";
+import { createOptionValue, type FormOption } from "./formValues";
 
-const FURTHER_COLOURS = ["red", "blue", "pink", "green", "yellow", "brown", "grey"] as const;
+const SUGGESTED_COLORS = ["red", "blue", "pink", "green", "yellow", "brown", "grey"] as const;
 
 interface OptionPreset {
   /** Offered as suggestions once the option has been added. */
-  furtherLabels: string[];
+  suggestedLabels: string[];
   labels: string[];
   name: string;
 }
@@ -14,26 +14,26 @@ interface OptionPreset {
 export function listOptionPresets(t: TFunction): OptionPreset[] {
   return [
     {
-      furtherLabels: ["XS", "2XL", "3XL"],
+      suggestedLabels: ["XS", "2XL", "3XL"],
       labels: ["S", "M", "L", "XL"],
       name: t("products.options.size"),
     },
     {
-      furtherLabels: FURTHER_COLOURS.map((colour) => t(`products.options.colours.${colour}`)),
+      suggestedLabels: SUGGESTED_COLORS.map((color) => t(`products.options.colours.${color}`)),
       labels: [t("products.options.colours.black"), t("products.options.colours.white")],
       name: t("products.options.colour"),
     },
   ];
 }
 
-export function buildPresetOption({ labels, name }: OptionPreset): OptionValues {
-  return { name, values: labels.map((label) => createChoiceValues(label)) };
+export function buildPresetOption({ labels, name }: OptionPreset): FormOption {
+  return { name, values: labels.map((label) => createOptionValue(label)) };
 }
 
 /** The labels of the preset with the option's name that the option does not have yet. */
-export function listSuggestedLabels(t: TFunction, { name, values }: OptionValues): string[] {
+export function listSuggestedLabels(t: TFunction, { name, values }: FormOption): string[] {
   return listOptionPresets(t)
     .filter((preset) => preset.name === name)
-    .flatMap((preset) => [...preset.labels, ...preset.furtherLabels])
+    .flatMap((preset) => [...preset.labels, ...preset.suggestedLabels])
     .filter((label) => !values.some((value) => value.label === label));
 }

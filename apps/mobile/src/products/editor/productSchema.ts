@@ -6,7 +6,7 @@ import { buildSearchKey, countCodePoints, normalizeInput } from "../../text";
 import type { ProductFields } from "../productChanges";
 import { countCombinations } from "../stock";
 import { type Combination, listCombinations, MAX_COMBINATION_COUNT } from "./combinations";
-import type { PhotoValues, ProductFormValues } from "./formValues";
+import type { FormPhoto, ProductFormValues } from "./formValues";
 
 export const MAX_PHOTO_COUNT = 8;
 export const MAX_OPTION_COUNT = 5;
@@ -19,7 +19,7 @@ const MAX_STOCK = 1_000_000;
 export interface ProductSubmission {
   combinations: Combination[];
   fields: ProductFields;
-  photos: PhotoValues[];
+  photos: FormPhoto[];
 }
 
 function createTextSchema(t: TFunction, max: number) {
@@ -105,7 +105,7 @@ export function createProductSchema(
     hasCombinationStock: z.boolean(),
     name: createNameSchema(t, MAX_NAME_LENGTH),
     options: createOptionsSchema(t, currency),
-    photos: z.array(z.custom<PhotoValues>()),
+    photos: z.array(z.custom<FormPhoto>()),
     price: createAmountSchema(t, currency),
     stock: stockSchema,
   });

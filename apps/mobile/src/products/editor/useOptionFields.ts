@@ -1,39 +1,35 @@
 import { type FieldArrayMethodProps, useFieldArray, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../../native";
-import type { OptionValues, ProductFormValues } from "./formValues";
+import { useConfirm } from "../../state";
+import type { FormOption, ProductFormValues } from "./formValues";
 import { listStockCounts, mergeStockCounts } from "./stockCounts";
 
 /** Adding or removing an option replaces every combination, so both ask first if any is counted. */
 export function useOptionFields() {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { control, getValues, setValue } = useFormContext<ProductFormValues>();
   const { append, fields, remove } = useFieldArray({ control, name: "options" });
   const hasStockCounts = () => listStockCounts(getValues()).length > 0;
 
   function confirmAddition(): Promise<boolean> {
-    return dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    return confirmAction({
       confirmLabel: t("common.continue"),
-      isDestructive: true,
       message: t("products.stock.clearMessage"),
       title: t("products.stock.clearTitle"),
     });
   }
 
   function confirmRemoval(name: string): Promise<boolean> {
-    return dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    return confirmAction({
       confirmLabel: t("common.remove"),
-      isDestructive: true,
       message: t("products.stock.mergeMessage"),
       title: t("products.stock.mergeTitle", { name }),
     });
   }
 
-  async function addOption(option: OptionValues, focusOptions?: FieldArrayMethodProps) {
+  async function addOption(option: FormOption, focusOptions?: FieldArrayMethodProps) {
     if (!hasStockCounts() || (await confirmAddition())) {
       append(option, focusOptions);
     }

@@ -12,7 +12,7 @@ import {
   buildUploadOperation,
 } from "../productOperations";
 import { listCombinations, listRenames } from "./combinations";
-import type { PhotoValues } from "./formValues";
+import type { FormPhoto } from "./formValues";
 import type { ProductSubmission } from "./productSchema";
 import type { EditorSnapshot } from "./useEditorSnapshot";
 
@@ -34,7 +34,7 @@ export function useProductWrites({
   const replacedIds = blockedOperations.map((operation) => operation.id);
 
   /** Returns the files of new photos, and of photos whose operations are being replaced. */
-  async function persistPhotos(photos: PhotoValues[]): Promise<LocalFiles> {
+  async function persistPhotos(photos: FormPhoto[]): Promise<LocalFiles> {
     const localFiles: LocalFiles = {};
     for (const { file, id } of photos) {
       if (file) {

@@ -1,20 +1,17 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { renderWithProviders } from "../testing";
-import { ProductPickerSheet } from "./ProductPickerSheet";
+import { ProductPicker } from "./ProductPicker";
 import { CatalogueProviders, createProduct, createProductPage, createShirt } from "./testing";
 
 async function renderPicker() {
   const onSelect = jest.fn();
-  await renderWithProviders(
-    <ProductPickerSheet isVisible onClose={() => {}} onSelect={onSelect} />,
-    {
-      routes: {
-        "GET /products": createProductPage([createProduct(), createShirt({ active: false })]),
-      },
-      wrapper: CatalogueProviders,
+  await renderWithProviders(<ProductPicker onSelect={onSelect} />, {
+    routes: {
+      "GET /products": createProductPage([createProduct(), createShirt({ active: false })]),
     },
-  );
+    wrapper: CatalogueProviders,
+  });
   await screen.findByText("Silk scarf");
   return { onSelect };
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
 import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash";
 import { useMemo } from "react";
@@ -17,9 +16,8 @@ import {
   showToast,
   SwitchRow,
 } from "../../design";
-import { useServices } from "../../native";
-import { useDiscardGuard, useShop } from "../../state";
-import { translateFailure } from "../../sync";
+import { useConfirm, useDiscardGuard, useShop } from "../../state";
+import { translateFailure, useQueueMutation } from "../../sync";
 import { OptionsSection } from "./OptionsSection";
 import { PhotosPanel } from "./PhotosPanel";
 import { PricePanel } from "./PricePanel";
@@ -28,7 +26,7 @@ import { StockPanel } from "./StockPanel";
 import type { EditorSnapshot } from "./useEditorSnapshot";
 import { useProductWrites } from "./useProductWrites";
 
-interface ProductFormProps {
+interface ProductEditorProps {
   onClose: () => void;
   onDuplicate: () => void;
   snapshot: EditorSnapshot;
@@ -47,50 +45,38 @@ function EditorBanner({ blockedOperations, isDuplicate, productId }: EditorSnaps
   return isDuplicate ? <Banner message={t("products.editor.duplicateHint")} tone="accent" /> : null;
 }
 
-export function ProductForm({ onClose, onDuplicate, snapshot }: ProductFormProps) {
+export function ProductEditor({ onClose, onDuplicate, snapshot }: ProductEditorProps) {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { currency } = useShop();
   const resolver = useMemo(() => zodResolver(createProductSchema(t, currency)), [currency, t]);
   const form = useForm({ defaultValues: snapshot.initialValues, resolver });
   const { control, formState, handleSubmit } = form;
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
   const { deleteProduct, saveProduct } = useProductWrites(snapshot);
+  const save = useQueueMutation(saveProduct);
+  const deletion = useQueueMutation(deleteProduct);
 
-  function createCallbacks(successMessage: string) {
-    return {
-      onError: () => showToast(t("sync.storageFailed"), "danger"),
-      onSuccess() {
-        showToast(successMessage, "success");
-        disableDiscardGuard();
-        onClose();
-      },
-    };
+  function closeEditor(successMessage: string) {
+    showToast(successMessage, "success");
+    disableDiscardGuard();
+    onClose();
   }
 
-  const save = useMutation({
-    mutationFn: saveProduct,
-    ...createCallbacks(t("products.editor.saved")),
-  });
-  const deletion = useMutation({
-    mutationFn: deleteProduct,
-    ...createCallbacks(t("products.editor.deleted")),
-  });
   const submitForm = handleSubmit(
-    (submission) => save.mutate(submission),
+    (submission) =>
+      save.mutate(submission, { onSuccess: () => closeEditor(t("products.editor.saved")) }),
     () => showToast(t("products.editor.checkFields"), "danger"),
   );
 
   async function confirmDeletion() {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("common.delete"),
-      isDestructive: true,
       message: t("products.editor.deleteMessage"),
       title: t("products.editor.deleteTitle", { name: snapshot.initialValues.name }),
     });
     if (isConfirmed) {
-      deletion.mutate();
+      deletion.mutate(undefined, { onSuccess: () => closeEditor(t("products.editor.deleted")) });
     }
   }
 

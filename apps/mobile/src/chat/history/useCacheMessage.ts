@@ -1,10 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
 
 import type { MessageResponse } from "../../protocol";
-import { storeMessage } from "./historyCache";
+import { cacheMessage } from "./historyCache";
 
 /** Returns a function that shows a message from a response without waiting for its event. */
-export function useStoreMessage(): (message: MessageResponse) => void {
+export function useCacheMessage(): (message: MessageResponse) => void {
   const queryClient = useQueryClient();
-  return (message) => storeMessage(queryClient, message);
+  return (message) => cacheMessage(queryClient, message);
 }
