@@ -4,7 +4,7 @@ import { I18nextProvider } from "react-i18next";
 import { StatusBar } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import { ToastHost, useTheme } from "./design";
+import { ThemeProvider, ToastHost, useTheme } from "./design";
 import { createI18n, selectLanguage } from "./i18n";
 import { type Services, ServicesProvider, useServices } from "./native";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -16,25 +16,31 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps) {
-  const { isDark } = useTheme();
   // Translates a failure that occurs before the session supplies the seller's language.
   const [deviceI18n] = useState(() => createI18n(selectLanguage(services.deviceLocale)));
   return (
     <ServicesProvider services={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
-        <I18nextProvider i18n={deviceI18n}>
-          <ErrorBoundary
-            fallbackRender={({ resetErrorBoundary }) => (
-              <CrashScreen onRestart={resetErrorBoundary} />
-            )}
-          >
-            <SessionRoot />
-          </ErrorBoundary>
-        </I18nextProvider>
+        <ThemeProvider>
+          <ThemedStatusBar />
+          <I18nextProvider i18n={deviceI18n}>
+            <ErrorBoundary
+              fallbackRender={({ resetErrorBoundary }) => (
+                <CrashScreen onRestart={resetErrorBoundary} />
+              )}
+            >
+              <SessionRoot />
+            </ErrorBoundary>
+          </I18nextProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </ServicesProvider>
   );
+}
+
+function ThemedStatusBar() {
+  const { isDark } = useTheme();
+  return <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />;
 }
 
 function SessionRoot() {

@@ -43,7 +43,7 @@ export function AlertSetup({ botUsername, onLinkBot }: AlertSetupProps) {
           }
           numberOfLines={0}
           subtitle={botUsername ? `@${botUsername}` : t("alerts.botStepHint")}
-          title={t("alerts.botStep")}
+          title={t("channels.linkBot")}
         />
         <ListRow
           leading={<Icon color="textMuted" icon={UserRound} />}

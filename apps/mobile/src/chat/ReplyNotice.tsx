@@ -28,7 +28,7 @@ export function ReplyNotice({ conversation, lock }: ReplyNoticeProps) {
   if (lock === "disconnected") {
     return (
       <Banner
-        actionLabel={t("chat.linkAgain")}
+        actionLabel={t("channels.relink")}
         icon={Unlink}
         message={t("chat.disconnected")}
         onAction={() => navigation.navigate("Channels")}

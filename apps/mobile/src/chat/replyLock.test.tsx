@@ -5,6 +5,8 @@ import { renderConversation } from "./testing";
 
 const WINDOW_NOTICE = /Messenger only allows replies within 24 hours/;
 
+beforeEach(() => jest.setSystemTime(Date.parse("2026-06-02T00:00:00Z")));
+
 test("shows the time left in the last six hours of the window", async () => {
   await renderConversation({ conversation: { replyWindowEndsAt: "2026-06-02T05:55:00Z" } });
 
@@ -14,7 +16,7 @@ test("shows the time left in the last six hours of the window", async () => {
 test("shows no time left early in the window", async () => {
   await renderConversation({ conversation: { replyWindowEndsAt: "2026-06-02T20:00:00Z" } });
 
-  expect(screen.queryByText(/left to reply/)).toBeNull();
+  expect(screen.queryByText(/left to reply/)).not.toBeOnTheScreen();
 });
 
 test("replaces the composer with the notice when the window closes on screen", async () => {
@@ -23,7 +25,7 @@ test("replaces the composer with the notice when the window closes on screen", a
   await act(() => jest.advanceTimersByTimeAsync(61_000));
 
   expect(screen.getByText(WINDOW_NOTICE)).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Message")).toBeNull();
+  expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
 });
 
 test("unlocks when the customer writes again", async () => {
@@ -41,7 +43,7 @@ test("is read-only on an unlinked channel", async () => {
   await renderConversation({ conversation: { channelStatus: "disconnected" } });
 
   expect(screen.getByText(/the chat is read-only/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Message")).toBeNull();
+  expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
 });
 
 test("warns that the customer has blocked the shop", async () => {

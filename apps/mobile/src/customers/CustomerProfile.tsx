@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import Pencil from "lucide-react-native/icons/pencil";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AddressRow, formatPhone, PhoneRow } from "../delivery";
-import { Column, EmptyState, ListPanel, ListRow, Separator, spacing, Text } from "../design";
+import { Column, EmptyState, List, ListPanel, ListRow, spacing, Text } from "../design";
 import { type Order, PastOrderRow, useCustomerOrders, useRecipient } from "../orders";
 import type { CustomerSummary } from "../protocol";
 import { getPaginationProps, QueryFallback } from "../state";
@@ -51,14 +50,11 @@ export function CustomerProfile({ customer, onEdit, onOpenOrder }: CustomerProfi
     />
   );
   return (
-    <FlashList
+    <List
       {...getPaginationProps(query)}
       data={orders}
-      ItemSeparatorComponent={Separator}
-      keyExtractor={(order) => order.id}
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <PastOrderRow onPress={onOpenOrder} order={item} />}
     />
   );

@@ -70,3 +70,16 @@ test("explains a phone number that the server refuses", async () => {
 
   expect(await screen.findByText("Enter a phone number such as 012 345 678.")).toBeOnTheScreen();
 });
+
+test.each([
+  ["Name", "\u200B", "Enter the customer's name."],
+  ["Address", "ក".repeat(301), "Use at most 300 characters."],
+])("names the cause of an invalid %s", async (label, text, expected) => {
+  await renderSheet();
+  await pressButton("Edit details");
+  await fillField(label, text);
+
+  await pressButton("Save");
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});

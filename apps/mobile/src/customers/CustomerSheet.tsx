@@ -11,8 +11,6 @@ import { useGuardedClose } from "../state";
 import { CustomerProfile } from "./CustomerProfile";
 import { type CustomerDetails, useCustomerForm } from "./useCustomerForm";
 
-const MAX_NAME_LENGTH = 130;
-
 interface CustomerSheetProps {
   conversation: ConversationResponse;
   isVisible: boolean;
@@ -52,12 +50,7 @@ export function CustomerSheet({ conversation, isVisible, onClose }: CustomerShee
       title={t("customers.editDetails")}
     >
       <FormProvider {...form}>
-        <FormTextField
-          control={form.control}
-          label={t("customers.name")}
-          maxLength={MAX_NAME_LENGTH}
-          name="name"
-        />
+        <FormTextField control={form.control} label={t("customers.name")} name="name" />
         <ContactFields />
       </FormProvider>
     </Sheet>

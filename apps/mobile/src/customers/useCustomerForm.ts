@@ -6,18 +6,19 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { hasErrorCode, unwrapData } from "../api";
-import { createPhoneSchema } from "../delivery";
+import { createContactSchema } from "../delivery";
 import { showToast } from "../design";
 import { useErrorMessage } from "../i18n";
 import type { CustomerUpdate } from "../protocol";
 import { useApi, useOnlineMutation } from "../state";
+import { createTextSchema } from "../text";
 import { getCustomerQueryKey } from "./useCustomer";
 
+const MAX_NAME_LENGTH = 130;
+
 function createCustomerSchema(t: TFunction) {
-  return z.object({
-    name: z.string().trim().min(1, t("customers.nameRequired")),
-    phone: createPhoneSchema(t),
-    address: z.string().trim(),
+  return createContactSchema(t).extend({
+    name: createTextSchema(t, MAX_NAME_LENGTH, t("customers.nameRequired")),
   });
 }
 

@@ -3,9 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "../design";
 
-const MAX_PHONE_LENGTH = 40;
-const MAX_ADDRESS_LENGTH = 300;
-
 /** The `phone` and `address` fields of the enclosing form. */
 export function ContactFields() {
   const { t } = useTranslation();
@@ -17,14 +14,12 @@ export function ContactFields() {
         control={control}
         keyboardType="phone-pad"
         label={t("delivery.phone")}
-        maxLength={MAX_PHONE_LENGTH}
         name="phone"
       />
       <FormTextField
         autoComplete="off"
         control={control}
         label={t("delivery.address")}
-        maxLength={MAX_ADDRESS_LENGTH}
         multiline
         name="address"
         placeholder={t("delivery.addressPlaceholder")}

@@ -16,7 +16,7 @@ import {
 } from "../sync";
 import { useDeliveryZones } from "./useDeliveryZones";
 import { buildDeleteOperation, buildSaveOperation } from "./zoneOperations";
-import { createZoneSchema, MAX_ZONE_TEXT_LENGTH } from "./zoneSchema";
+import { createZoneSchema } from "./zoneSchema";
 
 interface ZoneSheetProps {
   onClose: () => void;
@@ -73,7 +73,6 @@ export function ZoneSheet({ onClose, zone }: ZoneSheetProps) {
       <FormTextField
         control={control}
         label={t("delivery.name")}
-        maxLength={MAX_ZONE_TEXT_LENGTH}
         name="name"
         placeholder={t("delivery.namePlaceholder")}
       />
@@ -86,7 +85,6 @@ export function ZoneSheet({ onClose, zone }: ZoneSheetProps) {
       <FormTextField
         control={control}
         label={t("delivery.usualTime")}
-        maxLength={MAX_ZONE_TEXT_LENGTH}
         name="usualTime"
         placeholder={t("delivery.usualTimePlaceholder")}
       />

@@ -2,8 +2,8 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Phone from "lucide-react-native/icons/phone";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, showToast, Text } from "../design";
-import { useServices } from "../native";
+import { ListRow, Text } from "../design";
+import { useOpenUrl } from "../state";
 import { findDiallableNumber, formatPhone } from "./phone";
 
 // The server writes a customer's map pin into the address as such a link.
@@ -11,13 +11,12 @@ const MAP_LINK = /https:\/\/maps\.(google\.com|app\.goo\.gl)\/[!-~]+/;
 
 /** Returns the props that make a row open `url`, or none without a URL. */
 function useLinkProps(url: string | undefined, label: string) {
-  const { t } = useTranslation();
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   if (url === undefined) {
     return {};
   }
   return {
-    onPress: () => links.openUrl(url).catch(() => showToast(t("delivery.noApp"), "danger")),
+    onPress: () => openUrl(url),
     trailing: (
       <Text color="accent" variant="label">
         {label}

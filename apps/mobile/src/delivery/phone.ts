@@ -1,6 +1,3 @@
-import type { TFunction } from "i18next";
-import { z } from "zod";
-
 import { normalizeInput } from "../text";
 
 const CAMBODIAN_E164 = /^\+855(\d{2})(\d{3})(\d{3,4})$/;
@@ -17,12 +14,4 @@ export function formatPhone(phone: string): string {
 export function findDiallableNumber(text: string): string | undefined {
   const number = DIALLABLE_NUMBER.exec(normalizeInput(text).replace(SEPARATORS, ""))?.[0];
   return number?.replace(/^\+8550/, "+855");
-}
-
-/** Accepts an empty field, a foreign number and several numbers, as the server does for an order. */
-export function createPhoneSchema(t: TFunction) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => text === "" || !!findDiallableNumber(text), t("errors.invalid_phone"));
 }

@@ -45,7 +45,7 @@ test("refuses instructions of 501 characters", async () => {
 
   await pressButton("Save");
 
-  expect(await screen.findByText("Too long. Use at most 500 characters.")).toBeOnTheScreen();
+  expect(await screen.findByText("Use at most 500 characters.")).toBeOnTheScreen();
 });
 
 test("keeps the instructions when saving fails", async () => {

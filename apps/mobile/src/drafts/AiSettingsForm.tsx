@@ -19,7 +19,7 @@ import {
 } from "../design";
 import type { AiSettingsResponse } from "../protocol";
 import { OfflineBanner, useDiscardGuard } from "../state";
-import { countCodePoints } from "../text";
+import { countCodePoints, createTextSchema } from "../text";
 import { useSaveAiSettings } from "./useAiSettings";
 
 const TONES = ["friendly", "formal", "brief"] as const;
@@ -34,12 +34,7 @@ interface AiSettingsFormProps {
 function createAiSettingsSchema(t: TFunction) {
   return z.object({
     automaticDrafts: z.boolean(),
-    instructions: z
-      .string()
-      .refine(
-        (text) => countCodePoints(text) <= MAX_INSTRUCTIONS_LENGTH,
-        t("drafts.tooLong", { max: MAX_INSTRUCTIONS_LENGTH }),
-      ),
+    instructions: createTextSchema(t, MAX_INSTRUCTIONS_LENGTH),
     replyLanguage: z.enum(REPLY_LANGUAGES),
     tone: z.enum(TONES),
   });

@@ -43,7 +43,10 @@ export function DraftCard({ conversation, isLocked, onEditingChange }: DraftCard
   if (isGenerating) {
     return <DraftProgress draftId={draft?.status === "generating" ? draft.id : null} />;
   }
-  if (draft?.status === "proposed") {
+  if (!draft || hasRepliedSince(conversation, draft.createdAt)) {
+    return null;
+  }
+  if (draft.status === "proposed") {
     return (
       <DraftProposal
         canReply={canReply}
@@ -53,7 +56,7 @@ export function DraftCard({ conversation, isLocked, onEditingChange }: DraftCard
       />
     );
   }
-  if (draft?.status === "failed" && !isLocked && !hasRepliedSince(conversation, draft.createdAt)) {
+  if (draft.status === "failed" && !isLocked) {
     return <DraftFailure draft={draft} />;
   }
   return null;

@@ -61,5 +61,5 @@ test("states the channel's limit when the text is too long", async () => {
 
   await editDraft("a".repeat(31));
 
-  expect(screen.getByText("Too long. Use at most 30 characters.")).toBeOnTheScreen();
+  expect(screen.getByText("Use at most 30 characters.")).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ export function DraftEditor({
         <Column gap="sm">
           <TextField
             autoFocus
-            error={isTooLong ? t("drafts.tooLong", { max: conversation.maxTextLength }) : undefined}
+            error={isTooLong ? t("common.tooLong", { max: conversation.maxTextLength }) : undefined}
             isLabelHidden
             label={t("drafts.text")}
             multiline

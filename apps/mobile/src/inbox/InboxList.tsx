@@ -1,10 +1,9 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useCallback, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
 
-import { Separator } from "../design";
+import { List } from "../design";
 import type { ConversationResponse } from "../protocol";
 import { getPaginationProps, QueryFallback, useNow, usePullToRefresh } from "../state";
 import { ConversationActionsSheet } from "./ConversationActionsSheet";
@@ -47,16 +46,11 @@ export function InboxList({ emptyState, filter, onOpenConversation }: InboxListP
   }
   return (
     <>
-      <FlashList
+      <List
         {...pullToRefresh}
         {...getPaginationProps(conversations)}
-        contentContainerStyle={styles.content}
         data={conversations.data}
-        ItemSeparatorComponent={Separator}
-        keyExtractor={({ id }) => id}
         ListEmptyComponent={emptyState}
-        // Anchoring would hide a new first row, and follow a visible row that moves to the top.
-        maintainVisibleContentPosition={{ disabled: true }}
         ref={listRef}
         renderItem={renderRow}
       />
@@ -69,7 +63,3 @@ export function InboxList({ emptyState, filter, onOpenConversation }: InboxListP
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

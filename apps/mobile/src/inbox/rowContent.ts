@@ -11,7 +11,7 @@ export function formatSnippet(
   t: TFunction,
   { direction, kind, snippet }: Pick<MessageSummary, "direction" | "kind" | "snippet">,
 ): string {
-  const text = snippet || t(`inbox.kinds.${kind}`);
+  const text = snippet || t(`chat.kinds.${kind}`);
   return direction === "out" ? t("inbox.ownSnippet", { text }) : text;
 }
 

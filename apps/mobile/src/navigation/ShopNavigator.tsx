@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
+import { hideStaleToast } from "../design";
 import { useSession } from "../state";
 import { openDeepLink } from "./openDeepLink";
 import { ShopStack } from "./ShopStack";
@@ -32,6 +33,7 @@ export function ShopNavigator({ link, onLinkOpened }: ShopNavigatorProps) {
     <NavigationContainer
       initialState={isNewShop ? NEW_SHOP_STATE : undefined}
       onReady={() => setIsReady(true)}
+      onStateChange={hideStaleToast}
       ref={navigationRef}
       theme={theme}
     >

@@ -1,17 +1,16 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 
-import { typography, useTheme } from "../design";
+import { HeaderTitle, useTheme } from "../design";
 
 export function useStackOptions(): NativeStackNavigationOptions {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontFamily, fontSize } = typography.heading;
   return {
     headerBackButtonDisplayMode: "minimal",
     headerBackTitle: t("common.back"),
     headerShadowVisible: false,
     headerTintColor: colors.text,
-    headerTitleStyle: { fontFamily, fontSize },
+    headerTitle: HeaderTitle,
   };
 }

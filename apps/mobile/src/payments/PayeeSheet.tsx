@@ -35,8 +35,8 @@ export function PayeeSheet({ onClose, preview: { mediaId, payee } }: PayeeSheetP
         )}
         <PayeeDetail label={t("payments.payee.account")} value={payee.accountNumber} />
         <PayeeDetail
-          label={t("payments.payee.currency")}
-          value={t(`payments.currencies.${payee.currency}`)}
+          label={t("account.currency")}
+          value={t(`account.currencies.${payee.currency}`)}
         />
       </Panel>
       {payee.isMerchant && <Banner isRounded message={t("payments.codes.merchantNotice")} />}

@@ -1,23 +1,23 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useDeferredValue, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { EmptyState, SearchField, Separator, spacing } from "../design";
+import { EmptyState, List, SearchField, spacing } from "../design";
 import type { ProductResponse } from "../protocol";
 import { filterByQuery } from "../text";
 import { ProductRow } from "./ProductRow";
 
 interface ProductListProps {
+  isRefreshing?: boolean;
   onRefresh?: () => void;
   onSelect: (product: ProductResponse) => void;
   products: ProductResponse[];
-  refreshing?: boolean;
 }
 
 /** A virtualised list of `products` under a search field. Searching needs no network. */
-export function ProductList({ onRefresh, onSelect, products, refreshing }: ProductListProps) {
+export function ProductList({ isRefreshing, onRefresh, onSelect, products }: ProductListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ProductResponse>>(null);
   const [query, setQuery] = useState("");
@@ -40,12 +40,9 @@ export function ProductList({ onRefresh, onSelect, products, refreshing }: Produ
         onChangeText={changeQuery}
         value={query}
       />
-      <FlashList
+      <List
         data={matches}
-        ItemSeparatorComponent={Separator}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={(product) => product.id}
+        isRefreshing={isRefreshing}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
@@ -53,11 +50,8 @@ export function ProductList({ onRefresh, onSelect, products, refreshing }: Produ
             title={t("products.noMatchTitle")}
           />
         }
-        // A new product is inserted at the top, where the default would keep it out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         onRefresh={onRefresh}
         ref={listRef}
-        refreshing={refreshing}
         renderItem={({ item }) => <ProductRow onPress={onSelect} product={item} />}
       />
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 import { v4 as createUuid } from "uuid";
 
-import { Button, Panel, Text } from "../design";
+import { Button, Text } from "../design";
 import { type LocalPhoto, PhotoSourceSheet } from "../media";
 import { useServices } from "../native";
 import type { SavedReplyFormValues } from "./savedReplyForm";
@@ -27,7 +27,7 @@ export function PhotoField({ control }: PhotoFieldProps) {
   }
 
   return (
-    <Panel>
+    <>
       {field.value && (
         <Image
           alt={t("media.photo")}
@@ -52,7 +52,7 @@ export function PhotoField({ control }: PhotoFieldProps) {
         onClose={() => setIsSheetVisible(false)}
         onPick={setPhoto}
       />
-    </Panel>
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Button, FormTextField, Screen, SegmentedControl } from "../design";
+import { Button, FormTextField, Panel, Screen, SegmentedControl } from "../design";
 import type { SavedReplyResponse } from "../protocol";
 import { OfflineBanner, useConfirm, useDiscardGuard } from "../state";
 import { PhotoField } from "./PhotoField";
@@ -65,31 +65,33 @@ export function SavedReplyEditor({ onDone, reply }: SavedReplyEditorProps) {
       }
       header={<OfflineBanner message={t("common.offlineWrite")} />}
     >
-      <FormTextField
-        control={control}
-        hint={t("savedReplies.nameHint")}
-        label={t("savedReplies.name")}
-        name="title"
-        placeholder={t("savedReplies.namePlaceholder")}
-      />
-      <SegmentedControl
-        label={t("savedReplies.kind")}
-        onChange={kind.onChange}
-        options={KINDS.map((value) => ({ label: t(`savedReplies.kinds.${value}`), value }))}
-        value={kind.value}
-      />
-      {kind.value === "image" && <PhotoField control={control} />}
-      {kind.value === "voice" ? (
-        <VoiceField control={control} onRecordingChange={setIsRecording} />
-      ) : (
+      <Panel>
         <FormTextField
           control={control}
-          label={kind.value === "image" ? t("savedReplies.caption") : t("savedReplies.message")}
-          multiline
-          name="text"
-          style={styles.text}
+          hint={t("savedReplies.nameHint")}
+          label={t("savedReplies.name")}
+          name="title"
+          placeholder={t("savedReplies.namePlaceholder")}
         />
-      )}
+        <SegmentedControl
+          label={t("savedReplies.kind")}
+          onChange={kind.onChange}
+          options={KINDS.map((value) => ({ label: t(`savedReplies.kinds.${value}`), value }))}
+          value={kind.value}
+        />
+        {kind.value === "image" && <PhotoField control={control} />}
+        {kind.value === "voice" ? (
+          <VoiceField control={control} onRecordingChange={setIsRecording} />
+        ) : (
+          <FormTextField
+            control={control}
+            label={kind.value === "image" ? t("savedReplies.caption") : t("savedReplies.message")}
+            multiline
+            name="text"
+            style={styles.text}
+          />
+        )}
+      </Panel>
       {reply && (
         <Button
           icon={Trash}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
@@ -6,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Button, EmptyState, Icon, SearchField, Separator, Sheet, spacing } from "../design";
+import { Button, EmptyState, Icon, List, SearchField, Sheet, spacing } from "../design";
 import type { SavedReplyResponse } from "../protocol";
 import { QueryFallback } from "../state";
 import { buildSearchKey, filterByQuery } from "../text";
@@ -84,13 +83,9 @@ export function SavedReplySheet({ isVisible, onAdd, onClose, onSelect }: SavedRe
             onChangeText={setSearchText}
             value={searchText}
           />
-          <FlashList
+          <List
             data={filterByQuery(replies, searchText, buildReplySearchKey)}
-            ItemSeparatorComponent={Separator}
-            keyboardShouldPersistTaps="handled"
-            keyExtractor={(reply) => reply.id}
             ListEmptyComponent={<EmptyState icon={SearchX} title={t("savedReplies.noMatch")} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => renderReply(item)}
           />
         </>

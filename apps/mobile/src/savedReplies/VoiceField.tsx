@@ -5,7 +5,7 @@ import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
 
-import { Button, Column, Panel, showToast, Text } from "../design";
+import { Button, Column, showToast, Text } from "../design";
 import {
   PermissionBanner,
   PlaybackProvider,
@@ -38,7 +38,7 @@ export function VoiceField({ control, onRecordingChange }: VoiceFieldProps) {
 
   if (recorder.isRecording) {
     return (
-      <Panel>
+      <>
         <Column align="center">
           <RecordingTimer elapsedSec={recorder.elapsedSec} />
         </Column>
@@ -48,12 +48,12 @@ export function VoiceField({ control, onRecordingChange }: VoiceFieldProps) {
           onPress={recorder.finishRecording}
           variant="danger"
         />
-      </Panel>
+      </>
     );
   }
 
   return (
-    <Panel>
+    <>
       {field.value && (
         <PlaybackProvider>
           <VoicePlayer
@@ -76,6 +76,6 @@ export function VoiceField({ control, onRecordingChange }: VoiceFieldProps) {
           {fieldState.error.message}
         </Text>
       )}
-    </Panel>
+    </>
   );
 }

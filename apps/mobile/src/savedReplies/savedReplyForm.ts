@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { LocalFile } from "../native";
 import type { SavedReplyResponse } from "../protocol";
+import { createTextSchema, normalizeInput } from "../text";
 
 const MAX_TITLE_LENGTH = 60;
 const MAX_TEXT_LENGTH = 2000;
@@ -21,19 +22,15 @@ export function createSavedReplySchema(t: TFunction) {
       image: z.custom<FormMedia>().nullable(),
       kind: z.enum(["text", "image", "voice"]),
       text: z.string().trim(),
-      title: z
-        .string()
-        .trim()
-        .min(1, t("savedReplies.titleRequired"))
-        .max(MAX_TITLE_LENGTH, t("savedReplies.tooLong", { limit: MAX_TITLE_LENGTH })),
+      title: createTextSchema(t, MAX_TITLE_LENGTH, t("savedReplies.titleRequired")),
       voice: z.custom<FormMedia>().nullable(),
     })
-    .refine(({ kind, text }) => kind !== "text" || text !== "", {
+    .refine(({ kind, text }) => kind !== "text" || normalizeInput(text) !== "", {
       error: t("savedReplies.textRequired"),
       path: ["text"],
     })
     .refine(({ kind, text }) => kind === "voice" || text.length <= MAX_TEXT_LENGTH, {
-      error: t("savedReplies.tooLong", { limit: MAX_TEXT_LENGTH }),
+      error: t("common.tooLong", { max: MAX_TEXT_LENGTH }),
       path: ["text"],
     })
     .refine(({ image, kind }) => kind !== "image" || image !== null, {

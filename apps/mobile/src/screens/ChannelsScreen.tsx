@@ -4,13 +4,15 @@ import Send from "lucide-react-native/icons/send";
 import { useTranslation } from "react-i18next";
 
 import { ChannelPanel, sortChannels, useChannels } from "../channels";
-import { Button, EmptyState, Screen } from "../design";
+import { Banner, Button, EmptyState, Screen } from "../design";
 import type { ScreenProps } from "../navigation";
-import { OfflineBanner, QueryFallback, usePullToRefresh } from "../state";
+import { OfflineBanner, QueryFallback, usePullToRefresh, useSession } from "../state";
 
 export function ChannelsScreen({ navigation }: ScreenProps<"Channels">) {
   const { t } = useTranslation();
   const channels = useChannels();
+  const { isNewShop } = useSession();
+  const hasConnectedChannel = channels.data?.some(({ status }) => status === "connected");
   return (
     <Screen
       {...usePullToRefresh(channels.refetch)}
@@ -31,6 +33,15 @@ export function ChannelsScreen({ navigation }: ScreenProps<"Channels">) {
       }
       header={<OfflineBanner />}
     >
+      {isNewShop && hasConnectedChannel && (
+        <Banner
+          actionLabel={t("common.continue")}
+          isRounded
+          message={t("channels.ready")}
+          onAction={() => navigation.popTo("Tabs", { screen: "Inbox" })}
+          tone="success"
+        />
+      )}
       {channels.data === undefined && <QueryFallback query={channels} />}
       {channels.data?.length === 0 && (
         <EmptyState

@@ -1,16 +1,19 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
 import { renderConversation } from "../chat/testing";
 import { createDraft } from "../drafts/testing";
-import { pressButton } from "../testing";
+import { createConversation, pressButton } from "../testing";
 
 const DRAFT_TEXT = "It is $10.80.";
 
 async function renderDraft() {
   const draft = createDraft({ text: DRAFT_TEXT });
-  await renderConversation({ routes: { "GET /conversations/{conversation_id}/draft": { draft } } });
+  const result = await renderConversation({
+    routes: { "GET /conversations/{conversation_id}/draft": { draft } },
+  });
   await screen.findByText(DRAFT_TEXT);
+  return result;
 }
 
 function emitKeyboardEvent(name: "keyboardDidHide" | "keyboardDidShow") {
@@ -35,7 +38,7 @@ test("collapses the draft while the keyboard is open for the composer", async ()
 
   emitKeyboardEvent("keyboardDidShow");
 
-  expect(screen.queryByText(DRAFT_TEXT)).toBeNull();
+  expect(screen.queryByText(DRAFT_TEXT)).not.toBeOnTheScreen();
 });
 
 test("gives the composer's space to a draft that is being edited", async () => {
@@ -45,5 +48,18 @@ test("gives the composer's space to a draft that is being edited", async () => {
   emitKeyboardEvent("keyboardDidShow");
 
   expect(screen.getByDisplayValue(DRAFT_TEXT)).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Message")).toBeNull();
+  expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
+});
+
+test("a draft disappears once the seller has replied without it", async () => {
+  const { socket } = await renderDraft();
+  const data = createConversation({
+    lastMessageAt: "2026-06-01T03:01:00Z",
+    needsReply: false,
+    version: 2,
+  });
+
+  await socket.emitEvent({ data, type: "conversation.updated" });
+
+  await waitFor(() => expect(screen.queryByText(DRAFT_TEXT)).not.toBeOnTheScreen());
 });

@@ -1,9 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { createDashboard } from "../dashboard/testing";
 import { SyncProvider } from "../sync";
 import {
   failConnection,
+  neverRespond,
   pressButton,
   pressControl,
   type RenderOptions,
@@ -88,4 +90,14 @@ test("Retry loads the figures after a failure", async () => {
   await pressButton("Retry");
 
   expect(await screen.findByText("$35.10")).toBeOnTheScreen();
+});
+
+test("a pull shows its spinner until the figures arrive", async () => {
+  const { api } = await renderDashboard();
+  await screen.findByText("$35.10");
+  api.setRoute("GET /dashboard", neverRespond);
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true));
 });

@@ -43,7 +43,9 @@ test.each(["Mark paid", "Cancel order"])(
 test.each(["paid", "cancelled"] as const)("a %s order offers no status change", async (status) => {
   await renderDetail(createOrder({ status }));
 
-  expect(screen.queryByRole("button", { name: /Confirm|Mark paid|Cancel order/ })).toBeNull();
+  expect(
+    screen.queryByRole("button", { name: /Confirm|Mark paid|Cancel order/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test("the payment confirmation warns of stock that will go below zero", async () => {

@@ -111,7 +111,7 @@ test.each([
 
   await pressButton("Save");
 
-  expect(await screen.findByText("Check the fields marked in red.")).toBeOnTheScreen();
+  expect(await screen.findByText("Check the marked fields.")).toBeOnTheScreen();
 });
 
 test("an edit sends only the changed fields", async () => {

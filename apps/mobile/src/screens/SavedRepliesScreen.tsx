@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
-import { Button, Screen, Separator } from "../design";
+import { Button, List, Screen } from "../design";
 import type { ScreenProps } from "../navigation";
 import { NoSavedReplies, SavedReplyRow, useSavedReplies } from "../savedReplies";
 import { OfflineBanner, QueryFallback, usePullToRefresh } from "../state";
@@ -23,23 +22,18 @@ export function SavedRepliesScreen({ navigation }: ScreenProps<"SavedReplies">) 
       header={<OfflineBanner />}
       layout="list"
     >
-      {!query.data && <QueryFallback query={query} />}
-      {query.data?.length === 0 && <NoSavedReplies />}
-      {!!query.data?.length && (
-        <FlashList
-          {...pullToRefresh}
-          data={query.data}
-          ItemSeparatorComponent={Separator}
-          keyExtractor={(reply) => reply.id}
-          renderItem={({ item }) => (
-            <SavedReplyRow
-              hasChevron
-              onPress={() => navigation.navigate("SavedReplyEditor", { savedReplyId: item.id })}
-              reply={item}
-            />
-          )}
-        />
-      )}
+      <List
+        {...pullToRefresh}
+        data={query.data}
+        ListEmptyComponent={query.data ? <NoSavedReplies /> : <QueryFallback query={query} />}
+        renderItem={({ item }) => (
+          <SavedReplyRow
+            hasChevron
+            onPress={() => navigation.navigate("SavedReplyEditor", { savedReplyId: item.id })}
+            reply={item}
+          />
+        )}
+      />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
       </ListPanel>
       <ListPanel>
         <SettingRow
-          badge={hasChannelError && <Badge label={t("settings.channelError")} tone="danger" />}
+          badge={hasChannelError && <Badge label={t("channels.statuses.error")} tone="danger" />}
           icon={Link}
           route="Channels"
           title={t("channels.title")}

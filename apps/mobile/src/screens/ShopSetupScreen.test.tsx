@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createChannel, createChannelRoutes } from "../channels/testing";
 import {
   createErrorResponse,
   createFakeStorage,
@@ -53,9 +54,19 @@ test("leads to Channels", async () => {
   expect(await screen.findByText("No channels yet. Link a Page or bot.")).toBeOnTheScreen();
 });
 
+test("continues to the Inbox once a channel is connected", async () => {
+  await renderShopSetup(createChannelRoutes(createChannel()));
+  await submitShopName("Dara Silk");
+  await screen.findByText("Sokha Silk");
+
+  await pressButton("Continue");
+
+  expect(await screen.findByRole("heading", { name: "Inbox" })).toBeOnTheScreen();
+});
+
 test.each([
   [" \u200B", "Enter your shop's name"],
-  ["a".repeat(61), "Use at most 60 characters"],
+  ["a".repeat(61), "Use at most 60 characters."],
 ])("refuses the name '%s'", async (name, expected) => {
   await renderShopSetup();
 

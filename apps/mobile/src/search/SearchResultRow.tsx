@@ -31,7 +31,7 @@ export function SearchResultRow({
         leading={<Thumbnail icon={ReceiptText} size={48} />}
         onPress={() => onOpenOrder(order.id)}
         subtitle={conversation?.customer.name}
-        title={t("search.order", { number: order.number })}
+        title={t("orders.numberedOrder", { number: order.number })}
         trailing={<Text variant="title">{formatAmount(order.total, currency)}</Text>}
       />
     );

@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, Separator } from "../design";
+import { EmptyState, List } from "../design";
 import { getPaginationProps, QueryFallback } from "../state";
 import { type SearchResultActions, SearchResultRow } from "./SearchResultRow";
 import { useSearchResults } from "./useSearchResults";
@@ -31,14 +30,9 @@ export function SearchResults({ text, ...actions }: SearchResultsProps) {
     return <QueryFallback query={results} />;
   }
   return (
-    <FlashList
+    <List
       {...getPaginationProps(results)}
       data={results.data}
-      ItemSeparatorComponent={Separator}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <SearchResultRow {...actions} result={item} />}
     />
   );

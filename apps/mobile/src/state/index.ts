@@ -17,5 +17,6 @@ export { useDiscardGuard, useGuardedClose } from "./useDiscardGuard";
 export { useListener } from "./useListener";
 export { useNow } from "./useNow";
 export { useOnlineMutation } from "./useOnlineMutation";
+export { useOpenUrl } from "./useOpenUrl";
 export { usePullToRefresh } from "./usePullToRefresh";
 export { useUpdateShop } from "./useUpdateShop";

@@ -1,9 +1,9 @@
 import { useOnlineMutation } from "./useOnlineMutation";
 
-/** List props whose spinner shows for a pull only, not for a background refetch. */
+/** `List` or `Screen` props. The spinner shows for a pull only, not for a background refetch. */
 export function usePullToRefresh(refetch: (options: { throwOnError: true }) => Promise<unknown>) {
   const { isPending, mutate } = useOnlineMutation({
     mutationFn: () => refetch({ throwOnError: true }),
   });
-  return { onRefresh: () => mutate(), refreshing: isPending };
+  return { isRefreshing: isPending, onRefresh: () => mutate() };
 }

@@ -19,7 +19,7 @@ export function SyncBanner() {
   const count = operations.length;
   const rejectedCount = operations.filter((operation) => operation.failure).length;
   const isDelayed = useDebouncedValue(count > 0, PENDING_DELAY_MS);
-  const action = { actionLabel: t("sync.view"), onAction: () => navigation.navigate("Sync") };
+  const action = { actionLabel: t("common.view"), onAction: () => navigation.navigate("Sync") };
 
   if (rejectedCount > 0) {
     return (

@@ -10,7 +10,7 @@ export function translateFailure(t: TFunction, { code }: OperationFailure): stri
     case "not_found":
       return t("sync.notFound");
     case "upload_failed":
-      return t("common.serverUnreachable");
+      return t("sync.uploadFailed");
     default:
       return translateErrorCode(t, code);
   }

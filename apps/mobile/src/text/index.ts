@@ -1,2 +1,3 @@
 export { countCodePoints, normalizeInput } from "./input";
 export { buildSearchKey, filterByQuery } from "./searchKey";
+export { createTextSchema } from "./textSchema";

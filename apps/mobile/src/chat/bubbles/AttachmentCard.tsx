@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { createThemedStyles, Icon, radii, Row, spacing, Text } from "../../design";
+import { useOpenUrl } from "../../state";
 import type { ChatMessage } from "../chatMessage";
 import { BUBBLE_COLORS } from "./bubbleColors";
 import type { Attachment } from "./describeAttachment";
-import { useOpenUrl } from "./useOpenUrl";
 
 interface AttachmentCardProps {
   attachment: Attachment;

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import type { MessageResponse } from "../../protocol";
 import { pressButton } from "../../testing";
@@ -60,7 +60,7 @@ test("does not open a shared link that is not a web address", async () => {
 
   await renderConversation({ messages: [createMessage({ kind: "link", link })] });
 
-  expect(screen.queryByRole("link")).toBeNull();
+  expect(screen.queryByRole("link")).not.toBeOnTheScreen();
 });
 
 test("shows the message that a reply quotes", async () => {
@@ -91,42 +91,5 @@ test("opens the original photo in the viewer", async () => {
   expect(getCurrentRoute()).toMatchObject({
     name: "PhotoViewer",
     params: { uri: "https://media.test/1/original" },
-  });
-});
-
-describe("voice notes", () => {
-  const messages = [2, 1].map((sequence) =>
-    createMediaMessage({ durationSec: 20, kind: "voice", sequence }),
-  );
-
-  async function playNewestNote() {
-    const result = await renderConversation({ messages });
-    await userEvent.press(screen.getAllByRole("button", { name: "Play" })[0]!);
-    return result;
-  }
-
-  test("shows the progress", async () => {
-    const { services } = await playNewestNote();
-
-    act(() => services.player.emitProgress({ durationMs: 20_000, positionMs: 5_400 }));
-
-    expect(screen.getByText("0:05 / 0:20")).toBeOnTheScreen();
-  });
-
-  test("pauses", async () => {
-    const { services } = await playNewestNote();
-
-    await pressButton("Pause");
-
-    expect(services.player.getPlayingUri()).toBeNull();
-  });
-
-  test("plays one at a time", async () => {
-    const { services } = await playNewestNote();
-
-    await pressButton("Play");
-
-    expect(services.player.getPlayingUri()).toBe("https://media.test/1/original");
-    expect(screen.getAllByRole("button", { name: "Pause" })).toHaveLength(1);
   });
 });

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Text } from "../../design";
+import { useOpenUrl } from "../../state";
 import type { ChatMessage } from "../chatMessage";
 import { BUBBLE_COLORS } from "./bubbleColors";
-import { useOpenUrl } from "./useOpenUrl";
 
 // Printable ASCII only, because Khmer text can follow a URL without a space.
 const WEB_URL_PATTERN = /(https?:\/\/[!-~]*[\w/=-])/;

@@ -6,7 +6,7 @@ export const ALBUM_GAP = 2;
 const STICKER_WIDTH = 152;
 /** Telegram's stickers are 512 px on the long side, and Messenger's are smaller. */
 const MAX_STICKER_SIDE_PX = 512;
-const MIN_ASPECT_RATIO = 0.8;
+const MIN_ASPECT_RATIO = 2 / 3;
 const MAX_ASPECT_RATIO = 2;
 
 function isStickerSized({ direction, height, quotedMessage, text, width }: ChatMessage): boolean {

@@ -46,7 +46,7 @@ test("discards the recording after a slide to the left", async () => {
   await fireTouch("responderRelease", START_X - 100);
 
   expect(services.recorder.isRecording()).toBe(false);
-  expect(screen.queryByLabelText("Sending")).toBeNull();
+  expect(screen.queryByLabelText("Sending")).not.toBeOnTheScreen();
 });
 
 test("explains the gesture after an accidental tap, and sends nothing", async () => {
@@ -55,7 +55,7 @@ test("explains the gesture after an accidental tap, and sends nothing", async ()
   await fireTouch("responderRelease");
 
   expect(screen.getByText("Hold to record, release to send.")).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Sending")).toBeNull();
+  expect(screen.queryByLabelText("Sending")).not.toBeOnTheScreen();
 });
 
 test("reports an interruption, and sends nothing on the later release", async () => {
@@ -65,7 +65,7 @@ test("reports an interruption, and sends nothing on the later release", async ()
   await fireTouch("responderRelease");
 
   expect(screen.getByText(/The recording was interrupted/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Sending")).toBeNull();
+  expect(screen.queryByLabelText("Sending")).not.toBeOnTheScreen();
 });
 
 test("reports an interruption when the system cancels the touch", async () => {

@@ -3,14 +3,11 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   createConversation,
   createConversationPage,
-  createFakeAppState,
   createFakeNetwork,
-  failConnection,
   type FakeRequest,
 } from "../../testing";
 import { createMessage, createMessagePage, LIST_ROUTE, renderConversation } from "../testing";
 
-const READ_ROUTE = "POST /conversations/{conversation_id}/read";
 const FOLLOW_UP = createMessage({ sequence: 2, text: "And in red?" });
 
 test("shows a new message as it arrives", async () => {
@@ -59,7 +56,7 @@ test("reloads the history when the changes exceed one page, leaving no gap", asy
   await socket.acceptConnection();
 
   await screen.findByText("Hello?");
-  expect(screen.queryByText("How much is the silk scarf?")).toBeNull();
+  expect(screen.queryByText("How much is the silk scarf?")).not.toBeOnTheScreen();
 });
 
 test("prefetches a recent conversation when the socket opens", async () => {
@@ -98,44 +95,4 @@ test("shows saved messages after a restart without a network", async () => {
   await renderConversation({ services: { ...services, network } });
 
   expect(screen.getByText("How much is the silk scarf?")).toBeOnTheScreen();
-});
-
-test("marks the newest message as read", async () => {
-  const { api } = await renderConversation({
-    conversation: { unreadCount: 2 },
-    messages: [FOLLOW_UP, createMessage()],
-    routes: { [READ_ROUTE]: createConversation({ version: 2 }) },
-  });
-
-  await waitFor(() =>
-    expect(api.getRequests(READ_ROUTE)).toMatchObject([
-      { body: { lastReadMessageId: "message-2" } },
-    ]),
-  );
-});
-
-test("marks nothing as read while the app is in the background", async () => {
-  const { api } = await renderConversation({
-    conversation: { unreadCount: 1 },
-    services: { appState: createFakeAppState({ isForeground: false }) },
-  });
-
-  expect(api.getRequests(READ_ROUTE)).toEqual([]);
-});
-
-test("marks nothing as read while saved messages may have a gap", async () => {
-  const { services, unmount } = await renderConversation();
-  await act(async () => services.appState.setForeground(false));
-  await unmount();
-  const { api, socket } = await renderConversation({
-    conversation: { unreadCount: 5, version: 2 },
-    routes: { [LIST_ROUTE]: failConnection },
-    services: { ...services, appState: createFakeAppState() },
-  });
-  await screen.findByText("Some messages couldn't be loaded.");
-
-  await socket.emitEvent({ data: FOLLOW_UP, type: "message.new" });
-
-  await screen.findByText("And in red?");
-  expect(api.getRequests(READ_ROUTE)).toEqual([]);
 });

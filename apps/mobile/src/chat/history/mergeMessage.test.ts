@@ -13,61 +13,27 @@ function createHistory(...pages: MessagePage[]): MessageHistory {
   return { pageParams: [], pages };
 }
 
-function listSequences({ pages }: MessageHistory): number[][] {
-  return pages.map((page) => page.items.map((message) => message.sequence));
+/** Such as "9 7 | 5 3" for two pages. */
+function formatSequences({ pages }: MessageHistory): string {
+  return pages.map((page) => page.items.map((message) => message.sequence).join(" ")).join(" | ");
 }
 
 test.each([
-  [
-    "adds a new message at the start",
-    10,
-    [
-      [10, 9, 7],
-      [5, 3],
-    ],
-  ],
-  [
-    "inserts a late message in order",
-    8,
-    [
-      [9, 8, 7],
-      [5, 3],
-    ],
-  ],
-  [
-    "inserts a message between two pages into the older one",
-    6,
-    [
-      [9, 7],
-      [6, 5, 3],
-    ],
-  ],
-  [
-    "does not duplicate a message",
-    5,
-    [
-      [9, 7],
-      [5, 3],
-    ],
-  ],
-  [
-    "ignores a message of a page that is not loaded",
-    1,
-    [
-      [9, 7],
-      [5, 3],
-    ],
-  ],
+  ["adds a new message at the start", 10, "10 9 7 | 5 3"],
+  ["inserts a late message in order", 8, "9 8 7 | 5 3"],
+  ["inserts a message between two pages into the older one", 6, "9 7 | 6 5 3"],
+  ["does not duplicate a message", 5, "9 7 | 5 3"],
+  ["ignores a message of a page that is not loaded", 1, "9 7 | 5 3"],
 ])("%s", (_name, sequence, expected) => {
   const history = createHistory(createPage([9, 7], "cursor-1"), createPage([5, 3], "cursor-2"));
 
-  expect(listSequences(mergeMessage(history, createMessage({ sequence })))).toEqual(expected);
+  expect(formatSequences(mergeMessage(history, createMessage({ sequence })))).toEqual(expected);
 });
 
 test("orders by time before sequence, whatever the precision of the timestamp", () => {
   const message = createMessage({ createdAt: "2026-06-01T03:00:00.250000Z", sequence: 1 });
 
-  expect(listSequences(mergeMessage(createHistory(createPage([2])), message))).toEqual([[1, 2]]);
+  expect(formatSequences(mergeMessage(createHistory(createPage([2])), message))).toEqual("1 2");
 });
 
 test("keeps the newer version when an older one arrives late", () => {

@@ -18,7 +18,7 @@ export function UnsentMessageBanner() {
   }
   return (
     <Banner
-      actionLabel={t("chat.view")}
+      actionLabel={t("common.view")}
       message={t("chat.unsentBanner")}
       onAction={() => navigation.navigate("Conversation", { conversationId })}
       tone="danger"

@@ -88,7 +88,7 @@ test("shows a message once when only its response was lost", async () => {
 
   await socket.acceptConnection();
 
-  await waitFor(() => expect(screen.queryByText(UNREACHABLE_NOTICE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(UNREACHABLE_NOTICE)).not.toBeOnTheScreen());
   expect(screen.getAllByText("It is $10.80")).toHaveLength(1);
 });
 
@@ -108,7 +108,7 @@ test("deletes an unsent message", async () => {
 
   await pressButton("Delete message");
 
-  expect(screen.queryByText("It is $10.80")).toBeNull();
+  expect(screen.queryByText("It is $10.80")).not.toBeOnTheScreen();
 });
 
 test("uploads several photos in the order of selection", async () => {
@@ -131,7 +131,7 @@ test("retries a whole failed album with one press", async () => {
     services: { photoPicker: createFakePhotoPicker({ photoCount: 3 }) },
   });
   await sendLibraryPhotos();
-  await waitFor(() => expect(screen.queryByLabelText("Sending")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("Sending")).not.toBeOnTheScreen());
   api.setRoute("POST /media", { id: "media-1" });
 
   await pressButton("Retry");

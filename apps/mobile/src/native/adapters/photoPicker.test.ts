@@ -7,7 +7,7 @@ const ASSET = { uri: "file:///cache/1.jpg", width: 4000, height: 3000 };
 
 jest.mock("react-native-image-picker", () => ({ launchImageLibrary: jest.fn() }));
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
+beforeEach(() => jest.setSystemTime(0));
 
 async function pickOnePhoto(response: ImagePickerResponse) {
   jest.mocked(launchImageLibrary).mockResolvedValue(response);

@@ -15,7 +15,6 @@ jest.mock("react-native-nitro-sound", () => ({ createSound: () => mockSound }));
 jest.mock("@dr.pogodin/react-native-fs", () => ({ exists: async () => true, unlink: jest.fn() }));
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
 });
 

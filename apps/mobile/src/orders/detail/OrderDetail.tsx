@@ -16,12 +16,12 @@ import { RecipientPanel } from "./RecipientPanel";
 import { useStatusChange } from "./useStatusChange";
 
 interface OrderDetailProps {
+  isRefreshing?: boolean;
   onRefresh?: () => void;
   order: Order;
-  refreshing?: boolean;
 }
 
-export function OrderDetail({ onRefresh, order, refreshing }: OrderDetailProps) {
+export function OrderDetail({ isRefreshing, onRefresh, order }: OrderDetailProps) {
   const { t } = useTranslation();
   const { cancelOrder, confirmOrder, isPending, markPaid } = useStatusChange(order);
   const isOpen = isOpenOrder(order);
@@ -46,7 +46,12 @@ export function OrderDetail({ onRefresh, order, refreshing }: OrderDetailProps) 
     </Row>
   );
   return (
-    <Screen footer={footer} header={<SyncBanner />} isRefreshing={refreshing} onRefresh={onRefresh}>
+    <Screen
+      footer={footer}
+      header={<SyncBanner />}
+      isRefreshing={isRefreshing}
+      onRefresh={onRefresh}
+    >
       <Row justify="space-between" wrap>
         <Row>
           <StatusBadge status={order.status} />

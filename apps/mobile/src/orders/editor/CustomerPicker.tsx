@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Store from "lucide-react-native/icons/store";
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
@@ -9,6 +8,7 @@ import { formatPhone } from "../../delivery";
 import {
   Avatar,
   EmptyState,
+  List,
   ListRow,
   SearchField,
   Separator,
@@ -53,15 +53,10 @@ export function CustomerPicker({ onSelect }: CustomerPickerProps) {
         title={t("orders.walkInCustomer")}
       />
       <Separator />
-      <FlashList
+      <List
         {...getPaginationProps(query)}
         data={customers}
-        ItemSeparatorComponent={Separator}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={(customer) => customer.id}
         ListEmptyComponent={query.data && !isTyping ? emptyState : <QueryFallback query={query} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: { avatarUrl, conversationId, id, name, phone } }) => (
           <ListRow
             leading={<Avatar name={name} size={AVATAR_SIZE} uri={avatarUrl} />}

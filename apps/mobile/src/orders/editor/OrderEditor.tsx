@@ -44,7 +44,7 @@ export function OrderEditor({ conversation, onSaved, order }: OrderEditorProps) 
 
   // The field with the error can be outside the visible part of the form.
   function reportErrors({ lines }: FieldErrors<OrderFormValues>) {
-    const message = lines?.message ?? lines?.root?.message ?? t("orders.editor.invalidFields");
+    const message = lines?.message ?? lines?.root?.message ?? t("common.checkFields");
     showToast(message, "danger");
   }
 

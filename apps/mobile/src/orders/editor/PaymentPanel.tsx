@@ -6,8 +6,6 @@ import { PAYMENT_METHODS } from "../order";
 import { ChipGroup } from "./ChipGroup";
 import type { OrderFormValues } from "./orderSchema";
 
-const MAX_NOTE_LENGTH = 300;
-
 export function PaymentPanel() {
   const { t } = useTranslation();
   const { control } = useFormContext<OrderFormValues>();
@@ -28,7 +26,6 @@ export function PaymentPanel() {
         control={control}
         hint={t("orders.editor.noteHint")}
         label={t("orders.note")}
-        maxLength={MAX_NOTE_LENGTH}
         multiline
         name="note"
       />

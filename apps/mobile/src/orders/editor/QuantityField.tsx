@@ -53,7 +53,7 @@ export function QuantityField({ index, onStep, productName: name, qty }: Quantit
 // The negative margins cancel the text field's padding and gap.
 const styles = StyleSheet.create({
   decreaseButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  field: { width: 144 },
+  field: { width: 148 },
   increaseButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   input: { textAlign: "center" },
 });

@@ -1,12 +1,14 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import { createPhoneSchema } from "../../delivery";
+import { createContactSchema } from "../../delivery";
 import { createAmountSchema, createNumberSchema, type Currency, roundAmount } from "../../money";
+import { createTextSchema } from "../../text";
 import { PAYMENT_METHODS } from "../order";
 
 export const MAX_QUANTITY = 999;
 const MAX_LINE_COUNT = 100;
+const MAX_NOTE_LENGTH = 300;
 
 export interface OrderCustomer {
   conversationId: string | null;
@@ -23,7 +25,7 @@ export function createOrderSchema(t: TFunction, currency: Currency) {
     qty: createNumberSchema(t, { max: MAX_QUANTITY, min: 1 }),
     unitPrice: createAmountSchema(t, currency).transform(roundToCurrency),
   });
-  return z.object({
+  return createContactSchema(t).extend({
     customer: z.custom<OrderCustomer | null>(),
     isPaid: z.boolean(),
     lines: z
@@ -32,10 +34,8 @@ export function createOrderSchema(t: TFunction, currency: Currency) {
       .max(MAX_LINE_COUNT, t("orders.editor.tooManyLines", { maximum: MAX_LINE_COUNT })),
     deliveryZoneName: z.string(),
     deliveryFee: createAmountSchema(t, currency, { isOptional: true }).transform(roundToCurrency),
-    phone: createPhoneSchema(t),
-    address: z.string().trim(),
     paymentMethod: z.enum(PAYMENT_METHODS),
-    note: z.string().trim(),
+    note: createTextSchema(t, MAX_NOTE_LENGTH),
   });
 }
 

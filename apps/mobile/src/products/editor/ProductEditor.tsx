@@ -66,7 +66,7 @@ export function ProductEditor({ onClose, onDuplicate, snapshot }: ProductEditorP
   const submitForm = handleSubmit(
     (submission) =>
       save.mutate(submission, { onSuccess: () => closeEditor(t("products.editor.saved")) }),
-    () => showToast(t("products.editor.checkFields"), "danger"),
+    () => showToast(t("common.checkFields"), "danger"),
   );
 
   async function confirmDeletion() {

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { createAmountSchema, createNumberSchema, type Currency } from "../../money";
-import { buildSearchKey, countCodePoints, normalizeInput } from "../../text";
+import { buildSearchKey, createTextSchema, normalizeInput } from "../../text";
 import type { ProductFields } from "../productChanges";
 import { countCombinations } from "../stock";
 import { type Combination, listCombinations, MAX_COMBINATION_COUNT } from "./combinations";
@@ -22,18 +22,8 @@ export interface ProductSubmission {
   photos: FormPhoto[];
 }
 
-function createTextSchema(t: TFunction, max: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCodePoints(text) <= max, t("products.editor.tooLong", { max }));
-}
-
-function createNameSchema(t: TFunction, max: number) {
-  return createTextSchema(t, max).refine(
-    (text) => normalizeInput(text) !== "",
-    t("products.editor.nameRequired"),
-  );
+function createNameSchema(t: TFunction, maxLength: number) {
+  return createTextSchema(t, maxLength, t("products.editor.nameRequired"));
 }
 
 function createDistinctCheck<Field extends string>(t: TFunction, field: Field) {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "../../design";
-import { useServices } from "../../native";
+import { showToast } from "../design";
+import { useServices } from "../native";
 
 export function useOpenUrl(): (url: string) => Promise<void> {
   const { t } = useTranslation();
   const { links } = useServices();
-  return (url) => links.openUrl(url).catch(() => showToast(t("chat.openFailed"), "danger"));
+  return (url) => links.openUrl(url).catch(() => showToast(t("common.noApp"), "danger"));
 }
