@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { Button, Row } from "../design";
 import { useServices } from "../native";
 import type { ChannelResponse } from "../protocol";
+import { useConfirm } from "../state";
 import { useOpenRelink } from "./useOpenRelink";
 import { useUnlinkChannel } from "./useUnlinkChannel";
 
@@ -20,15 +21,14 @@ interface ChannelActionsProps {
 
 export function ChannelActions({ channel }: ChannelActionsProps) {
   const { t } = useTranslation();
-  const { dialogs, share } = useServices();
+  const { share } = useServices();
+  const confirmAction = useConfirm();
   const openRelink = useOpenRelink();
   const unlinkChannel = useUnlinkChannel(channel);
 
   async function confirmUnlink() {
-    const isConfirmed = await dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    const isConfirmed = await confirmAction({
       confirmLabel: t("channels.unlink"),
-      isDestructive: true,
       message: t("channels.unlinkMessage"),
       title: t("channels.unlinkTitle", { name: channel.displayName }),
     });

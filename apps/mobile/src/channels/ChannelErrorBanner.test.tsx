@@ -1,14 +1,14 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ChannelResponse } from "../protocol";
-import { renderWithProviders } from "../testing";
+import { createPage, pressButton, renderWithProviders } from "../testing";
 import { ChannelErrorBanner } from "./ChannelErrorBanner";
 import { ChannelsListener } from "./ChannelsListener";
 import { createChannel, createChannelRoutes } from "./testing";
 
-const BROKEN_BOT = createChannel({ lastError: "token_revoked", status: "error" });
-const BROKEN_PAGE = createChannel({ id: "channel-2", status: "error", type: "messenger" });
-const BROKEN_BOT_MESSAGE = "Sokha Silk has stopped working on Telegram.";
+const FAILED_BOT = createChannel({ lastError: "token_revoked", status: "error" });
+const FAILED_PAGE = createChannel({ id: "channel-2", status: "error", type: "messenger" });
+const FAILED_BOT_MESSAGE = "Sokha Silk has stopped working on Telegram.";
 
 function renderBanner(channels: ChannelResponse[], channelId?: string) {
   return renderWithProviders(
@@ -20,31 +20,27 @@ function renderBanner(channels: ChannelResponse[], channelId?: string) {
   );
 }
 
-async function pressRelink() {
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Relink" }));
-}
-
 test("appears when the socket reports an error", async () => {
   const { socket } = await renderBanner([createChannel()]);
 
-  await socket.emitEvent({ data: BROKEN_BOT, type: "channel.status" });
+  await socket.emitEvent({ data: FAILED_BOT, type: "channel.status" });
 
-  expect(await screen.findByText(BROKEN_BOT_MESSAGE)).toBeOnTheScreen();
+  expect(await screen.findByText(FAILED_BOT_MESSAGE)).toBeOnTheScreen();
 });
 
 test("appears after a reconnect for an error that was missed", async () => {
   const { api, socket } = await renderBanner([createChannel()]);
-  api.setRoute("GET /channels", { items: [BROKEN_BOT], nextCursor: null });
+  api.setRoute("GET /channels", createPage([FAILED_BOT]));
 
   await socket.acceptConnection();
 
-  expect(await screen.findByText(BROKEN_BOT_MESSAGE)).toBeOnTheScreen();
+  expect(await screen.findByText(FAILED_BOT_MESSAGE)).toBeOnTheScreen();
 });
 
-test("opens the token screen for a broken bot", async () => {
-  const { getCurrentRoute } = await renderBanner([BROKEN_BOT]);
+test("opens the token screen for a failed bot", async () => {
+  const { getCurrentRoute } = await renderBanner([FAILED_BOT]);
 
-  await pressRelink();
+  await pressButton("Relink");
 
   expect(getCurrentRoute()).toEqual({
     name: "LinkTelegram",
@@ -52,18 +48,18 @@ test("opens the token screen for a broken bot", async () => {
   });
 });
 
-test("opens Channels when several channels are broken", async () => {
-  const { getCurrentRoute } = await renderBanner([BROKEN_BOT, BROKEN_PAGE]);
+test("opens Channels when several channels have failed", async () => {
+  const { getCurrentRoute } = await renderBanner([FAILED_BOT, FAILED_PAGE]);
 
-  await pressRelink();
+  await pressButton("Relink");
 
   expect(getCurrentRoute().name).toBe("Channels");
 });
 
 test("relinks only the channel that channelId names", async () => {
-  const { getCurrentRoute } = await renderBanner([BROKEN_BOT, BROKEN_PAGE], "channel-2");
+  const { getCurrentRoute } = await renderBanner([FAILED_BOT, FAILED_PAGE], "channel-2");
 
-  await pressRelink();
+  await pressButton("Relink");
 
   expect(getCurrentRoute().name).toBe("LinkMessenger");
 });

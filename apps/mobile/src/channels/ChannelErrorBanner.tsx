@@ -16,27 +16,27 @@ export function ChannelErrorBanner({ channelId }: ChannelErrorBannerProps) {
   const openRelink = useOpenRelink();
   const { data: allChannels = [] } = useChannels();
   const channels = allChannels.filter(({ id }) => channelId === undefined || id === channelId);
-  const brokenChannels = channels.filter(({ status }) => status === "error");
-  const [brokenChannel] = brokenChannels;
+  const failedChannels = channels.filter(({ status }) => status === "error");
+  const [failedChannel] = failedChannels;
   const restrictedChannel = channels.find(({ restrictionReason }) => restrictionReason !== null);
 
-  if (brokenChannels.length > 1) {
+  if (failedChannels.length > 1) {
     return (
       <Banner
         actionLabel={t("channels.relink")}
-        message={t("channels.errorBannerSeveral", { channelCount: brokenChannels.length })}
+        message={t("channels.errorBannerSeveral", { channelCount: failedChannels.length })}
         onAction={() => navigation.navigate("Channels")}
         tone="danger"
       />
     );
   }
-  if (brokenChannel) {
-    const type = t(`channels.types.${brokenChannel.type}`);
+  if (failedChannel) {
+    const type = t(`channels.types.${failedChannel.type}`);
     return (
       <Banner
         actionLabel={t("channels.relink")}
-        message={t("channels.errorBanner", { name: brokenChannel.displayName, type })}
-        onAction={() => openRelink(brokenChannel)}
+        message={t("channels.errorBanner", { name: failedChannel.displayName, type })}
+        onAction={() => openRelink(failedChannel)}
         tone="danger"
       />
     );

@@ -7,7 +7,7 @@ import { radii, useTheme } from "../design";
 import type { ChannelResponse } from "../protocol";
 
 // Each service's own hue, so that the two differ at a glance in both themes.
-const CHANNEL_MARKS = {
+const CHANNEL_ICONS = {
   messenger: { backgroundColor: "#8B3DFF", Glyph: MessageCircle },
   telegram: { backgroundColor: "#1B8BC4", Glyph: Send },
 };
@@ -20,7 +20,7 @@ interface ChannelIconProps {
 export function ChannelIcon({ size = 40, type }: ChannelIconProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { backgroundColor, Glyph } = CHANNEL_MARKS[type];
+  const { backgroundColor, Glyph } = CHANNEL_ICONS[type];
   return (
     <View
       aria-label={t(`channels.types.${type}`)}

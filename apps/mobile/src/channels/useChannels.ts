@@ -2,7 +2,7 @@ import { type QueryClient, useQuery } from "@tanstack/react-query";
 
 import { unwrapData } from "../api";
 import type { ChannelResponse } from "../protocol";
-import { updateQueryData, useApi } from "../state";
+import { updateQueryData, upsertItem, useApi } from "../state";
 
 export const CHANNELS_QUERY_KEY = ["channels"];
 
@@ -15,10 +15,8 @@ export function useChannels() {
   });
 }
 
-export function upsertCachedChannel(queryClient: QueryClient, channel: ChannelResponse): void {
+export function cacheChannel(queryClient: QueryClient, channel: ChannelResponse): void {
   updateQueryData<ChannelResponse[]>(queryClient, CHANNELS_QUERY_KEY, (channels) =>
-    channels.some(({ id }) => id === channel.id)
-      ? channels.map((cached) => (cached.id === channel.id ? channel : cached))
-      : [...channels, channel],
+    upsertItem(channels, channel),
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { hasErrorCode, unwrapData } from "../api";
-import { useServices } from "../native";
 import type { TelegramLink } from "../protocol";
-import { useApi, useOnlineMutation } from "../state";
+import { useApi, useConfirm, useOnlineMutation } from "../state";
 import { useReportLinkedChannel } from "./useReportLinkedChannel";
 
 /** The server finds the token in the pasted text, so any text is submitted. */
@@ -16,7 +15,7 @@ export function createBotTokenSchema(t: TFunction) {
 export function useLinkBot(onLinked: () => void) {
   const { t } = useTranslation();
   const api = useApi();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirm();
   const { error, isPending, mutate } = useOnlineMutation({
     hasErrorToast: false,
     mutationFn: (body: TelegramLink) => unwrapData(api.POST("/channels/telegram", { body })),
@@ -24,9 +23,9 @@ export function useLinkBot(onLinked: () => void) {
   });
 
   function confirmWebhookReplacement() {
-    return dialogs.confirm({
-      cancelLabel: t("common.cancel"),
+    return confirmAction({
       confirmLabel: t("channels.telegram.replaceConfirm"),
+      isDestructive: false,
       message: t("channels.telegram.replaceMessage"),
       title: t("channels.telegram.replaceTitle"),
     });

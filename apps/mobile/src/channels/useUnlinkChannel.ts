@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 
 import type { ChannelResponse } from "../protocol";
 import { useApi, useOnlineMutation } from "../state";
-import { upsertCachedChannel } from "./useChannels";
+import { cacheChannel } from "./useChannels";
 
 export function useUnlinkChannel(channel: ChannelResponse) {
   const api = useApi();
@@ -11,7 +11,7 @@ export function useUnlinkChannel(channel: ChannelResponse) {
     mutationFn: () =>
       api.DELETE("/channels/{channel_id}", { params: { path: { channel_id: channel.id } } }),
     onSuccess: () =>
-      upsertCachedChannel(queryClient, {
+      cacheChannel(queryClient, {
         ...channel,
         lastError: null,
         restrictionReason: null,

@@ -18,15 +18,15 @@ test("shows the empty state", async () => {
   expect(await screen.findByText("No channels yet. Link a Page or bot.")).toBeOnTheScreen();
 });
 
-test("lists a broken channel first", async () => {
+test("lists a failed channel first", async () => {
   await renderChannels([
-    createChannel({ displayName: "Working" }),
-    createChannel({ displayName: "Broken", id: "channel-2", status: "error" }),
+    createChannel({ displayName: "Healthy" }),
+    createChannel({ displayName: "Failed", id: "channel-2", status: "error" }),
   ]);
 
-  const [firstName] = await screen.findAllByText(/Working|Broken/);
+  const [firstName] = await screen.findAllByText(/Healthy|Failed/);
 
-  expect(firstName).toHaveTextContent("Broken");
+  expect(firstName).toHaveTextContent("Failed");
 });
 
 test("explains why a channel is in error", async () => {

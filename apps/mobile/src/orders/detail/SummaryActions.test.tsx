@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { useComposerText } from "../../chat";
 import { TextField } from "../../design";
+import { createI18n } from "../../i18n";
 import { createKhqrCode } from "../../payments/testing";
 import {
   createConversation,
@@ -68,7 +69,7 @@ test("adds the summary after the text that the seller has typed", async () => {
 test("writes the summary in the shop's language", async () => {
   await renderActions({ shop: { language: "km" } });
 
-  await pressButton("ផ្ញើវិក្កយបត្រទៅអតិថិជន");
+  await pressButton(createI18n("km").t("orders.detail.sendSummary"));
 
   expect(screen.getByLabelText("Composer")).toHaveDisplayValue(/សរុប: \$23\.10/);
 });
