@@ -7,6 +7,8 @@ from fastapi.responses import JSONResponse
 
 from dev.fake_channel import FakeApiError, JsonObject
 
+WEBHOOK_TIMEOUT_SECONDS = 60
+
 
 @dataclass(frozen=True)
 class Upload:

@@ -11,7 +11,7 @@ class FakeProviders:
     """The fake Telegram, Graph and LLM servers and the customer simulator, as one app."""
 
     def __init__(self, settings: Settings) -> None:
-        self.telegram = FakeTelegram(settings)
+        self.telegram = FakeTelegram()
         self.graph = FakeGraph(settings)
         self.llm = FakeLlm(settings)
         self.app = FastAPI()

@@ -11,11 +11,9 @@ from dev.fake_graph.errors import build_graph_error
 from dev.fake_graph.login import FakeLogin
 from dev.fake_graph.page import FakePage, FakeUser
 from dev.fake_graph.page_api import handle_page_call
-from dev.fake_http import create_fake_app, read_parameters
+from dev.fake_http import WEBHOOK_TIMEOUT_SECONDS, create_fake_app, read_parameters
 from mouy.core.settings import Settings
 from mouy.providers.messenger.client import get_meta_app
-
-WEBHOOK_TIMEOUT_SECONDS = 60
 
 
 class FakeGraph:

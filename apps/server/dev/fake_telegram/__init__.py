@@ -4,17 +4,14 @@ import httpx
 from fastapi import Request, Response
 from fastapi.responses import JSONResponse
 
-from dev.fake_http import create_fake_app, read_parameters
+from dev.fake_http import WEBHOOK_TIMEOUT_SECONDS, create_fake_app, read_parameters
 from dev.fake_telegram.bot import FakeBot
 from dev.fake_telegram.errors import build_telegram_error
 from dev.fake_telegram.methods import METHODS
-from mouy.core.settings import Settings
-
-WEBHOOK_TIMEOUT_SECONDS = 60
 
 
 class FakeTelegram:
-    def __init__(self, settings: Settings) -> None:
+    def __init__(self) -> None:
         self.bots: dict[str, FakeBot] = {}
         self._http_client = httpx.AsyncClient(timeout=WEBHOOK_TIMEOUT_SECONDS)
         self.app = create_fake_app()

@@ -4,7 +4,7 @@ from mouy.account.errors import ShopNameMismatchError
 from mouy.account.models import PendingDeletion
 from mouy.auth.models import SignInCode, User, UserSession
 from mouy.auth.sessions import revoke_sessions
-from mouy.channels.service import disconnect_shop_channels
+from mouy.channels.service import unlink_shop_channels
 from mouy.core.context import AppContext
 from mouy.core.search_key import build_search_key
 from mouy.core.transaction import begin_transaction, enqueue_job
@@ -15,7 +15,7 @@ async def delete_account(context: AppContext, shop: Shop, typed_shop_name: str) 
     if build_search_key(typed_shop_name) != build_search_key(shop.name):
         raise ShopNameMismatchError("shopName does not match the shop's name")
 
-    await disconnect_shop_channels(context, shop.id)
+    await unlink_shop_channels(context, shop.id)
     async with begin_transaction(context) as session:
         await revoke_sessions(session, UserSession.user_id == shop.owner_user_id)
         # Every table that holds the shop's data cascades from its user.

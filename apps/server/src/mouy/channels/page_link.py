@@ -42,10 +42,10 @@ async def list_pages(
     ]
 
 
-async def link_page(context: AppContext, shop_id: UUID, request: PageLink) -> Channel:
+async def link_page(context: AppContext, shop_id: UUID, body: PageLink) -> Channel:
     async with begin_transaction(context) as session:
-        grant = await get_grant(session, context.settings, shop_id, request.link_token)
-    page = next((page for page in grant.pages if page.id == request.page_id), None)
+        grant = await get_grant(session, context.settings, shop_id, body.link_token)
+    page = next((page for page in grant.pages if page.id == body.page_id), None)
     if page is None:
         raise NotFoundError("pageId is not one of the Pages of this login")
     token = get_messaging_token(page)

@@ -25,21 +25,22 @@ router = APIRouter(tags=["channels"])
 
 APP_RETURN_URL = "mouy://channels/messenger"
 # Telegram accepts 20 new tokens a minute from one address, and all shops share that.
-BOT_LINK_RATE_LIMIT = RateLimitItemPerMinute(10, namespace="bot-link")
-PAGE_LINK_RATE_LIMIT = RateLimitItemPerMinute(60, namespace="page-link")
+BOT_LINKS_PER_SHOP = RateLimitItemPerMinute(10)
+PAGE_LINKS_PER_SHOP = RateLimitItemPerMinute(60)
 
 
 @router.get("/channels")
 async def list_channels(shop: CurrentShop, session: DatabaseSession) -> Page[ChannelResponse]:
     channels = await service.list_channels(session, shop.id)
-    return Page(items=list(map(ChannelResponse.model_validate, channels)), next_cursor=None)
+    items = [ChannelResponse.model_validate(channel) for channel in channels]
+    return Page(items=items, next_cursor=None)
 
 
 @router.post("/channels/telegram", status_code=201)
 async def link_telegram_bot(
     body: TelegramLink, shop: DetachedShop, context: Context
 ) -> ChannelResponse:
-    await enforce_rate_limit(context.rate_limiter, BOT_LINK_RATE_LIMIT, str(shop.id))
+    await enforce_rate_limit(context.rate_limiter, BOT_LINKS_PER_SHOP, f"bot-link:{shop.id}")
     return ChannelResponse.model_validate(await telegram_link.link_bot(context, shop.id, body))
 
 
@@ -47,7 +48,7 @@ async def link_telegram_bot(
 async def create_page_authorization(
     shop: CurrentShop, context: Context, session: DatabaseSession
 ) -> PageAuthorizationResponse:
-    await enforce_rate_limit(context.rate_limiter, PAGE_LINK_RATE_LIMIT, str(shop.id))
+    await enforce_rate_limit(context.rate_limiter, PAGE_LINKS_PER_SHOP, f"page-link:{shop.id}")
     url = page_authorizations.create_authorization_url(session, context.settings, shop.id)
     return PageAuthorizationResponse(authorization_url=url)
 
@@ -74,7 +75,7 @@ async def list_managed_pages(
 async def link_facebook_page(
     body: PageLink, shop: DetachedShop, context: Context
 ) -> ChannelResponse:
-    await enforce_rate_limit(context.rate_limiter, PAGE_LINK_RATE_LIMIT, str(shop.id))
+    await enforce_rate_limit(context.rate_limiter, PAGE_LINKS_PER_SHOP, f"page-link:{shop.id}")
     return ChannelResponse.model_validate(await page_link.link_page(context, shop.id, body))
 
 

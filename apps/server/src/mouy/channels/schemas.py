@@ -2,8 +2,6 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BaseModel
-
 from mouy.channels.models import ChannelStatus, ChannelType
 from mouy.core.schemas import ApiModel, constrain_text
 from mouy.providers.errors import ChannelErrorReason
@@ -51,10 +49,3 @@ class ManagedPageResponse(ApiModel):
     id: str
     name: str
     availability: PageAvailability
-
-
-class DataDeletionReceipt(BaseModel):
-    """Meta requires these field names."""
-
-    url: str
-    confirmation_code: str

@@ -20,12 +20,12 @@ from mouy.providers.errors import BrokenChannelError, RejectedError, RetryableEr
 logger = structlog.get_logger()
 
 
-async def link_bot(context: AppContext, shop_id: UUID, request: TelegramLink) -> Channel:
-    token = telegram.extract_bot_token(request.bot_token)
+async def link_bot(context: AppContext, shop_id: UUID, body: TelegramLink) -> Channel:
+    token = telegram.extract_bot_token(body.bot_token)
     if token is None:
         raise TokenRejectedError("Token rejected: botToken does not contain <bot id>:<secret>")
     try:
-        return await _register_bot(context, shop_id, token, request.replace_webhook)
+        return await _register_bot(context, shop_id, token, body.replace_webhook)
     except BrokenChannelError as error:
         raise TokenRejectedError(f"Token rejected: {error}") from error
     except RetryableError as error:

@@ -24,7 +24,7 @@ from mouy.conversations.service import NEWEST_FIRST, lock_conversation
 from mouy.core.settings import Settings
 from mouy.core.transaction import publish_event
 from mouy.customers.models import Customer
-from mouy.customers.service import get_customer
+from mouy.shops.tenancy import get_shop_row
 
 SELECT_INBOX_ROW = SELECT_INBOX_ROWS.where(Conversation.id == bindparam("id"))
 
@@ -87,6 +87,6 @@ async def edit_customer(
     conversation = await lock_conversation(
         session, Conversation.customer_id == customer_id, Conversation.shop_id == shop_id
     )
-    yield await get_customer(session, shop_id, customer_id)
+    yield await get_shop_row(session, Customer, shop_id, customer_id)
     if conversation:
         await publish_conversation_change(session, settings, conversation)

@@ -15,7 +15,6 @@ from mouy.conversations.outbox import CLAIM_DURATION, Claim, claim_next_message,
 from mouy.conversations.send_status import mark_failed, mark_media_sent, mark_sent
 from mouy.core.clock import get_current_time
 from mouy.core.context import AppContext
-from mouy.core.jobs import register_job
 from mouy.core.settings import Settings
 from mouy.core.transaction import begin_transaction, enqueue_job
 from mouy.media.models import Media
@@ -37,7 +36,6 @@ MAX_RETRY_DELAY_SECONDS = 600
 RECOVERY_BATCH_SIZE = 500
 
 
-@register_job("conversations.send_messages")
 async def send_messages(context: AppContext, conversation_id: UUID) -> None:
     async with begin_transaction(context) as session:
         outbox = await lock_outbox(session, conversation_id)
@@ -54,7 +52,6 @@ async def send_messages(context: AppContext, conversation_id: UUID) -> None:
             claim = await claim_next_message(session, context.settings, outbox)
 
 
-@register_job("conversations.recover_sends", interval_seconds=5)
 async def recover_sends(context: AppContext) -> None:
     """Enqueue the conversations whose job may be lost or whose worker died."""
     is_overdue = func.coalesce(Message.claim_expires_at, Message.send_due_at) <= get_current_time()

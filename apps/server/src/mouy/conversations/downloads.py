@@ -15,7 +15,6 @@ from mouy.conversations.models import Conversation, MediaStatus, Message
 from mouy.conversations.service import lock_message
 from mouy.core.context import AppContext
 from mouy.core.errors import NotFoundError
-from mouy.core.jobs import register_job
 from mouy.core.transaction import begin_transaction
 from mouy.media.models import Media
 from mouy.media.preparation import prepare_inbound_media
@@ -26,19 +25,14 @@ RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (2, 10, 60, 600)]
 MAX_ATTEMPTS = len(RETRY_DELAYS) + 1
 
 # Each download holds up to 25 MB in memory.
-queue = DueRowQueue(
+download_queue = DueRowQueue(
     select(Message).join_from(Message, Conversation).join_from(Conversation, Channel),
     Message.download_due_at,
     max_calls_per_provider=6,
 )
 
 
-@register_job("conversations.download_media", interval_seconds=5)
-async def download_media(context: AppContext) -> None:
-    await queue.process_rows(context, _download_file)
-
-
-async def _download_file(context: AppContext, message: Message, channel: Channel) -> None:
+async def download_message_media(context: AppContext, message: Message, channel: Channel) -> None:
     async with begin_transaction(context) as session:
         # Counted first, so that a file that kills the worker is not tried forever.
         message.attempt_count += 1

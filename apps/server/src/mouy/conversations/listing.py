@@ -45,10 +45,12 @@ async def find_conversations(
 async def get_conversation_response(
     session: AsyncSession, settings: Settings, shop_id: UUID, conversation_id: UUID
 ) -> ConversationResponse:
-    found = await find_conversations(session, settings, shop_id, Conversation.id == conversation_id)
-    if not found:
+    responses = await find_conversations(
+        session, settings, shop_id, Conversation.id == conversation_id
+    )
+    if not responses:
         raise NotFoundError(f"conversation {conversation_id} does not exist")
-    return found[0]
+    return responses[0]
 
 
 async def list_conversations(

@@ -38,30 +38,30 @@ async def create_outbound_message(
     settings: Settings,
     shop_id: UUID,
     conversation_id: UUID,
-    content: MessageCreate,
+    body: MessageCreate,
     *,
     from_draft_id: UUID | None = None,
 ) -> Message:
-    """Store `content` as "sending" and enqueue it. A repeated `content.id` returns its row."""
+    """Store `body` as "sending" and enqueue it. A repeated `body.id` returns its row."""
     conversation = await get_conversation_for_update(session, shop_id, conversation_id)
-    if stored_message := await session.get(Message, content.id):
+    if stored_message := await session.get(Message, body.id):
         if stored_message.conversation_id != conversation.id or stored_message.direction != "out":
-            raise NotFoundError(f"message {content.id} is not a reply in {conversation.id}")
+            raise NotFoundError(f"message {body.id} is not a reply in {conversation.id}")
         return stored_message
 
-    media = await _get_attachment(session, shop_id, content)
+    media = await _get_attachment(session, shop_id, body)
     await ensure_can_reply(session, conversation)
-    _validate_text_length(conversation, content.text or "")
+    _require_allowed_length(conversation, body.text or "")
     now = get_current_time()
     message = Message(
-        id=content.id,
+        id=body.id,
         shop_id=shop_id,
         conversation_id=conversation.id,
         sequence=conversation.version + 1,
         direction="out",
         status="sending",
-        kind=content.kind,
-        text=content.text or None,
+        kind=body.kind,
+        text=body.text or None,
         media=media,
         media_status="ready" if media else None,
         duration_sec=media.duration_sec if media else None,
@@ -112,7 +112,7 @@ async def ensure_can_reply(session: AsyncSession, conversation: Conversation) ->
         raise ReplyWindowClosedError(f"the reply window ended at {window_end.isoformat()}")
 
 
-def _validate_text_length(conversation: Conversation, text: str) -> None:
+def _require_allowed_length(conversation: Conversation, text: str) -> None:
     max_length = CHANNEL_LIMITS[conversation.channel_type].max_text_length
     length = count_utf16_units(text)
     if length > max_length:
@@ -120,11 +120,11 @@ def _validate_text_length(conversation: Conversation, text: str) -> None:
 
 
 async def _get_attachment(
-    session: AsyncSession, shop_id: UUID, content: MessageCreate
+    session: AsyncSession, shop_id: UUID, body: MessageCreate
 ) -> Media | None:
-    if content.media_id is None:
+    if body.media_id is None:
         return None
-    media = await get_media(session, shop_id, content.media_id)
-    if media.kind != content.kind:
-        raise InvalidRequestError(f"kind is '{content.kind}' but the media is '{media.kind}'")
+    media = await get_media(session, shop_id, body.media_id)
+    if media.kind != body.kind:
+        raise InvalidRequestError(f"kind is '{body.kind}' but the media is '{media.kind}'")
     return media

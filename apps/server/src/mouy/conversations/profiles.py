@@ -13,7 +13,6 @@ from mouy.conversations.changes import edit_customer
 from mouy.conversations.due_rows import DueRowQueue, calculate_retry_time
 from mouy.core.context import AppContext
 from mouy.core.errors import NotFoundError
-from mouy.core.jobs import register_job
 from mouy.core.transaction import begin_transaction
 from mouy.customers.models import Customer
 from mouy.customers.service import replace_placeholder_name
@@ -25,17 +24,12 @@ logger = structlog.get_logger()
 
 RETRY_DELAYS = [timedelta(minutes=1), timedelta(minutes=10), timedelta(hours=1), timedelta(days=1)]
 
-queue = DueRowQueue(
+profile_queue = DueRowQueue(
     select(Customer).join_from(Customer, Channel), Customer.profile_due_at, max_calls_per_provider=4
 )
 
 
-@register_job("conversations.fetch_profiles", interval_seconds=3)
-async def fetch_profiles(context: AppContext) -> None:
-    await queue.process_rows(context, _attempt_lookup)
-
-
-async def _attempt_lookup(context: AppContext, customer: Customer, channel: Channel) -> None:
+async def fetch_profile(context: AppContext, customer: Customer, channel: Channel) -> None:
     update_customer = update(Customer).where(Customer.id == customer.id)
     attempt_count = customer.profile_attempt_count + 1
     # The retry is scheduled first, so that it also follows a crash.

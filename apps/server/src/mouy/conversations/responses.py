@@ -5,8 +5,8 @@ from mouy.conversations.rows import InboxRow
 from mouy.conversations.schemas import ConversationResponse, MessageResponse, MessageSummary
 from mouy.core.settings import Settings
 from mouy.core.text import truncate_text
+from mouy.customers.responses import build_avatar_url
 from mouy.customers.schemas import CustomerSummary
-from mouy.customers.service import build_avatar_url
 from mouy.media.urls import build_media_url
 
 MAX_SNIPPET_LENGTH = 80

@@ -18,6 +18,7 @@ from mouy.conversations.schemas import (
 from mouy.core.dependencies import Context, DatabaseSession
 from mouy.core.pagination import ChangedSince, Cursor
 from mouy.customers import service as customers
+from mouy.customers.responses import build_customer_response
 from mouy.customers.schemas import CustomerResponse, CustomerUpdate
 from mouy.shops.dependencies import CurrentShop
 
@@ -138,4 +139,4 @@ async def update_customer(
 ) -> CustomerResponse:
     async with edit_customer(session, context.settings, shop.id, customer_id) as customer:
         customers.update_customer(customer, body)
-    return customers.build_customer_response(context.settings, customer)
+    return build_customer_response(context.settings, customer)

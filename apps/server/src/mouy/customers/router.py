@@ -8,8 +8,11 @@ from mouy.core.dependencies import Context, DatabaseSession
 from mouy.core.pagination import Cursor, decode_cursor, split_page
 from mouy.core.schemas import Page, constrain_text
 from mouy.customers import service
+from mouy.customers.models import Customer
+from mouy.customers.responses import build_customer_response
 from mouy.customers.schemas import CustomerResponse
 from mouy.shops.dependencies import CurrentShop
+from mouy.shops.tenancy import get_shop_row
 
 router = APIRouter(tags=["customers"])
 
@@ -27,7 +30,7 @@ async def list_customers(
     before = decode_cursor(cursor, tuple[datetime, UUID]) if cursor else None
     rows = await service.search_customers(session, shop.id, search, before=before, limit=limit + 1)
     customers, next_cursor = split_page(rows, limit, lambda row: (row.created_at, row.id))
-    items = [service.build_customer_response(context.settings, row) for row in customers]
+    items = [build_customer_response(context.settings, row) for row in customers]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -35,5 +38,5 @@ async def list_customers(
 async def get_customer(
     customer_id: UUID, shop: CurrentShop, session: DatabaseSession, context: Context
 ) -> CustomerResponse:
-    customer = await service.get_customer(session, shop.id, customer_id)
-    return service.build_customer_response(context.settings, customer)
+    customer = await get_shop_row(session, Customer, shop.id, customer_id)
+    return build_customer_response(context.settings, customer)

@@ -8,7 +8,7 @@ from mouy.core.dependencies import Context, DatabaseSession
 from mouy.core.pagination import Cursor
 from mouy.core.schemas import Page
 from mouy.core.settings import Settings
-from mouy.customers.service import get_customer
+from mouy.customers.models import Customer
 from mouy.orders import queries, service
 from mouy.orders.delivery_zones.router import router as delivery_zones_router
 from mouy.orders.models import Order, OrderStatus
@@ -27,6 +27,7 @@ from mouy.products.responses import build_product_response
 from mouy.products.stock import StockReduction
 from mouy.shops.dependencies import CurrentShop
 from mouy.shops.idempotency import Idempotency
+from mouy.shops.tenancy import get_shop_row
 
 router = APIRouter(tags=["orders"])
 router.include_router(delivery_zones_router)
@@ -41,7 +42,7 @@ async def list_orders(
     cursor: Cursor = None,
 ) -> Page[OrderResponse]:
     if customer_id:
-        await get_customer(session, shop.id, customer_id)
+        await get_shop_row(session, Customer, shop.id, customer_id)
     orders, next_cursor = await queries.list_orders(
         session, shop.id, status=status, customer_id=customer_id, cursor=cursor
     )
@@ -100,7 +101,9 @@ async def change_order_status(
 async def get_recipient_suggestion(
     customer_id: UUID, shop: CurrentShop, session: DatabaseSession
 ) -> RecipientSuggestion:
-    return await suggest_recipient(session, await get_customer(session, shop.id, customer_id))
+    return await suggest_recipient(
+        session, await get_shop_row(session, Customer, shop.id, customer_id)
+    )
 
 
 def _build_write_response(

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.core.clock import get_current_time
 from mouy.core.money import round_amount
-from mouy.customers.service import get_customer
+from mouy.customers.models import Customer
 from mouy.orders.lines import build_lines, compute_total
 from mouy.orders.models import Order
 from mouy.orders.queries import get_order
@@ -13,6 +13,7 @@ from mouy.orders.schemas import OrderCreate, OrderUpdate
 from mouy.orders.status import apply_status, require_open_order
 from mouy.products.stock import StockReduction
 from mouy.shops.models import Shop
+from mouy.shops.tenancy import get_shop_row
 
 # The request fields that are stored without further processing.
 VERBATIM_FIELDS = {
@@ -29,7 +30,7 @@ async def create_order(
 ) -> tuple[Order, StockReduction]:
     """A repeated `body.id` returns the existing order unchanged."""
     if body.customer_id:
-        await get_customer(session, shop.id, body.customer_id)
+        await get_shop_row(session, Customer, shop.id, body.customer_id)
     lines = await build_lines(session, shop, body.lines)
     delivery_fee = round_amount(body.delivery_fee, shop.currency)
     has_own_rate = "exchange_rate" in body.model_fields_set
@@ -72,7 +73,7 @@ async def update_order(session: AsyncSession, shop: Shop, order: Order, body: Or
 
     if "customer_id" in body.model_fields_set:
         if body.customer_id:
-            await get_customer(session, shop.id, body.customer_id)
+            await get_shop_row(session, Customer, shop.id, body.customer_id)
         order.customer_id = body.customer_id
         order.source = "chat" if body.customer_id else "walk_in"
         await _load_customer_columns(session, order)

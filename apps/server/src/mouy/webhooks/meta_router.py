@@ -5,11 +5,12 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Form
 from fastapi.responses import PlainTextResponse
 
-from mouy.channels.schemas import CallbackText, DataDeletionReceipt
+from mouy.channels.schemas import CallbackText
 from mouy.core.dependencies import Context, DatabaseSession
 from mouy.core.errors import NotFoundError, UnauthorizedError
 from mouy.providers.messenger import parse_signed_request
 from mouy.webhooks import meta_callbacks
+from mouy.webhooks.schemas import DataDeletionReceipt
 
 router = APIRouter()
 

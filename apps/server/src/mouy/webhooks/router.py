@@ -15,8 +15,8 @@ from mouy.webhooks.meta_router import router as meta_router
 from mouy.webhooks.service import (
     BATCH_LOCK_TIMEOUT,
     RETRY_LOCK_TIMEOUT,
+    ErrorsByWebhook,
     EventsByPageId,
-    Refusals,
     TelegramWebhook,
 )
 
@@ -27,9 +27,9 @@ router = APIRouter(tags=["webhooks"])
 async def receive_telegram_update(channel_id: UUID, request: Request) -> Response:
     secret_token = request.headers.get("X-Telegram-Bot-Api-Secret-Token", "")
     webhook = TelegramWebhook(channel_id, secret_token, await request.body())
-    refusals = await _get_telegram_batcher(request.app).submit_item(webhook)
-    if webhook in refusals:
-        raise refusals[webhook]
+    errors = await _get_telegram_batcher(request.app).submit_item(webhook)
+    if webhook in errors:
+        raise errors[webhook]
     # Telegram executes a `method` in the response body, so the body is empty.
     return Response()
 
@@ -58,7 +58,7 @@ router.include_router(meta_router)
 
 
 @cache
-def _get_telegram_batcher(app: FastAPI) -> Batcher[TelegramWebhook, Refusals]:
+def _get_telegram_batcher(app: FastAPI) -> Batcher[TelegramWebhook, ErrorsByWebhook]:
     store = partial(service.store_telegram_webhooks, app.state.context)
     return Batcher(partial(store, BATCH_LOCK_TIMEOUT), retry=partial(store, RETRY_LOCK_TIMEOUT))
 

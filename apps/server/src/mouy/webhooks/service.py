@@ -30,14 +30,14 @@ class TelegramWebhook(NamedTuple):
     body: bytes
 
 
-Refusals = dict[TelegramWebhook, ApiError]
+ErrorsByWebhook = dict[TelegramWebhook, ApiError]
 
 
 async def store_telegram_webhooks(
     context: AppContext, lock_timeout: str, webhooks: Sequence[TelegramWebhook]
-) -> Refusals:
-    """Refusals are returned, not raised, so that they do not roll back the rest of the batch."""
-    refusals: Refusals = {}
+) -> ErrorsByWebhook:
+    """Errors are returned, not raised, so that they do not roll back the rest of the batch."""
+    errors: ErrorsByWebhook = {}
     async with begin_transaction(context) as session:
         await session.execute(SET_LOCK_TIMEOUT, {"timeout": lock_timeout})
         channels = await list_active_channels(session, {webhook.channel_id for webhook in webhooks})
@@ -46,18 +46,18 @@ async def store_telegram_webhooks(
         for webhook in webhooks:
             channel = channels_by_id.get(webhook.channel_id)
             if channel is None:
-                refusals[webhook] = NotFoundError(f"channel {webhook.channel_id} does not exist")
+                errors[webhook] = NotFoundError(f"channel {webhook.channel_id} does not exist")
             elif not telegram.verify_secret_token(
                 webhook.secret_token, channel.webhook_secret_hash
             ):
-                refusals[webhook] = WebhookForbiddenError(
+                errors[webhook] = WebhookForbiddenError(
                     "X-Telegram-Bot-Api-Secret-Token is missing or wrong"
                 )
             else:
                 events = telegram.parse_update(webhook.body)
                 channel_events += [(channel, event) for event in events]
         await store_events(session, context.settings, channel_events)
-    return refusals
+    return errors
 
 
 async def store_messenger_webhooks(

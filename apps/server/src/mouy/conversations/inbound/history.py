@@ -20,7 +20,6 @@ from mouy.conversations.inbound.statements import lock_conversations
 from mouy.conversations.models import Conversation, Message
 from mouy.core.clock import get_current_time
 from mouy.core.context import AppContext
-from mouy.core.jobs import register_job
 from mouy.core.settings import Settings
 from mouy.core.transaction import begin_transaction
 from mouy.customers.models import Customer
@@ -35,15 +34,12 @@ RETRY_DELAYS = [timedelta(minutes=minutes) for minutes in (1, 5, 30, 120)]
 MAX_ATTEMPTS = len(RETRY_DELAYS) + 1
 MAX_SEND_DURATION = timedelta(minutes=2)
 
-queue = DueRowQueue(select(Channel), Channel.history_import_due_at, max_calls_per_provider=4)
+history_queue = DueRowQueue(
+    select(Channel), Channel.history_import_due_at, max_calls_per_provider=4
+)
 
 
-@register_job("conversations.import_history", interval_seconds=3)
-async def import_history(context: AppContext) -> None:
-    await queue.process_rows(context, _import_page)
-
-
-async def _import_page(context: AppContext, _row: Channel, channel: Channel) -> None:
+async def import_next_page(context: AppContext, _row: Channel, channel: Channel) -> None:
     # Counted first, so that a page that cannot be stored is not fetched forever.
     attempt_count = channel.history_attempt_count + 1
     async with begin_transaction(context) as session:

@@ -42,8 +42,8 @@ def _convert_attachment(attachment: Attachment) -> MessagePart:
         return MessagePart("text", "👍")
     if attachment.type in MEDIA_KINDS_BY_TYPE and payload.url:
         return MessagePart(MEDIA_KINDS_BY_TYPE[attachment.type], media=RemoteMedia(payload.url))
-    if point := payload.coordinates:
-        return MessagePart("location", title, location=Location(point.lat, point.long))
+    if coordinates := payload.coordinates:
+        return MessagePart("location", title, location=Location(coordinates.lat, coordinates.long))
     link = _build_link(attachment.url or payload.url, title)
     if attachment.type in LINK_TYPES and link:
         return MessagePart("link", link=link)

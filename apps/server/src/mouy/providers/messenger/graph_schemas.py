@@ -42,7 +42,7 @@ class Node(WireModel):
     name: str | None = None
 
 
-class Outcome(WireModel):
+class SuccessResult(WireModel):
     success: bool
 
 

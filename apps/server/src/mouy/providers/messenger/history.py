@@ -28,20 +28,22 @@ class HistoryCursor(WireModel):
 
 
 async def fetch_history_page(client: GraphClient, page_id: str, cursor: str | None) -> HistoryPage:
-    position = HistoryCursor.model_validate_json(cursor) if cursor else HistoryCursor()
+    history_cursor = HistoryCursor.model_validate_json(cursor) if cursor else HistoryCursor()
     conversations = await _fetch_conversations(
-        client, page_id, {"limit": CONVERSATIONS_PER_PAGE, "after": position.after}
+        client, page_id, {"limit": CONVERSATIONS_PER_PAGE, "after": history_cursor.after}
     )
     messages: list[NewMessage] = []
     for conversation in conversations.data:
         if customer := _find_customer(conversation, page_id):
             messages += await _fetch_messages(client, conversation.id, customer)
 
-    count = position.conversation_count + CONVERSATIONS_PER_PAGE
-    if conversations.next_cursor is None or count >= MAX_CONVERSATIONS:
+    conversation_count = history_cursor.conversation_count + CONVERSATIONS_PER_PAGE
+    if conversations.next_cursor is None or conversation_count >= MAX_CONVERSATIONS:
         return HistoryPage(messages, next_cursor=None)
-    next_position = HistoryCursor(after=conversations.next_cursor, conversation_count=count)
-    return HistoryPage(messages, next_position.model_dump_json())
+    next_cursor = HistoryCursor(
+        after=conversations.next_cursor, conversation_count=conversation_count
+    )
+    return HistoryPage(messages, next_cursor.model_dump_json())
 
 
 async def fetch_participant_name(client: GraphClient, page_id: str, user_id: str) -> str | None:

@@ -8,7 +8,13 @@ from mouy.core.settings import Settings
 from mouy.providers.errors import BrokenChannelError, RejectedError
 from mouy.providers.messenger.client import GraphClient, inspect_token
 from mouy.providers.messenger.errors import PermissionDeniedError
-from mouy.providers.messenger.graph_schemas import Edge, Outcome, Profile, SendResult, Subscription
+from mouy.providers.messenger.graph_schemas import (
+    Edge,
+    Profile,
+    SendResult,
+    Subscription,
+    SuccessResult,
+)
 from mouy.providers.messenger.history import fetch_history_page, fetch_participant_name
 from mouy.providers.messenger.login import REQUIRED_SCOPES
 from mouy.providers.messenger.metadata import SendMetadata
@@ -90,12 +96,14 @@ class MessengerProvider:
 
     async def connect(self) -> None:
         query = {"subscribed_fields": ",".join(SUBSCRIBED_FIELDS)}
-        outcome = await self._client.call_endpoint("POST", self._subscriptions_path, Outcome, query)
-        if not outcome.success:
+        result = await self._client.call_endpoint(
+            "POST", self._subscriptions_path, SuccessResult, query
+        )
+        if not result.success:
             raise RejectedError("rejected", "subscribed_apps returned success=false")
 
     async def disconnect(self) -> None:
-        await self._client.call_endpoint("DELETE", self._subscriptions_path, Outcome)
+        await self._client.call_endpoint("DELETE", self._subscriptions_path, SuccessResult)
 
     async def _is_subscribed(self) -> bool:
         apps = await self._client.call_endpoint("GET", self._subscriptions_path, Edge[Subscription])

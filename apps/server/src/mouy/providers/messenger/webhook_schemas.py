@@ -5,7 +5,7 @@ from pydantic import AliasChoices, AwareDatetime, Field
 from mouy.providers.wire import BigInteger, WireModel
 
 
-class Party(WireModel):
+class Participant(WireModel):
     id: str
 
 
@@ -75,8 +75,8 @@ class PolicyEnforcement(WireModel):
 
 
 class MessagingEvent(WireModel):
-    sender: Party | None = None
-    recipient: Party | None = None
+    sender: Participant | None = None
+    recipient: Participant | None = None
     timestamp: AwareDatetime | None = None
     message: Message | None = None
     message_edit: MessageEdit | None = None

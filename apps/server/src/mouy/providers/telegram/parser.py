@@ -81,12 +81,16 @@ def _convert_content(message: Message) -> MessagePart:
         return _convert_file("file", message.document, message.caption)
     if message.sticker:
         return _convert_sticker(message.sticker)
-    if point := message.location:
+    if location := message.location:
         label = f"{message.venue.title}\n{message.venue.address}" if message.venue else None
-        return MessagePart("location", label, location=Location(point.latitude, point.longitude))
-    if card := message.contact:
-        is_sender = card.user_id == message.chat.id
-        return MessagePart("contact", contact=Contact(card.full_name, card.phone_number, is_sender))
+        return MessagePart(
+            "location", label, location=Location(location.latitude, location.longitude)
+        )
+    if contact := message.contact:
+        is_sender = contact.user_id == message.chat.id
+        return MessagePart(
+            "contact", contact=Contact(contact.full_name, contact.phone_number, is_sender)
+        )
     return MessagePart("unsupported", message.caption)
 
 
