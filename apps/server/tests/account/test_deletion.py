@@ -10,11 +10,6 @@ from mouy.media.service import store_media
 
 
 @pytest.fixture
-def delete_account(client):
-    return lambda name="Sokha Silk": client.post("/account/deletion", json={"shopName": name})
-
-
-@pytest.fixture
 def list_populated_tables(count_rows):
     async def list_populated_tables():
         return {name for name, table in Base.metadata.tables.items() if await count_rows(table)}

@@ -1,21 +1,18 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import select, update
 
 from dev.fake_telegram.bot import Webhook
 from mouy.channels.models import Channel
 from mouy.channels.service import mark_channel_error, set_channel_restriction
-from mouy.core.clock import get_current_time
 from mouy.core.transaction import begin_transaction
 
 
 @pytest.fixture
-def run_health_checks(time_machine, run_job, run_jobs, list_channels):
+def run_health_checks(advance_clock, run_job, run_jobs, list_channels):
     """Run the checks that are due 11 minutes later, and return each channel's status and error."""
 
     async def run_health_checks():
-        time_machine.move_to(get_current_time() + timedelta(minutes=11))
+        advance_clock(minutes=11)
         await run_job("channels.check_due_channels")
         await run_jobs()
         return [(channel["status"], channel["lastError"]) for channel in await list_channels()]
@@ -68,7 +65,7 @@ async def test_dropped_subscription_is_restored(link_messenger, run_health_check
 
 
 async def test_restored_subscription_schedules_a_history_import(
-    context, link_messenger, run_health_checks
+    context, read_scalar, link_messenger, run_health_checks
 ):
     (await link_messenger()).subscribed_fields = []
     async with begin_transaction(context) as session:
@@ -76,8 +73,7 @@ async def test_restored_subscription_schedules_a_history_import(
 
     await run_health_checks()
 
-    async with begin_transaction(context) as session:
-        assert await session.scalar(select(Channel.history_import_due_at)) is not None
+    assert await read_scalar(select(Channel.history_import_due_at)) is not None
 
 
 async def test_subscription_that_cannot_be_restored_sets_error(link_messenger, run_health_checks):
@@ -122,10 +118,11 @@ async def test_relinking_clears_the_error(link_each_channel, run_health_checks):
     assert await run_health_checks() == [("connected", None)]
 
 
-async def test_failure_of_the_previous_token_is_ignored(context, link_telegram, list_channels):
+async def test_failure_of_the_previous_token_is_ignored(
+    context, read_scalar, link_telegram, list_channels
+):
     bot = await link_telegram()
-    async with begin_transaction(context) as session:
-        channel_before_relink = await session.scalar(select(Channel))
+    channel_before_relink = await read_scalar(select(Channel))
     await link_telegram(bot)
 
     async with begin_transaction(context) as session:

@@ -1,10 +1,7 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import text
 
 from dev.link_channels import complete_login
-from mouy.core.clock import get_current_time
 
 
 @pytest.fixture
@@ -113,17 +110,16 @@ async def test_link_token_does_not_work_for_another_shop(other_client, log_in, p
     assert (await other_client.post(path, json=body)).status_code == 404
 
 
-async def test_link_token_expires(client, log_in, page, time_machine):
+async def test_link_token_expires(client, log_in, page, advance_clock):
     link_token = await log_in(page.owner)
-    time_machine.move_to(get_current_time() + timedelta(minutes=16))
+    advance_clock(minutes=16)
 
     assert (await post_page(client, link_token, page.id)).json()["code"] == "link_expired"
 
 
-async def test_login_result_is_stored_encrypted(context, log_in, page):
+async def test_login_result_is_stored_encrypted(read_scalar, log_in, page):
     await log_in(page.owner)
 
-    async with context.engine.connect() as connection:
-        row = await connection.scalar(text("SELECT row::text FROM page_authorizations AS row"))
+    row = await read_scalar(text("SELECT row::text FROM page_authorizations AS row"))
 
     assert page.token not in row

@@ -1,12 +1,8 @@
-from datetime import timedelta
-
 import httpx
 import pytest
-from sqlalchemy import func, select
 
 from dev.link_channels import complete_login, submit_login_dialog
 from mouy.channels.models import PageAuthorization
-from mouy.core.clock import get_current_time
 
 
 @pytest.fixture
@@ -63,21 +59,20 @@ async def test_state_works_once(anonymous_client, callback_url):
     assert response.headers["location"] == "mouy://channels/messenger?error=expired"
 
 
-async def test_state_expires(anonymous_client, callback_url, time_machine):
-    time_machine.move_to(get_current_time() + timedelta(minutes=16))
+async def test_state_expires(anonymous_client, callback_url, advance_clock):
+    advance_clock(minutes=16)
 
     response = await anonymous_client.get(callback_url)
 
     assert response.headers["location"] == "mouy://channels/messenger?error=expired"
 
 
-async def test_expired_authorizations_are_deleted(context, callback_url, run_job, time_machine):
-    time_machine.move_to(get_current_time() + timedelta(minutes=16))
+async def test_expired_authorizations_are_deleted(count_rows, callback_url, run_job, advance_clock):
+    advance_clock(minutes=16)
 
     await run_job("channels.delete_expired_authorizations")
 
-    async with context.engine.connect() as connection:
-        assert await connection.scalar(select(func.count(PageAuthorization.id))) == 0
+    assert await count_rows(PageAuthorization) == 0
 
 
 async def test_later_login_detects_a_deselected_page(

@@ -90,11 +90,10 @@ async def test_repeated_link_registers_the_same_secret(link_telegram):
     assert bot.webhook == first_webhook
 
 
-async def test_token_and_webhook_secret_are_not_stored_in_plaintext(context, link_telegram):
+async def test_token_and_webhook_secret_are_not_stored_in_plaintext(read_scalar, link_telegram):
     bot = await link_telegram()
 
-    async with context.engine.connect() as connection:
-        row = await connection.scalar(text("SELECT channels::text FROM channels"))
+    row = await read_scalar(text("SELECT channels::text FROM channels"))
 
     assert bot.token not in row
     assert bot.webhook.secret_token not in row

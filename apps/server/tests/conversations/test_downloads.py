@@ -1,4 +1,5 @@
 import asyncio
+from functools import partial
 
 import pytest
 
@@ -8,13 +9,8 @@ MISSING_PHOTO = [{"file_id": "missing", "width": 80, "height": 60}]
 
 
 @pytest.fixture
-def run_hourly_downloads(advance_clock, run_job):
-    async def run_hourly_downloads(run_count):
-        for _ in range(run_count):
-            advance_clock(hours=1)
-            await run_job("conversations.download_media")
-
-    return run_hourly_downloads
+def run_downloads(run_job_repeatedly):
+    return partial(run_job_repeatedly, "conversations.download_media")
 
 
 async def test_message_is_pushed_before_its_download(bot, events):
@@ -48,23 +44,19 @@ async def test_failed_download_does_not_block_the_next(bot, run_jobs, get_last_m
     assert (await get_last_message())["mediaStatus"] == "ready"
 
 
-async def test_failed_download_is_retried(
-    bot, receive_content, run_hourly_downloads, get_last_message
-):
+async def test_failed_download_is_retried(bot, receive_content, run_downloads, get_last_message):
     await receive_content(photo=MISSING_PHOTO)
     bot.files["missing"] = create_image()
 
-    await run_hourly_downloads(1)
+    await run_downloads(1)
 
     assert (await get_last_message())["mediaStatus"] == "ready"
 
 
-async def test_download_ends_after_five_attempts(
-    receive_content, run_hourly_downloads, get_last_message
-):
+async def test_download_ends_after_five_attempts(receive_content, run_downloads, get_last_message):
     await receive_content(photo=MISSING_PHOTO)
 
-    await run_hourly_downloads(4)
+    await run_downloads(4)
 
     assert (await get_last_message())["mediaStatus"] == "unavailable"
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
@@ -116,32 +117,27 @@ async def test_rate_limited_import_resumes(
 
 
 @pytest.fixture
-def run_daily_imports(advance_clock, import_history):
-    async def run_daily_imports(run_count):
-        for _ in range(run_count):
-            advance_clock(days=1)
-            await import_history()
-
-    return run_daily_imports
+def run_imports(run_job_repeatedly):
+    return partial(run_job_repeatedly, "conversations.import_history")
 
 
-async def test_import_ends_after_five_failed_attempts(page, run_daily_imports, list_conversations):
+async def test_import_ends_after_five_failed_attempts(page, run_imports, list_conversations):
     page.add_history("1001", "How much?")
     page.inject_fault("rate_limit", count=5)
 
-    await run_daily_imports(6)
+    await run_imports(6)
 
     assert await list_conversations() == []
 
 
 async def test_relinking_restarts_an_import_that_ended(
-    page, run_daily_imports, link_messenger, list_conversations
+    page, run_imports, link_messenger, list_conversations
 ):
     page.add_history("1001", "How much?")
     page.inject_fault("rate_limit", count=5)
-    await run_daily_imports(5)
+    await run_imports(5)
 
     await link_messenger(page)
-    await run_daily_imports(1)
+    await run_imports(1)
 
     assert len(await list_conversations()) == 1

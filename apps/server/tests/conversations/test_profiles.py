@@ -1,16 +1,13 @@
+from functools import partial
+
 import pytest
 
 from dev.sample_media import create_image
 
 
 @pytest.fixture
-def run_daily_lookups(advance_clock, run_job):
-    async def run_daily_lookups(run_count):
-        for _ in range(run_count):
-            advance_clock(hours=25)
-            await run_job("conversations.fetch_profiles")
-
-    return run_daily_lookups
+def run_lookups(run_job_repeatedly):
+    return partial(run_job_repeatedly, "conversations.fetch_profiles")
 
 
 @pytest.fixture
@@ -43,23 +40,23 @@ async def test_missing_profile_leaves_a_distinguishable_name(
 
 
 async def test_missing_profile_is_retried(
-    page, message_without_profile, run_daily_lookups, get_customer_name
+    page, message_without_profile, run_lookups, get_customer_name
 ):
-    await run_daily_lookups(4)
+    await run_lookups(4)
     page.add_customer("7700004821", "Chan Bopha")
 
-    await run_daily_lookups(1)
+    await run_lookups(1)
 
     assert await get_customer_name() == "Chan Bopha"
 
 
 async def test_lookup_ends_after_five_attempts(
-    page, message_without_profile, run_daily_lookups, get_customer_name
+    page, message_without_profile, run_lookups, get_customer_name
 ):
-    await run_daily_lookups(5)
+    await run_lookups(5)
     page.add_customer("7700004821", "Chan Bopha")
 
-    await run_daily_lookups(1)
+    await run_lookups(1)
 
     assert await get_customer_name() == "Messenger 4821"
 

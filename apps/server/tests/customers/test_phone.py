@@ -2,29 +2,29 @@ import pytest
 
 from mouy.customers.phone import find_phone_numbers, format_phone_number, normalize_phone_number
 
+SPELLINGS = [
+    "012345678",
+    "012 345 678",
+    "012-345-678",
+    "012.34.56.78",
+    "(012) 345 678",
+    "០១២ ៣៤៥ ៦៧៨",
+    "012\u200b345\u00a0678",
+    "+855 12 345 678",
+    "+855 012 345 678",
+    "+855 (0)12 345 678",
+    "85512345678",
+]
 
-@pytest.mark.parametrize(
-    "text",
-    [
-        "012345678",
-        "012 345 678",
-        "012-345-678",
-        "012.34.56.78",
-        "(012) 345 678",
-        "០១២ ៣៤៥ ៦៧៨",
-        "012\u200b345\u00a0678",
-        "+855 12 345 678",
-        "+855 012 345 678",
-        "+855 (0)12 345 678",
-        "85512345678",
-    ],
-)
-class TestUsualSpellings:
-    def test_number_is_normalized(self, text):
-        assert normalize_phone_number(text) == "+85512345678"
 
-    def test_number_is_found_in_unspaced_khmer(self, text):
-        assert find_phone_numbers(f"លេខខ្ញុំ{text}ផ្ញើមកបង") == ["+85512345678"]
+@pytest.mark.parametrize("text", SPELLINGS)
+def test_number_is_normalized(text):
+    assert normalize_phone_number(text) == "+85512345678"
+
+
+@pytest.mark.parametrize("text", SPELLINGS)
+def test_number_is_found_in_unspaced_khmer(text):
+    assert find_phone_numbers(f"លេខខ្ញុំ{text}ផ្ញើមកបង") == ["+85512345678"]
 
 
 @pytest.mark.parametrize("text", ["", "012 345", "012 345 678 999 1", "call me", "012 FLOWER"])

@@ -56,19 +56,21 @@ async def test_cancelled_submitter_does_not_affect_its_batch(batcher, processed_
 
 async def test_refused_update_does_not_roll_back_its_batch(context, bot, list_conversations):
     body = json.dumps(bot.build_update("1001", {"text": "Hello"})).encode()
-    genuine = TelegramWebhook(UUID(bot.channel["id"]), bot.webhook.secret_token, body)
+    authenticated = TelegramWebhook(UUID(bot.channel["id"]), bot.webhook.secret_token, body)
 
-    await store_telegram_webhooks(context, "1s", [TelegramWebhook(uuid4(), "", body), genuine])
+    await store_telegram_webhooks(
+        context, "1s", [TelegramWebhook(uuid4(), "", body), authenticated]
+    )
 
     assert len(await list_conversations()) == 1
 
 
 async def test_each_update_of_a_batch_needs_the_secret(bot, anonymous_client, list_conversations):
-    genuine = bot.build_webhook_request(bot.build_update("1001", {"text": "With the secret"}))
+    authenticated = bot.build_webhook_request(bot.build_update("1001", {"text": "With the secret"}))
     unauthenticated_update = bot.build_update("1002", {"text": "Without the secret"})
 
     await asyncio.gather(
-        anonymous_client.send(genuine),
+        anonymous_client.send(authenticated),
         anonymous_client.post(bot.webhook.url, json=unauthenticated_update),
     )
 

@@ -65,7 +65,7 @@ async def test_ad_referral_names_the_ad(deliver_event, get_last_message):
     assert (await get_last_message())["link"]["title"] == "Silk scarf"
 
 
-async def test_highest_edit_wins(page, deliver_event, get_last_message):
+async def test_edit_with_a_lower_version_is_ignored(page, deliver_event, get_last_message):
     mid = await page.send_text("1001", "Size S")
 
     await deliver_event(message_edit={"mid": mid, "text": "Size L", "num_edit": "2"})
@@ -74,7 +74,7 @@ async def test_highest_edit_wins(page, deliver_event, get_last_message):
     assert (await get_last_message())["text"] == "Size L"
 
 
-async def test_edit_that_precedes_its_message_wins(
+async def test_late_original_does_not_overwrite_its_edit(
     page, deliver_event, find_conversation, list_messages
 ):
     await deliver_event(message_edit={"mid": "m_1", "text": "Size L", "num_edit": 1})

@@ -3,11 +3,9 @@ import hmac
 import json
 
 import pytest
-from sqlalchemy import select
 
 from dev.sample_media import create_image
 from mouy.channels.models import PageAuthorization
-from mouy.core.transaction import begin_transaction
 
 DEAUTHORIZATION_PATH = "/oauth/messenger/deauthorization"
 DATA_DELETION_PATH = "/oauth/messenger/data-deletion"
@@ -79,23 +77,23 @@ async def test_data_deletion_erases_the_address_on_an_order(
 
 
 async def test_data_deletion_erases_photos_and_avatars(
-    anonymous_client, page, run_jobs, shop_id, media_directory
+    anonymous_client, page, run_jobs, list_media_files
 ):
     page.add_customer("1001", "Dara", avatar=create_image())
     await page.send_photo("1001", create_image())
     await run_jobs()
+    assert len(list_media_files()) == 4
 
     await anonymous_client.post(DATA_DELETION_PATH, data=build_form(page.owner.id))
     await run_jobs()
 
-    assert list(media_directory.glob(f"{shop_id}/*")) == []
+    assert list_media_files() == []
 
 
-async def test_data_deletion_erases_the_stored_login(anonymous_client, context, page):
+async def test_data_deletion_erases_the_stored_login(anonymous_client, count_rows, page):
     await anonymous_client.post(DATA_DELETION_PATH, data=build_form(page.owner.id))
 
-    async with begin_transaction(context) as session:
-        assert await session.scalar(select(PageAuthorization)) is None
+    assert await count_rows(PageAuthorization) == 0
 
 
 async def test_data_deletion_covers_an_unlinked_page(

@@ -107,7 +107,7 @@ async def test_new_message_clears_the_block_flag(bot, conversation, receive_mess
     assert (await receive_message())["isBlocked"] is False
 
 
-async def test_block_by_a_stranger_creates_no_conversation(bot, list_conversations):
+async def test_block_by_an_unknown_user_creates_no_conversation(bot, list_conversations):
     await bot.block_shop("1001")
 
     assert await list_conversations() == []
