@@ -15,7 +15,7 @@ interface ProductReference {
   name: string;
 }
 
-type LocalFiles = Record<string, LocalFile>;
+export type LocalFiles = Record<string, LocalFile>;
 
 /** The metadata with which an order's operation reduces the stock shown before it has synced. */
 export interface SaleMetadata {
@@ -65,7 +65,7 @@ export function buildUpdateOperation(
   t: TFunction,
   { id, name }: ProductReference,
   changes: ProductChanges,
-  localFiles: LocalFiles,
+  localFiles?: LocalFiles,
 ): OperationInput {
   return {
     dependsOn: changes.photoIds,

@@ -4,7 +4,7 @@ import {
   type ParamListBase,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { renderAsync } from "@testing-library/react-native";
+import { act, renderAsync } from "@testing-library/react-native";
 import { type ComponentType, Fragment, type ReactElement, type ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -38,6 +38,8 @@ export async function renderScreen<Props>(
   const navigationRef = createNavigationContainerRef<ParamListBase>();
   let requestedRoute: { name?: string; params?: object } | undefined;
 
+  // The navigator passes the route props that a screen declares.
+  const CurrentScreen = component as ComponentType;
   const { unmountAsync } = await renderAsync(
     <ServicesProvider services={environment.services}>
       <SafeAreaProvider>
@@ -51,7 +53,7 @@ export async function renderScreen<Props>(
               >
                 <Stack.Navigator>
                   <Stack.Screen component={PreviousScreen} name="Previous" />
-                  <Stack.Screen component={component as ComponentType} name="Current" />
+                  <Stack.Screen component={CurrentScreen} name="Current" />
                 </Stack.Navigator>
               </NavigationContainer>
             </Wrapper>
@@ -68,7 +70,8 @@ export async function renderScreen<Props>(
     return { name: route?.name, params: route?.params };
   }
 
-  return { ...environment, getCurrentRoute, queryClient, unmount: unmountAsync };
+  const navigateBack = () => act(async () => navigationRef.goBack());
+  return { ...environment, getCurrentRoute, navigateBack, queryClient, unmount: unmountAsync };
 }
 
 export function renderWithProviders(element: ReactElement, options?: RenderOptions) {

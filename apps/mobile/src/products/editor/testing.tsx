@@ -1,10 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import type { ScreenProps } from "../../navigation";
 import type { ProductResponse } from "../../protocol";
 import { ProductEditorScreen } from "../../screens/ProductEditorScreen";
 import {
   type FakeApi,
+  type FakeRoutes,
   findRequestBody,
   pressButton,
   type RenderOptions,
@@ -22,12 +22,7 @@ export async function renderEditor({
   routes,
   ...options
 }: RenderOptions & { product?: ProductResponse } = {}) {
-  let goBack: () => void;
-  function EditorScreen(props: ScreenProps<"ProductEditor">) {
-    goBack = props.navigation.goBack;
-    return <ProductEditorScreen {...props} />;
-  }
-  const view = await renderScreen(EditorScreen, {
+  const view = await renderScreen(ProductEditorScreen, {
     params: { productId: product?.id },
     routes: {
       [CREATE_ROUTE]: createProduct(),
@@ -41,11 +36,11 @@ export async function renderEditor({
     ...options,
   });
   await screen.findByLabelText("Name");
-  return { ...view, navigateBack: () => act(async () => goBack()) };
+  return view;
 }
 
 /** Presses Save and returns the body of the request that the queue sends. */
-export async function saveProduct(api: FakeApi, route: typeof CREATE_ROUTE | typeof UPDATE_ROUTE) {
+export async function saveProduct(api: FakeApi, route: keyof FakeRoutes) {
   await pressButton("Save");
   return findRequestBody(api, route);
 }

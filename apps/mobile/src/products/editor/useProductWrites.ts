@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type LocalFile, useServices } from "../../native";
+import { useServices } from "../../native";
 import { useShop } from "../../state";
 import { type OperationInput, useWriteQueue } from "../../sync";
 import { diffProductFields } from "../productChanges";
@@ -10,13 +10,12 @@ import {
   buildDeleteOperation,
   buildUpdateOperation,
   buildUploadOperation,
+  type LocalFiles,
 } from "../productOperations";
 import { listCombinations, listRenames } from "./combinations";
 import type { FormPhoto } from "./formValues";
 import type { ProductSubmission } from "./productSchema";
 import type { EditorSnapshot } from "./useEditorSnapshot";
-
-type LocalFiles = Record<string, LocalFile>;
 
 /** Each function resolves once its operations are stored in the write queue. */
 export function useProductWrites({
@@ -50,29 +49,30 @@ export function useProductWrites({
     return localFiles;
   }
 
-  function buildWrites(
+  function buildOperations(
     { combinations, fields }: ProductSubmission,
     localFiles: LocalFiles,
   ): OperationInput[] {
+    const product = { id: productId, name: fields.name };
+    const uploads = Object.entries(localFiles).map(([photoId, file]) =>
+      buildUploadOperation(t, product, photoId, file),
+    );
     if (original === undefined) {
-      return [buildCreateOperation(t, productId, fields, localFiles)];
+      return [...uploads, buildCreateOperation(t, productId, fields, localFiles)];
     }
     const renames = listRenames(listCombinations(initialValues.options), combinations);
-    const changes = diffProductFields(original, fields, renames);
-    const product = { id: productId, name: fields.name };
-    return Object.keys(changes).length > 0
-      ? [buildUpdateOperation(t, product, changes, localFiles)]
-      : [];
+    const { photoIds, ...changes } = diffProductFields(original, fields, renames);
+    // Behind a failed upload, a new stock count would sync after later sales and overwrite them.
+    const operations =
+      Object.keys(changes).length > 0 ? [buildUpdateOperation(t, product, changes)] : [];
+    return photoIds
+      ? [...operations, ...uploads, buildUpdateOperation(t, product, { photoIds }, localFiles)]
+      : operations;
   }
 
   async function saveProduct(submission: ProductSubmission): Promise<void> {
-    const { fields, photos } = submission;
-    const localFiles = await persistPhotos(photos);
-    const uploads = Object.entries(localFiles).map(([photoId, file]) =>
-      buildUploadOperation(t, { id: productId, name: fields.name }, photoId, file),
-    );
-    const writes = buildWrites(submission, localFiles);
-    await queue.enqueueOperations([...uploads, ...writes], replacedIds);
+    const localFiles = await persistPhotos(submission.photos);
+    await queue.enqueueOperations(buildOperations(submission, localFiles), replacedIds);
   }
 
   function deleteProduct(): Promise<void> {
