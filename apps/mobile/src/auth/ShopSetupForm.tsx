@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Button, Column, FormTextField, Screen, SegmentedControl, Text } from "../design";
+import { CURRENCIES } from "../money";
 import { createShopNameSchema, LanguageControl } from "../settings";
 import { ErrorBanner, useSession } from "../state";
 import { Introduction } from "./Introduction";
@@ -16,7 +17,7 @@ export function ShopSetupForm() {
   const { control, handleSubmit } = useForm({
     defaultValues: { currency: "USD" as const, name: "" },
     resolver: zodResolver(
-      z.object({ currency: z.enum(["USD", "KHR"]), name: createShopNameSchema(t) }),
+      z.object({ currency: z.enum(CURRENCIES), name: createShopNameSchema(t) }),
     ),
   });
   const { field: currency } = useController({ control, name: "currency" });
@@ -50,10 +51,7 @@ export function ShopSetupForm() {
         <SegmentedControl
           label={t("account.currency")}
           onChange={currency.onChange}
-          options={[
-            { label: t("account.currencies.USD"), value: "USD" },
-            { label: t("account.currencies.KHR"), value: "KHR" },
-          ]}
+          options={CURRENCIES.map((value) => ({ label: t(`account.currencies.${value}`), value }))}
           value={currency.value}
         />
         <Text color="textMuted" variant="caption">

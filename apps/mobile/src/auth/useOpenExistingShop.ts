@@ -24,22 +24,20 @@ export function useOpenExistingShop() {
 
   async function openExistingShop() {
     const shop = await findShop(api);
-    if (!(await confirmShopChange(shop?.id))) {
+    const isConfirmed = await confirmShopChange(shop?.id);
+    if (!isConfirmed) {
       await signOut();
-      return "cancelled";
+    } else if (shop !== null) {
+      await openShop(shop);
     }
-    if (shop === null) {
-      return "needsSetup";
-    }
-    await openShop(shop);
-    return "opened";
+    return { needsSetup: isConfirmed && shop === null };
   }
 
   const { data, error, isPending, mutate } = useOnlineMutation({
     hasErrorToast: false,
     mutationFn: openExistingShop,
   });
-  const needsSetup = data === "needsSetup";
+  const needsSetup = data?.needsSetup ?? false;
 
   useEffect(() => {
     if (isOnline && !needsSetup) {

@@ -4,8 +4,8 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { Column, EmptyState, Separator, spacing, Text } from "../design";
 import { QueryFallback } from "../state";
+import { useLinkPage, useManagedPages } from "./pageQueries";
 import { PageRow } from "./PageRow";
-import { useLinkPage, useManagedPages } from "./usePageLink";
 
 interface PagePickerProps {
   linkToken: string;

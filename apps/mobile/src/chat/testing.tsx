@@ -17,8 +17,8 @@ import {
 } from "../testing";
 import { ChatProvider } from "./ChatProvider";
 
-export const LIST_ROUTE = "GET /conversations/{conversation_id}/messages";
-export const SEND_ROUTE = "POST /conversations/{conversation_id}/messages";
+export const LIST_MESSAGES_ROUTE = "GET /conversations/{conversation_id}/messages";
+export const SEND_MESSAGE_ROUTE = "POST /conversations/{conversation_id}/messages";
 
 export function createMessage(overrides: Partial<MessageResponse> = {}): MessageResponse {
   const sequence = overrides.sequence ?? 1;
@@ -108,8 +108,8 @@ export async function renderConversation({
       "GET /products": createProductPage([]),
       "GET /saved-replies": createPage([]),
       "POST /media": ({ body }) => ({ id: body.id, url: "https://media.test/upload/original" }),
-      [LIST_ROUTE]: createMessagePage(messages),
-      [SEND_ROUTE]: acceptMessage,
+      [LIST_MESSAGES_ROUTE]: createMessagePage(messages),
+      [SEND_MESSAGE_ROUTE]: acceptMessage,
       ...options.routes,
     },
   });

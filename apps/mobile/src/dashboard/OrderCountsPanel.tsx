@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Panel, Row } from "../design";
+import type { OrderStatus } from "../orders";
 import type { OrderCounts } from "../protocol";
 import { CountTile } from "./CountTile";
 
@@ -13,7 +14,7 @@ const TILES = [
 
 interface OrderCountsPanelProps {
   counts: OrderCounts;
-  onSelect: (status: keyof OrderCounts) => void;
+  onSelect: (status: OrderStatus) => void;
 }
 
 export function OrderCountsPanel({ counts, onSelect }: OrderCountsPanelProps) {

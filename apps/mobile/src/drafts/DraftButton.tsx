@@ -4,7 +4,7 @@ import { Keyboard } from "react-native";
 
 import { Chip } from "../design";
 import { useIsOnline } from "../state";
-import { useCurrentDraft, useRequestDraft } from "./useDraft";
+import { useCurrentDraft, useRequestDraft } from "./draftQueries";
 
 interface DraftButtonProps {
   conversationId: string;

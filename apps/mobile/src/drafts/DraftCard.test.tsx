@@ -2,7 +2,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createMessage } from "../chat/testing";
 import { createFakeNetwork, failConnection, pressButton } from "../testing";
-import { createDraft, CURRENT_ROUTE, renderDraftCard, REQUEST_ROUTE, SEND_ROUTE } from "./testing";
+import {
+  createDraft,
+  CURRENT_ROUTE,
+  renderDraftCard,
+  REQUEST_ROUTE,
+  SEND_DRAFT_ROUTE,
+} from "./testing";
 
 const DRAFT_TEXT = "Silk scarf is $10.80.";
 
@@ -49,7 +55,7 @@ test("sends with one press even if an amount is unverified", async () => {
 
   await pressButton("Send");
 
-  expect(api.getRequests(SEND_ROUTE)).toMatchObject([{ body: { text: DRAFT_TEXT } }]);
+  expect(api.getRequests(SEND_DRAFT_ROUTE)).toMatchObject([{ body: { text: DRAFT_TEXT } }]);
 });
 
 test.each(["Send", "Reject"])("removes the card after %s", async (name) => {
@@ -61,13 +67,13 @@ test.each(["Send", "Reject"])("removes the card after %s", async (name) => {
 });
 
 test("repeats the message id when a failed send is retried", async () => {
-  const { api } = await renderDraftCard({ routes: { [SEND_ROUTE]: failConnection } });
+  const { api } = await renderDraftCard({ routes: { [SEND_DRAFT_ROUTE]: failConnection } });
   await pressButton("Send");
   await screen.findByText("Can't reach server");
 
   await pressButton("Send");
 
-  const messageIds = api.getRequests(SEND_ROUTE).map(({ body }) => body.messageId);
+  const messageIds = api.getRequests(SEND_DRAFT_ROUTE).map(({ body }) => body.messageId);
   expect(messageIds).toEqual(["draft-1", "draft-1"]);
 });
 

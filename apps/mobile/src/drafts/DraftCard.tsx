@@ -6,7 +6,7 @@ import { DraftEditor } from "./DraftEditor";
 import { DraftFailure } from "./DraftFailure";
 import { DraftProgress } from "./DraftProgress";
 import { DraftProposal } from "./DraftProposal";
-import { useCurrentDraft } from "./useDraft";
+import { useCurrentDraft } from "./draftQueries";
 
 interface DraftCardProps {
   conversation: ConversationResponse;

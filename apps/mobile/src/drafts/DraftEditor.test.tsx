@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { SEND_ROUTE as SEND_MESSAGE_ROUTE } from "../chat/testing";
+import { SEND_MESSAGE_ROUTE } from "../chat/testing";
 import {
   createConversation,
   createFakeDialogs,
@@ -8,7 +8,7 @@ import {
   fillField,
   pressButton,
 } from "../testing";
-import { createDraft, renderDraftCard, SEND_ROUTE } from "./testing";
+import { createDraft, renderDraftCard, SEND_DRAFT_ROUTE } from "./testing";
 
 async function editDraft(text: string) {
   await pressButton("Edit");
@@ -21,11 +21,11 @@ test("sends the edited text", async () => {
 
   await pressButton("Send");
 
-  expect(api.getRequests(SEND_ROUTE)).toMatchObject([{ body: { text: "For you, $10" } }]);
+  expect(api.getRequests(SEND_DRAFT_ROUTE)).toMatchObject([{ body: { text: "For you, $10" } }]);
 });
 
 test("keeps the edited text when sending fails", async () => {
-  await renderDraftCard({ routes: { [SEND_ROUTE]: failConnection } });
+  await renderDraftCard({ routes: { [SEND_DRAFT_ROUTE]: failConnection } });
   await editDraft("For you, $10");
 
   await pressButton("Send");

@@ -8,8 +8,8 @@ import { Button, Column, Icon, Row, TextField } from "../design";
 import type { ConversationResponse, DraftResponse } from "../protocol";
 import { useDiscardGuard, useGuardedClose } from "../state";
 import { DraftFrame } from "./DraftFrame";
+import { useSendDraft } from "./draftQueries";
 import { DraftWarnings } from "./DraftWarnings";
-import { useSendDraft } from "./useDraft";
 
 interface DraftEditorProps {
   canReply: boolean;

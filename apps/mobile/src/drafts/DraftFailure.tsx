@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Icon, IconButton } from "../design";
 import type { DraftResponse } from "../protocol";
 import { DraftFrame } from "./DraftFrame";
-import { useRejectDraft, useRequestDraft } from "./useDraft";
+import { useRejectDraft, useRequestDraft } from "./draftQueries";
 
 interface DraftFailureProps {
   draft: DraftResponse;

@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native";
 
 import { IconButton, useTheme } from "../design";
 import { DraftFrame } from "./DraftFrame";
-import { useRejectDraft } from "./useDraft";
+import { useRejectDraft } from "./draftQueries";
 
 interface DraftProgressProps {
   /** Null until the server has accepted the request. */

@@ -9,8 +9,8 @@ import { Banner, Button, Icon, IconButton, Row, Text, typography } from "../desi
 import { ProductPickerSheet } from "../products";
 import type { DraftResponse } from "../protocol";
 import { DraftFrame } from "./DraftFrame";
+import { useRejectDraft, useRequestDraft, useSendDraft } from "./draftQueries";
 import { DraftWarnings } from "./DraftWarnings";
-import { useRejectDraft, useRequestDraft, useSendDraft } from "./useDraft";
 
 // The half line shows that the text scrolls.
 const MAX_VISIBLE_LINE_COUNT = 5.5;

@@ -11,7 +11,7 @@ import { DraftsListener } from "./DraftsListener";
 
 export const CURRENT_ROUTE = "GET /conversations/{conversation_id}/draft";
 export const REQUEST_ROUTE = "POST /conversations/{conversation_id}/draft";
-export const SEND_ROUTE = "POST /drafts/{draft_id}/send";
+export const SEND_DRAFT_ROUTE = "POST /drafts/{draft_id}/send";
 const REJECT_ROUTE = "POST /drafts/{draft_id}/reject";
 
 interface DraftCardOptions extends RenderOptions {
@@ -64,7 +64,7 @@ export function renderDraftCard({
         [CURRENT_ROUTE]: { draft },
         [REJECT_ROUTE]: createDraft({ status: "rejected" }),
         [REQUEST_ROUTE]: createDraft({ id: "draft-2", status: "generating", text: "" }),
-        [SEND_ROUTE]: { ...createDraft({ status: "sent" }), message },
+        [SEND_DRAFT_ROUTE]: { ...createDraft({ status: "sent" }), message },
         "GET /products": createProductPage([createProduct({ name: "Hat" })]),
         ...routes,
       },

@@ -4,6 +4,7 @@ import type { ShopResponse } from "../protocol";
 
 export type Currency = ShopResponse["currency"];
 
+export const CURRENCIES = ["USD", "KHR"] as const;
 export const CURRENCY_SIGNS: Record<Currency, string> = { KHR: "៛", USD: "$" };
 export const FRACTION_DIGITS: Record<Currency, number> = { KHR: 0, USD: 2 };
 const ROUNDING_DECIMAL_PLACES: Record<Currency, number> = { KHR: -2, USD: 2 };

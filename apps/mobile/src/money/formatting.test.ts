@@ -1,11 +1,13 @@
+import { z } from "zod";
+
 import cases from "../../../../test-cases/pricing.json";
-import type { Currency } from "./currency";
+import { CURRENCIES } from "./currency";
 import { formatAmount, formatAmountInput, formatDualAmount } from "./formatting";
 
 test.each(cases.formats)(
   "formats $amount $currency as $expected",
   ({ amount, currency, expected }) => {
-    expect(formatAmount(amount, currency as Currency)).toBe(expected);
+    expect(formatAmount(amount, z.enum(CURRENCIES).parse(currency))).toBe(expected);
   },
 );
 

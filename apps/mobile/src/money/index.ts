@@ -1,4 +1,4 @@
-export { type Currency, roundAmount } from "./currency";
+export { CURRENCIES, type Currency, roundAmount } from "./currency";
 export { createAmountSchema, createNumberSchema } from "./fieldSchemas";
 export { FormAmountField } from "./FormAmountField";
 export {
@@ -13,4 +13,5 @@ export {
   calculateLineTotal,
   calculateOrderTotal,
   calculateUnitPrice,
+  DISCOUNT_TYPES,
 } from "./pricing";

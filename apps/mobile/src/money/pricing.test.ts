@@ -1,17 +1,18 @@
 import Big from "big.js";
 import fc from "fast-check";
+import { z } from "zod";
 
 import cases from "../../../../test-cases/pricing.json";
-import type { ProductResponse } from "../protocol";
-import { convertAmount, type Currency, roundAmount } from "./currency";
+import { convertAmount, CURRENCIES, roundAmount } from "./currency";
 import {
   calculateFinalPrice,
   calculateLineTotal,
   calculateOrderTotal,
   calculateUnitPrice,
+  DISCOUNT_TYPES,
 } from "./pricing";
 
-const currencies = fc.constantFrom("USD", "KHR");
+const currencies = fc.constantFrom(...CURRENCIES);
 
 function createAmounts(min: number, max: number) {
   return fc
@@ -22,7 +23,7 @@ function createAmounts(min: number, max: number) {
 test.each(cases.unitPrices)("$currency unit price: $name", (testCase) => {
   const product = {
     ...testCase,
-    discountType: testCase.discountType as ProductResponse["discountType"],
+    discountType: z.enum(DISCOUNT_TYPES).parse(testCase.discountType),
     options: testCase.priceDeltas.map((priceDelta) => ({
       name: "Size",
       values: [{ label: "M", priceDelta }],
@@ -31,7 +32,7 @@ test.each(cases.unitPrices)("$currency unit price: $name", (testCase) => {
 
   const unitPrice = calculateUnitPrice(
     product,
-    testCase.currency as Currency,
+    z.enum(CURRENCIES).parse(testCase.currency),
     product.options.map(() => "M"),
   );
 
@@ -41,20 +42,22 @@ test.each(cases.unitPrices)("$currency unit price: $name", (testCase) => {
 test.each(cases.orderTotals)(
   "$currency total: $name",
   ({ currency, deliveryFee, expected, lines }) => {
-    expect(calculateOrderTotal(lines, deliveryFee, currency as Currency)).toBe(expected);
+    expect(calculateOrderTotal(lines, deliveryFee, z.enum(CURRENCIES).parse(currency))).toBe(
+      expected,
+    );
   },
 );
 
 test.each(cases.conversions)(
   "$amount $currency at $exchangeRate converts to $expected",
   ({ amount, currency, exchangeRate, expected }) => {
-    expect(convertAmount(amount, currency as Currency, exchangeRate)).toBe(expected);
+    expect(convertAmount(amount, z.enum(CURRENCIES).parse(currency), exchangeRate)).toBe(expected);
   },
 );
 
 test("no unit price is negative", () => {
   const products = fc.record({
-    discountType: fc.constantFrom("none", "percent", "fixed"),
+    discountType: fc.constantFrom(...DISCOUNT_TYPES),
     discountValue: createAmounts(0, 100),
     price: createAmounts(0, 200),
   });

@@ -8,6 +8,8 @@ import { type Currency, roundAmount } from "./currency";
 type DiscountedPrice = Pick<ProductResponse, "discountType" | "discountValue" | "price">;
 type PricedProduct = DiscountedPrice & Pick<ProductResponse, "options">;
 
+export const DISCOUNT_TYPES = ["none", "percent", "fixed"] as const;
+
 interface PricedLine {
   qty: number;
   unitPrice: BigSource;

@@ -1,9 +1,8 @@
 import { ListPanel } from "../design";
+import { CURRENCIES } from "../money";
 import { QueryFallback } from "../state";
 import { KhqrCodeRow } from "./KhqrCodeRow";
 import { useKhqrCodes } from "./khqrCodes";
-
-const CURRENCIES = ["USD", "KHR"] as const;
 
 export function KhqrCodeList() {
   const codes = useKhqrCodes();

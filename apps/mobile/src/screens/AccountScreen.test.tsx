@@ -7,12 +7,11 @@ import {
   type EnvironmentOptions,
   failConnection,
   fillField,
+  PHOTO_FILE,
   pressButton,
   pressControl,
 } from "../testing";
 import { renderSignedInApp } from "../testing/renderApp";
-
-const PHOTO = { mimeType: "image/jpeg", name: "scarf.jpg", uri: "file:///cache/scarf.jpg" };
 
 async function openAccount(options?: EnvironmentOptions) {
   const app = await renderSignedInApp(options);
@@ -87,7 +86,7 @@ test("deletion explains a wrong shop name", async () => {
 
 test("deletion clears the phone, files included", async () => {
   const { services } = await openAccount({ routes: { "POST /account/deletion": null } });
-  await services.files.persistFile("shop-1", PHOTO);
+  await services.files.persistFile("shop-1", PHOTO_FILE);
 
   await submitDeletion("Dara Silk");
   await screen.findByText("Your data has been deleted");

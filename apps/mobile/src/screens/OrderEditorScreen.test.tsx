@@ -1,7 +1,5 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
-import { Button } from "../design";
-import type { ScreenProps } from "../navigation";
 import { addProduct, renderOrderScreen } from "../orders/testing";
 import {
   createFakeDialogs,
@@ -22,15 +20,6 @@ const CHAT_OPTIONS = {
     "GET /customers/{customer_id}/recipient-suggestion": { address: "Toul Kork" },
   },
 };
-
-function EditorWithBackButton(props: ScreenProps<"OrderEditor">) {
-  return (
-    <>
-      <Button label="Back" onPress={() => props.navigation.goBack()} />
-      <OrderEditorScreen {...props} />
-    </>
-  );
-}
 
 test("a suggested product becomes a line of the chat customer's order in one tap", async () => {
   const { api } = await renderOrderScreen(OrderEditorScreen, CHAT_OPTIONS);
@@ -125,19 +114,21 @@ test("an edit sends only the changed fields", async () => {
 
 test("stays open when the seller declines to discard an edit", async () => {
   const services = { dialogs: createFakeDialogs({ isConfirmed: false }) };
-  const { getCurrentRoute } = await renderOrderScreen(EditorWithBackButton, { services });
+  const { getCurrentRoute, navigateBack } = await renderOrderScreen(OrderEditorScreen, {
+    services,
+  });
   await addProduct("Silk scarf");
 
-  await pressButton("Back");
+  await navigateBack();
 
   expect(getCurrentRoute().name).toBe("Current");
 });
 
 test("closes without asking when the fields are only prefilled", async () => {
-  const { services } = await renderOrderScreen(EditorWithBackButton, CHAT_OPTIONS);
+  const { navigateBack, services } = await renderOrderScreen(OrderEditorScreen, CHAT_OPTIONS);
   await screen.findByDisplayValue("Toul Kork");
 
-  await pressButton("Back");
+  await navigateBack();
 
   expect(services.dialogs.confirmations).toEqual([]);
 });

@@ -2,8 +2,14 @@ export { ErrorBanner } from "./ErrorBanner";
 export { OfflineBanner } from "./OfflineBanner";
 export { getPaginationProps } from "./pagination";
 export { savePendingEmail } from "./pendingSignIn";
-export { PREFETCH_STALE_TIME_MS, updateQueryData } from "./queryClient";
-export { CURSOR_PAGINATION, flattenPages, truncatePages, upsertItem } from "./queryData";
+export { PREFETCH_STALE_TIME_MS } from "./queryClient";
+export {
+  CURSOR_PAGINATION,
+  flattenPages,
+  truncatePages,
+  updateQueryData,
+  upsertItem,
+} from "./queryData";
 export { QueryFallback, QueryFallbackScreen } from "./QueryFallback";
 export { RealtimeProvider, useRealtimeEvent } from "./RealtimeProvider";
 export { SessionProvider, useApi, useSession, useShop, useShopStorage } from "./SessionProvider";

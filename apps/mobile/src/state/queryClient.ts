@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from "@tanstack/react-query";
+import { QueryClient } from "@tanstack/react-query";
 
 import { isTransientError } from "../api";
 
@@ -36,36 +36,4 @@ export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
     { predicate: ({ state }) => isTransientError(state.error), type: "active" },
     { cancelRefetch: false },
   );
-}
-
-/**
- * Applies `update` to a query's data, if it has any. A response that is in flight may predate the
- * change, so `update` is applied to that response too and must be idempotent.
- */
-export function updateQueryData<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (data: Data) => Data,
-): void {
-  const query = queryClient
-    .getQueryCache()
-    .get(queryClient.defaultQueryOptions({ queryKey }).queryHash);
-
-  function applyUpdate() {
-    // setQueryData marks the query as fresh, but a partial update does not replace a refetch.
-    const { dataUpdatedAt, isInvalidated } = query?.state ?? {};
-    queryClient.setQueryData<Data>(
-      queryKey,
-      (data) => (data === undefined ? undefined : update(data)),
-      { updatedAt: dataUpdatedAt },
-    );
-    if (isInvalidated) {
-      query?.invalidate();
-    }
-  }
-
-  applyUpdate();
-  if (query?.state.fetchStatus === "fetching") {
-    query.promise?.then(applyUpdate, () => {});
-  }
 }

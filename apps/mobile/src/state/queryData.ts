@@ -1,4 +1,4 @@
-import type { InfiniteData } from "@tanstack/react-query";
+import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 
 interface CursorPagination {
   getNextPageParam: (page: { nextCursor: string | null }) => string | null;
@@ -27,4 +27,36 @@ export function upsertItem<Item extends { id: string }>(items: Item[], item: Ite
   return items.some(({ id }) => id === item.id)
     ? items.map((current) => (current.id === item.id ? item : current))
     : [...items, item];
+}
+
+/**
+ * Applies `update` to a query's data, if it has any. A response that is in flight may predate the
+ * change, so `update` is applied to that response too and must be idempotent.
+ */
+export function updateQueryData<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): void {
+  const query = queryClient
+    .getQueryCache()
+    .get(queryClient.defaultQueryOptions({ queryKey }).queryHash);
+
+  function applyUpdate() {
+    // setQueryData marks the query as fresh, but a partial update does not replace a refetch.
+    const { dataUpdatedAt, isInvalidated } = query?.state ?? {};
+    queryClient.setQueryData<Data>(
+      queryKey,
+      (data) => (data === undefined ? undefined : update(data)),
+      { updatedAt: dataUpdatedAt },
+    );
+    if (isInvalidated) {
+      query?.invalidate();
+    }
+  }
+
+  applyUpdate();
+  if (query?.state.fetchStatus === "fetching") {
+    query.promise?.then(applyUpdate, () => {});
+  }
 }

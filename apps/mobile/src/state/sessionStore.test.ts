@@ -6,17 +6,16 @@ import {
   createShop,
   createSignedInSession,
   type EnvironmentOptions,
+  PHOTO_FILE,
 } from "../testing";
 import { restoreSession } from "./sessionStore";
-
-const PHOTO = { mimeType: "image/jpeg", name: "scarf.jpg", uri: "file:///cache/scarf.jpg" };
 
 async function createSessionWithData(options?: EnvironmentOptions) {
   const { api, services } = createEnvironment(options);
   const { getState: getSession } = await createSignedInSession(services);
   await getSession().shopStorage?.setItem("queue", "queued sale");
   await getSession().shopStorage?.setItem('query:["messages"]', "cached messages");
-  await services.files.persistFile("shop-1", PHOTO);
+  await services.files.persistFile("shop-1", PHOTO_FILE);
 
   async function signInAgain(shopId: string) {
     await getSession().signIn("second-token");

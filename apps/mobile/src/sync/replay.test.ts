@@ -1,11 +1,10 @@
 import { ApiError, NetworkError } from "../api";
 import { MissingFileError } from "../native";
-import { createFakeNetwork } from "../testing";
+import { createFakeNetwork, PHOTO_FILE } from "../testing";
 import type { OperationInput } from "./operations";
 import { startReplay } from "./replay";
 import { createOperationInput, createQueue, getOperation, listTitles } from "./testing";
 
-const PHOTO = { mimeType: "image/jpeg", name: "scarf.jpg", uri: "file:///scarf.jpg" };
 const rejection = new ApiError(422, { code: "invalid_request" });
 const first = createOperationInput("first");
 const second = createOperationInput("second");
@@ -114,7 +113,7 @@ test("does not retry after it is stopped", async () => {
 
 test.each([
   ["invalid_request", rejection],
-  ["missing_file", new MissingFileError(PHOTO)],
+  ["missing_file", new MissingFileError(PHOTO_FILE)],
 ])("marks a rejected operation with the reason %s", async (code, error) => {
   const { queue } = await replayScenario({ errors: [error], inputs: [first] });
 
@@ -179,7 +178,7 @@ describe("an operation that gets eight server errors", () => {
 
 describe("a request that keeps timing out", () => {
   const errors = Array<Error>(2).fill(new NetworkError("timeout"));
-  const upload = createOperationInput("upload", { request: { file: PHOTO } });
+  const upload = createOperationInput("upload", { request: { file: PHOTO_FILE } });
 
   test("no longer blocks a sale if it is an upload", async () => {
     const { sentTitles } = await replayScenario({

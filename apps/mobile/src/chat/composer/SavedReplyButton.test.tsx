@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createSavedReply } from "../../savedReplies/testing";
 import { createPage, fillField, pressButton } from "../../testing";
-import { renderConversation, SEND_ROUTE } from "../testing";
+import { renderConversation, SEND_MESSAGE_ROUTE } from "../testing";
 
 test("sends a saved reply in two taps", async () => {
   const { api } = await renderConversation({
@@ -12,7 +12,7 @@ test("sends a saved reply in two taps", async () => {
   await pressButton("Saved replies");
   await pressButton(/Delivery fee/);
 
-  expect(api.getRequests(SEND_ROUTE)).toMatchObject([
+  expect(api.getRequests(SEND_MESSAGE_ROUTE)).toMatchObject([
     { body: { kind: "text", text: "Delivery in Phnom Penh is $1.50." } },
   ]);
 });

@@ -1,14 +1,14 @@
 import { createProduct, createProductPage } from "../../products/testing";
 import type { ProductResponse } from "../../protocol";
 import { pressButton } from "../../testing";
-import { renderConversation, SEND_ROUTE } from "../testing";
+import { renderConversation, SEND_MESSAGE_ROUTE } from "../testing";
 
 async function sendProduct(product: ProductResponse) {
   const routes = { "GET /products": createProductPage([product]) };
   const { api } = await renderConversation({ routes });
   await pressButton("Share a product");
   await pressButton(/Silk scarf/);
-  return api.getRequests(SEND_ROUTE).map(({ body }) => body);
+  return api.getRequests(SEND_MESSAGE_ROUTE).map(({ body }) => body);
 }
 
 test("sends the cover photo with the name and the price", async () => {

@@ -6,7 +6,12 @@ import {
   createFakeNetwork,
   type FakeRequest,
 } from "../../testing";
-import { createMessage, createMessagePage, LIST_ROUTE, renderConversation } from "../testing";
+import {
+  createMessage,
+  createMessagePage,
+  LIST_MESSAGES_ROUTE,
+  renderConversation,
+} from "../testing";
 
 const FOLLOW_UP = createMessage({ sequence: 2, text: "And in red?" });
 
@@ -30,7 +35,7 @@ test("replaces a message that the customer edited", async () => {
 
 test("catches up on a missed message without duplicating a known one", async () => {
   const { api, socket } = await renderConversation();
-  api.setRoute(LIST_ROUTE, createMessagePage([FOLLOW_UP, createMessage()]));
+  api.setRoute(LIST_MESSAGES_ROUTE, createMessagePage([FOLLOW_UP, createMessage()]));
 
   await socket.acceptConnection();
 
@@ -44,14 +49,14 @@ test("requests only the changes when it catches up", async () => {
   await socket.acceptConnection();
 
   await waitFor(() =>
-    expect(api.getRequests(LIST_ROUTE).at(-1)?.query).toEqual({ changedSince: "sync-1" }),
+    expect(api.getRequests(LIST_MESSAGES_ROUTE).at(-1)?.query).toEqual({ changedSince: "sync-1" }),
   );
 });
 
 test("reloads the history when the changes exceed one page, leaving no gap", async () => {
   const { api, socket } = await renderConversation();
   const newestMessage = createMessage({ sequence: 90, text: "Hello?" });
-  api.setRoute(LIST_ROUTE, createMessagePage([newestMessage], "cursor-1"));
+  api.setRoute(LIST_MESSAGES_ROUTE, createMessagePage([newestMessage], "cursor-1"));
 
   await socket.acceptConnection();
 
@@ -66,9 +71,9 @@ test("prefetches a recent conversation when the socket opens", async () => {
   await socket.acceptConnection();
 
   await waitFor(() =>
-    expect(api.getRequests(LIST_ROUTE).map(({ params }) => params.conversation_id)).toContain(
-      "conversation-2",
-    ),
+    expect(
+      api.getRequests(LIST_MESSAGES_ROUTE).map(({ params }) => params.conversation_id),
+    ).toContain("conversation-2"),
   );
 });
 
@@ -80,7 +85,7 @@ test("loads older pages until it reaches the requested message", async () => {
 
   await renderConversation({
     params: { conversationId: "conversation-1", messageId: "message-1" },
-    routes: { [LIST_ROUTE]: ({ query }: FakeRequest) => pages[query.cursor ?? "first"] },
+    routes: { [LIST_MESSAGES_ROUTE]: ({ query }: FakeRequest) => pages[query.cursor ?? "first"] },
   });
 
   expect(await screen.findByText("How much is the silk scarf?")).toBeOnTheScreen();

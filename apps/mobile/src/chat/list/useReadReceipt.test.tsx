@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createConversation, createFakeAppState, failConnection } from "../../testing";
-import { createMessage, LIST_ROUTE, renderConversation } from "../testing";
+import { createMessage, LIST_MESSAGES_ROUTE, renderConversation } from "../testing";
 
 const READ_ROUTE = "POST /conversations/{conversation_id}/read";
 const FOLLOW_UP = createMessage({ sequence: 2, text: "And in red?" });
@@ -35,7 +35,7 @@ test("marks nothing as read while saved messages may have a gap", async () => {
   await unmount();
   const { api, socket } = await renderConversation({
     conversation: { unreadCount: 5, version: 2 },
-    routes: { [LIST_ROUTE]: failConnection },
+    routes: { [LIST_MESSAGES_ROUTE]: failConnection },
     services: { ...services, appState: createFakeAppState() },
   });
   await screen.findByText("Some messages couldn't be loaded.");

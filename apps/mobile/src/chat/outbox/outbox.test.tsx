@@ -12,9 +12,9 @@ import {
   acceptMessage,
   createMessage,
   createMessagePage,
-  LIST_ROUTE,
+  LIST_MESSAGES_ROUTE,
   renderConversation,
-  SEND_ROUTE,
+  SEND_MESSAGE_ROUTE,
   sendText,
 } from "../testing";
 
@@ -26,7 +26,7 @@ async function sendLibraryPhotos() {
 }
 
 test("shows a message as sending before the server answers", async () => {
-  await renderConversation({ routes: { [SEND_ROUTE]: neverRespond } });
+  await renderConversation({ routes: { [SEND_MESSAGE_ROUTE]: neverRespond } });
 
   await sendText("It is $10.80");
 
@@ -36,7 +36,7 @@ test("shows a message as sending before the server answers", async () => {
 test("shows a message as sent after its status event", async () => {
   const { api, socket } = await renderConversation();
   await sendText("It is $10.80");
-  const message = acceptMessage({ body: await findRequestBody(api, SEND_ROUTE) });
+  const message = acceptMessage({ body: await findRequestBody(api, SEND_MESSAGE_ROUTE) });
 
   await socket.emitEvent({
     data: { ...message, status: "sent", version: 1 },
@@ -52,16 +52,16 @@ test("holds a text back until the photo before it is uploaded", async () => {
   await sendLibraryPhotos();
   await sendText("This one is $12");
 
-  expect(api.getRequests(SEND_ROUTE)).toEqual([]);
+  expect(api.getRequests(SEND_MESSAGE_ROUTE)).toEqual([]);
 });
 
 test("retries with the same id, so that the server stores the message once", async () => {
-  const { api } = await renderConversation({ routes: { [SEND_ROUTE]: failConnection } });
+  const { api } = await renderConversation({ routes: { [SEND_MESSAGE_ROUTE]: failConnection } });
   await sendText("It is $10.80");
 
   await pressButton("Retry");
 
-  const [firstRequest, secondRequest] = api.getRequests(SEND_ROUTE);
+  const [firstRequest, secondRequest] = api.getRequests(SEND_MESSAGE_ROUTE);
   expect(secondRequest?.body).toEqual({
     id: firstRequest?.body.id,
     kind: "text",
@@ -71,7 +71,7 @@ test("retries with the same id, so that the server stores the message once", asy
 
 test("shows an unconfirmed message as failed after a restart", async () => {
   const { services, unmount } = await renderConversation({
-    routes: { [SEND_ROUTE]: neverRespond },
+    routes: { [SEND_MESSAGE_ROUTE]: neverRespond },
   });
   await sendText("It is $10.80");
   await unmount();
@@ -82,9 +82,14 @@ test("shows an unconfirmed message as failed after a restart", async () => {
 });
 
 test("shows a message once when only its response was lost", async () => {
-  const { api, socket } = await renderConversation({ routes: { [SEND_ROUTE]: failConnection } });
+  const { api, socket } = await renderConversation({
+    routes: { [SEND_MESSAGE_ROUTE]: failConnection },
+  });
   await sendText("It is $10.80");
-  api.setRoute(LIST_ROUTE, createMessagePage(api.getRequests(SEND_ROUTE).map(acceptMessage)));
+  api.setRoute(
+    LIST_MESSAGES_ROUTE,
+    createMessagePage(api.getRequests(SEND_MESSAGE_ROUTE).map(acceptMessage)),
+  );
 
   await socket.acceptConnection();
 
@@ -94,7 +99,7 @@ test("shows a message once when only its response was lost", async () => {
 
 test("explains why the server refused a message", async () => {
   await renderConversation({
-    routes: { [SEND_ROUTE]: createErrorResponse(409, "reply_window_closed") },
+    routes: { [SEND_MESSAGE_ROUTE]: createErrorResponse(409, "reply_window_closed") },
   });
 
   await sendText("It is $10.80");
@@ -103,7 +108,7 @@ test("explains why the server refused a message", async () => {
 });
 
 test("deletes an unsent message", async () => {
-  await renderConversation({ routes: { [SEND_ROUTE]: failConnection } });
+  await renderConversation({ routes: { [SEND_MESSAGE_ROUTE]: failConnection } });
   await sendText("It is $10.80");
 
   await pressButton("Delete message");
@@ -136,16 +141,16 @@ test("retries a whole failed album with one press", async () => {
 
   await pressButton("Retry");
 
-  await waitFor(() => expect(api.getRequests(SEND_ROUTE)).toHaveLength(3));
+  await waitFor(() => expect(api.getRequests(SEND_MESSAGE_ROUTE)).toHaveLength(3));
 });
 
 test("does not upload a photo again when only its message failed", async () => {
-  const { api } = await renderConversation({ routes: { [SEND_ROUTE]: failConnection } });
+  const { api } = await renderConversation({ routes: { [SEND_MESSAGE_ROUTE]: failConnection } });
   await sendLibraryPhotos();
 
   await pressButton("Retry");
 
-  await waitFor(() => expect(api.getRequests(SEND_ROUTE)).toHaveLength(2));
+  await waitFor(() => expect(api.getRequests(SEND_MESSAGE_ROUTE)).toHaveLength(2));
   expect(api.getRequests("POST /media")).toHaveLength(1);
 });
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { useComposerText } from "../../chat";
+import { SEND_MESSAGE_ROUTE } from "../../chat/testing";
 import { TextField } from "../../design";
 import { createI18n } from "../../i18n";
 import { createKhqrCode } from "../../payments/testing";
@@ -19,7 +20,6 @@ import { createOrder, renderOrderScreen } from "../testing";
 import { OrderDetail } from "./OrderDetail";
 
 const KHQR_ROUTE = "POST /orders/{order_id}/khqr-code";
-const SEND_ROUTE = "POST /conversations/{conversation_id}/messages";
 const UPDATE_ROUTE = "PATCH /orders/{order_id}";
 const KHQR = {
   amount: "23.10",
@@ -49,7 +49,7 @@ function renderActions(options: RenderOptions = {}) {
     routes: {
       "GET /shop/khqr-codes": createPage(codes),
       [KHQR_ROUTE]: KHQR,
-      [SEND_ROUTE]: ({ body }) => ({ ...body, conversationId: "conversation-1" }),
+      [SEND_MESSAGE_ROUTE]: ({ body }) => ({ ...body, conversationId: "conversation-1" }),
       ...options.routes,
     },
   });
@@ -92,7 +92,7 @@ test("sends the summary, then the QR", async () => {
   await pressButton("Send");
 
   await waitFor(() =>
-    expect(api.getRequests(SEND_ROUTE)).toMatchObject([
+    expect(api.getRequests(SEND_MESSAGE_ROUTE)).toMatchObject([
       { body: { kind: "text", text: expect.stringContaining("Order #7") } },
       { body: { kind: "image", mediaId: "media-1" } },
     ]),
@@ -126,15 +126,18 @@ test("requests the QR in the chosen currency", async () => {
   await waitFor(() => expect(api.getRequests(KHQR_ROUTE)[0]?.query).toEqual({ currency: "KHR" }));
 });
 
-test.each([SEND_ROUTE, UPDATE_ROUTE] as const)("skips %s when the QR fails", async (route) => {
-  const { api } = await renderActions({ routes: { [KHQR_ROUTE]: failConnection } });
+test.each([SEND_MESSAGE_ROUTE, UPDATE_ROUTE] as const)(
+  "skips %s when the QR fails",
+  async (route) => {
+    const { api } = await renderActions({ routes: { [KHQR_ROUTE]: failConnection } });
 
-  await pressButton("Send summary and QR");
-  await pressButton("Send");
-  await screen.findByText("Can't reach server");
+    await pressButton("Send summary and QR");
+    await pressButton("Send");
+    await screen.findByText("Can't reach server");
 
-  expect(api.getRequests(route)).toEqual([]);
-});
+    expect(api.getRequests(route)).toEqual([]);
+  },
+);
 
 test("disables sending until the order has synced", async () => {
   await renderActions({ routes: { "POST /orders/{order_id}/status": neverRespond } });

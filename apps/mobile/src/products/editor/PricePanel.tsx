@@ -2,11 +2,9 @@ import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormTextField, Panel, SegmentedControl, Text } from "../../design";
-import { FormAmountField } from "../../money";
+import { DISCOUNT_TYPES, FormAmountField } from "../../money";
 import { FinalPricePreview } from "./FinalPricePreview";
 import type { ProductFormValues } from "./formValues";
-
-const DISCOUNT_TYPES = ["none", "percent", "fixed"] as const;
 
 export function PricePanel() {
   const { t } = useTranslation();

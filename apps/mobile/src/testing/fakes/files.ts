@@ -1,4 +1,10 @@
-import { type FileStore, MissingFileError } from "../../native";
+import { type FileStore, type LocalFile, MissingFileError } from "../../native";
+
+export const PHOTO_FILE: LocalFile = {
+  mimeType: "image/jpeg",
+  name: "scarf.jpg",
+  uri: "file:///cache/scarf.jpg",
+};
 
 export interface FakeFileStore extends FileStore {
   readonly persistedUris: Set<string>;

@@ -1,6 +1,6 @@
 export { createFakePlayer } from "./audio";
 export { createFakeAppState, createFakeNetwork } from "./connectivity";
-export { createFakeFileStore } from "./files";
+export { createFakeFileStore, PHOTO_FILE } from "./files";
 export { createFakePermissions } from "./permissions";
 export { createFakePhotoPicker } from "./photos";
 export { createFakeServices, type FakeServices } from "./services";

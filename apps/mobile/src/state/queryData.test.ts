@@ -1,4 +1,5 @@
-import { createQueryClient, updateQueryData } from "./queryClient";
+import { createQueryClient } from "./queryClient";
+import { updateQueryData } from "./queryData";
 
 const queryKey = ["messages"];
 const addMessage = (ids: string[]) => [...new Set([...ids, "message-2"])];
