@@ -11,7 +11,6 @@ export const account = {
   language: "Language",
   shopName: "Shop name",
   shopNameRequired: "Enter your shop's name",
-  shopNameTooLong: "Use at most {{maxLength}} characters",
   signOut: "Sign out",
   signOutMessage:
     "Your shop's data is removed from this phone. It comes back when you sign in again.",

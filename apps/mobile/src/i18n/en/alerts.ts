@@ -2,7 +2,6 @@ export const alerts = {
   batching: "Messages that arrive together come as one alert.",
   botBlocked: "Telegram refused the last alert. Unblock your bot there, then pair again.",
   botError: "This bot is no longer connected. Relink it, or unpair to use another bot.",
-  botStep: "Link a Telegram bot",
   botStepHint:
     "Alerts come from your own bot, even if you sell only on Messenger. It's free and takes two minutes.",
   headline: "Never miss a customer",

@@ -40,7 +40,6 @@ export const chat = {
     video: "Video",
     voice: "Voice message",
   },
-  linkAgain: "Link again",
   loadFailed: "Some messages couldn't be loaded.",
   mediaStatuses: {
     pending: "Downloading…",
@@ -48,7 +47,6 @@ export const chat = {
     unavailable: "Couldn't be downloaded",
   },
   message: "Message",
-  openFailed: "No app on this phone can open this.",
   openMaps: "Open in Maps",
   openPhoto: "Open photo",
   product: "Product",
@@ -65,7 +63,6 @@ export const chat = {
   textTooLong: "Too long to send: {{length}} of {{limit}} characters.",
   unsentBanner: "A reply wasn't sent.",
   unsupportedHint: "Can't be shown",
-  view: "View",
   windowClosed:
     "Messenger only allows replies within 24 hours of the customer's last message. You can reply when they write again.",
   windowClosing: "{{duration}} left to reply",

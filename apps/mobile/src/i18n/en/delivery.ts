@@ -23,7 +23,6 @@ export const delivery = {
   call: "Call",
   mapPin: "Map pin",
   openMap: "Open map",
-  noApp: "No app on this phone can open this.",
   operations: { save: "Delivery zone: {{name}}", delete: "Delete delivery zone: {{name}}" },
   errors: {
     invalid_phone: "Enter a phone number such as 012 345 678.",

@@ -12,7 +12,6 @@ export const drafts = {
   request: "Draft",
   text: "Reply text",
   title: "Suggested reply",
-  tooLong: "Too long. Use at most {{max}} characters.",
   unverifiedAmounts: "Check {{amounts}} before you send. Not found in your prices.",
   settings: {
     automatic: "Prepare drafts automatically",

@@ -10,17 +10,6 @@ export const inbox = {
     unread: "Unread",
   },
   firstProductPrompt: "Add your first product, so drafts can quote its price.",
-  kinds: {
-    contact: "Contact",
-    file: "File",
-    image: "Photo",
-    link: "Link",
-    location: "Location",
-    text: "Message",
-    unsupported: "Message",
-    video: "Video",
-    voice: "Voice message",
-  },
   linkChannel: "Link a channel",
   linkPrompts: {
     all: "Link your Facebook Page or Telegram bot to get your customers' messages here.",

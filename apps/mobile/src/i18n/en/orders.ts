@@ -60,7 +60,6 @@ export const orders = {
     isPaidHint: "Saves the sale as paid and reduces stock. It can't be changed afterwards.",
     linesRequired: "Add at least one product.",
     tooManyLines: "An order can have up to {{maximum}} lines.",
-    invalidFields: "Check the fields marked in red.",
   },
   stock: {
     insufficient: "Only {{stock}} in stock",

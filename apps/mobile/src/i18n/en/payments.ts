@@ -17,13 +17,11 @@ export const payments = {
     account: "Account",
     bank: "Bank",
     confirm: "Yes, save this QR",
-    currency: "Currency",
     message: "Your customers' money will go to this account.",
     name: "Name",
     replacementNotice: "This replaces your saved QR for account {{accountNumber}}.",
     title: "Is this your account?",
   },
-  currencies: { KHR: "Riel", USD: "US dollar" },
   rate: {
     hint: "Totals and drafts show both currencies. Past orders keep their own rate.",
     invalid: "Enter a rate from 1,000 to 10,000, such as 4100.",

@@ -13,7 +13,6 @@ export const products = {
   picker: {
     emptyMessage: "Add a product, or make one active, in the Products tab.",
     emptyTitle: "No products for sale",
-    title: "Choose a product",
   },
   operations: {
     create: "Add “{{name}}”",
@@ -24,7 +23,6 @@ export const products = {
   editor: {
     active: "Active",
     activeHint: "Offered in drafts and new orders",
-    checkFields: "Check the marked fields.",
     deleteMessage: "Past orders keep it. This can't be undone.",
     deleteTitle: "Delete “{{name}}”?",
     deleted: "Product deleted",
@@ -41,7 +39,6 @@ export const products = {
     photoRejected:
       "A photo couldn't be uploaded and was left out. Add it again, or save without it.",
     saved: "Product saved",
-    tooLong: "Use at most {{max}} characters.",
   },
   photos: {
     add: "Add photo",

@@ -23,7 +23,6 @@ export const savedReplies = {
   textRequired: "Type the message.",
   title: "Saved replies",
   titleRequired: "Give this reply a name.",
-  tooLong: "Use at most {{limit}} characters.",
   voiceRequired: "Record the message.",
   voiceSummary: "Voice message, {{duration}}",
   errors: {

@@ -4,7 +4,6 @@ export const search = {
   noResults: "Nothing found",
   noResultsHint: "Check the spelling, or try part of a name or phone number.",
   offline: "Connect to the internet to search.",
-  order: "Order #{{number}}",
   promptMessage: "Type a name, a phone number, an order number or words from a message.",
   promptTitle: "Find a customer",
 };

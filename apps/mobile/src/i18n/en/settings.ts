@@ -1,6 +1,5 @@
 export const settings = {
   accountHint: "Account and language",
-  channelError: "Error",
   hints: {
     AiSettings: "Tone, language and instructions",
     Alerts: "New messages while Mouy is closed",

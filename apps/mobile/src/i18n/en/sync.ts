@@ -25,7 +25,6 @@ export const sync = {
   title: "Sync",
   uploadFailed:
     "The connection is too weak to upload this photo. Try again on a better connection.",
-  view: "View",
   waitingSince: "Waiting · {{time}}",
   errors: {},
 };

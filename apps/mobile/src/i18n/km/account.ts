@@ -13,7 +13,6 @@ export const account: typeof english = {
   language: "ភាសា",
   shopName: "ឈ្មោះហាង",
   shopNameRequired: "សូមបញ្ចូលឈ្មោះហាង",
-  shopNameTooLong: "ប្រើបានច្រើនបំផុត {{maxLength}} តួអក្សរ",
   signOut: "ចាកចេញ",
   signOutMessage: "ទិន្នន័យហាងនឹងត្រូវដកចេញពីទូរសព្ទនេះ ហើយនឹងមានវិញនៅពេលអ្នកចូលម្តងទៀត។",
   signOutTitle: "ចាកចេញពីគណនី?",

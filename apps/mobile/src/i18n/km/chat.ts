@@ -42,7 +42,6 @@ export const chat: typeof english = {
     video: "វីដេអូ",
     voice: "សារសំឡេង",
   },
-  linkAgain: "ភ្ជាប់ឡើងវិញ",
   loadFailed: "មិនអាចផ្ទុកសារខ្លះបានទេ។",
   mediaStatuses: {
     pending: "កំពុងទាញយក…",
@@ -50,7 +49,6 @@ export const chat: typeof english = {
     unavailable: "មិនអាចទាញយកបានទេ",
   },
   message: "សរសេរសារ",
-  openFailed: "គ្មានកម្មវិធីក្នុងទូរសព្ទនេះអាចបើកវាបានទេ។",
   openMaps: "បើកក្នុងផែនទី",
   openPhoto: "បើករូបភាព",
   product: "ទំនិញ",
@@ -67,7 +65,6 @@ export const chat: typeof english = {
   textTooLong: "សារវែងពេក៖ {{length}} តួអក្សរ លើសកំណត់ {{limit}}។",
   unsentBanner: "មានសារដែលផ្ញើមិនចេញ។",
   unsupportedHint: "មិនអាចបង្ហាញបានទេ",
-  view: "មើល",
   windowClosed:
     "Messenger អនុញ្ញាតឱ្យឆ្លើយតបតែក្នុង 24 ម៉ោង ក្រោយសារចុងក្រោយរបស់អតិថិជន។ អ្នកអាចឆ្លើយបាន ពេលគាត់ផ្ញើសារមកម្តងទៀត។",
   windowClosing: "នៅសល់ {{duration}} ដើម្បីឆ្លើយតប",

@@ -24,7 +24,6 @@ export const delivery: typeof english = {
   call: "ហៅ",
   mapPin: "ទីតាំងលើផែនទី",
   openMap: "បើកផែនទី",
-  noApp: "ទូរសព្ទនេះគ្មានកម្មវិធីសម្រាប់បើកវាទេ។",
   operations: { save: "តំបន់ដឹកជញ្ជូន៖ {{name}}", delete: "លុបតំបន់ដឹកជញ្ជូន៖ {{name}}" },
   errors: {
     invalid_phone: "សូមបញ្ចូលលេខទូរសព្ទ ដូចជា 012 345 678។",

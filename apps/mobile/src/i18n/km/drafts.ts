@@ -14,7 +14,6 @@ export const drafts: typeof english = {
   request: "ព្រាងចម្លើយ",
   text: "អត្ថបទចម្លើយ",
   title: "សេចក្តីព្រាង",
-  tooLong: "វែងពេក។ សូមសរសេរមិនឱ្យលើស {{max}} តួអក្សរ។",
   unverifiedAmounts: "សូមពិនិត្យ {{amounts}} មុនផ្ញើ។ តម្លៃនេះមិនមានក្នុងហាងរបស់អ្នកទេ។",
   settings: {
     automatic: "ព្រាងចម្លើយស្វ័យប្រវត្តិ",

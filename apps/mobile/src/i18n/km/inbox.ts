@@ -12,17 +12,6 @@ export const inbox: typeof english = {
     unread: "មិនទាន់អាន",
   },
   firstProductPrompt: "បន្ថែមទំនិញដំបូង ដើម្បីឱ្យសេចក្តីព្រាងអាចប្រាប់តម្លៃបាន។",
-  kinds: {
-    contact: "លេខទំនាក់ទំនង",
-    file: "ឯកសារ",
-    image: "រូបភាព",
-    link: "តំណ",
-    location: "ទីតាំង",
-    text: "សារ",
-    unsupported: "សារ",
-    video: "វីដេអូ",
-    voice: "សារសំឡេង",
-  },
   linkChannel: "ភ្ជាប់បណ្តាញ",
   linkPrompts: {
     all: "ភ្ជាប់ផេក Facebook ឬបូត Telegram ដើម្បីទទួលសារពីអតិថិជននៅទីនេះ។",

@@ -62,7 +62,6 @@ export const orders: typeof english = {
     isPaidHint: "កត់ថាបានបង់ប្រាក់ ហើយកាត់ស្តុក។ ក្រោយមកមិនអាចកែបានទេ។",
     linesRequired: "សូមបន្ថែមទំនិញយ៉ាងតិចមួយ។",
     tooManyLines: "ការបញ្ជាទិញមួយ ដាក់បានត្រឹម {{maximum}} មុខ។",
-    invalidFields: "សូមពិនិត្យកន្លែងដែលមានពណ៌ក្រហម។",
   },
   stock: {
     insufficient: "ស្តុកនៅសល់តែ {{stock}}",

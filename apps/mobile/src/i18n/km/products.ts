@@ -15,7 +15,6 @@ export const products: typeof english = {
   picker: {
     emptyMessage: "សូមបន្ថែមទំនិញ ឬដាក់លក់វាវិញ នៅក្នុងផ្ទាំងទំនិញ។",
     emptyTitle: "គ្មានទំនិញដាក់លក់ទេ",
-    title: "ជ្រើសទំនិញ",
   },
   operations: {
     create: "បន្ថែម «{{name}}»",
@@ -26,7 +25,6 @@ export const products: typeof english = {
   editor: {
     active: "ដាក់លក់",
     activeHint: "បង្ហាញក្នុងសេចក្តីព្រាង និងការបញ្ជាទិញថ្មី",
-    checkFields: "សូមពិនិត្យប្រអប់ដែលមានកំហុស។",
     deleteMessage: "ការបញ្ជាទិញមុនៗនៅតែមានទំនិញនេះ។ លុបហើយមិនអាចយកមកវិញបានទេ។",
     deleteTitle: "លុប «{{name}}»?",
     deleted: "បានលុបទំនិញ",
@@ -42,7 +40,6 @@ export const products: typeof english = {
     newTitle: "ទំនិញថ្មី",
     photoRejected: "រូបភាពមួយមិនអាចបញ្ជូនបាន ហើយត្រូវបានដកចេញ។ សូមបន្ថែមម្តងទៀត ឬរក្សាទុកដោយគ្មានវា។",
     saved: "បានរក្សាទុកទំនិញ",
-    tooLong: "សូមប្រើមិនលើសពី {{max}} តួអក្សរ។",
   },
   photos: {
     add: "បន្ថែមរូប",

@@ -24,7 +24,6 @@ export const savedReplies: typeof english = {
   textRequired: "សូមវាយសារ។",
   title: "ចម្លើយស្រាប់",
   titleRequired: "សូមដាក់ឈ្មោះឱ្យចម្លើយនេះ។",
-  tooLong: "សូមប្រើយ៉ាងច្រើន {{limit}} តួអក្សរ។",
   voiceRequired: "សូមថតសំឡេង។",
   voiceSummary: "សារសំឡេង {{duration}}",
   errors: {

@@ -6,7 +6,6 @@ export const search: typeof english = {
   noResults: "រកមិនឃើញទេ",
   noResultsHint: "សូមពិនិត្យអក្ខរាវិរុទ្ធ ឬសាកវាយតែមួយផ្នែកនៃឈ្មោះ ឬលេខទូរសព្ទ។",
   offline: "សូមភ្ជាប់អ៊ីនធឺណិតដើម្បីស្វែងរក។",
-  order: "ការបញ្ជាទិញ #{{number}}",
   promptMessage: "វាយឈ្មោះ លេខទូរសព្ទ លេខបញ្ជាទិញ ឬពាក្យក្នុងសារ។",
   promptTitle: "ស្វែងរកអតិថិជន",
 };

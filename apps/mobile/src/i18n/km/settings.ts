@@ -2,7 +2,6 @@ import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
   accountHint: "គណនី និងភាសា",
-  channelError: "មានបញ្ហា",
   hints: {
     AiSettings: "របៀបនិយាយ ភាសា និងការណែនាំ",
     Alerts: "ដឹងពីសារថ្មី ពេលបិទ Mouy",

@@ -24,7 +24,6 @@ export const sync: typeof english = {
   syncNow: "បញ្ជូនឥឡូវនេះ",
   title: "ការបញ្ជូនទិន្នន័យ",
   uploadFailed: "អ៊ីនធឺណិតខ្សោយពេក មិនអាចបញ្ជូនរូបភាពនេះបានទេ។ សូមព្យាយាមម្តងទៀត ពេលអ៊ីនធឺណិតល្អជាងនេះ។",
-  view: "មើល",
   waitingSince: "កំពុងរង់ចាំ · {{time}}",
   errors: {},
 };
