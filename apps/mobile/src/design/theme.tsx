@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren } from "react";
+import { createContext, type PropsWithChildren, useContext } from "react";
 import { useColorScheme } from "react-native";
 
 import { type Colors, darkColors, lightColors } from "./tokens";
@@ -19,7 +19,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
 }
 
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 /** Returns a hook for styles that depend on the theme. Each theme's styles are built once. */
