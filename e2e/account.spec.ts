@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, getConversationRow, goBack, openSetting, signIn, test } from "./support/app";
-import { createCustomer, linkTelegramBot } from "./support/customerSimulator";
+import { createCustomer, createFakeChannel, linkTelegramBot } from "./support/customerSimulator";
 import { createEmail, createSeller } from "./support/seller";
 
 async function completeShopSetup(page: Page): Promise<void> {
@@ -24,6 +24,19 @@ test("acceptance 1: Shop Setup leads a new account to the empty Channels screen"
   await completeShopSetup(page);
 
   await expect(page.getByText("No channels yet. Link a Page or bot.")).toBeVisible();
+});
+
+test("a new shop is led from its first channel to its first product", async ({ page }) => {
+  const bot = await createFakeChannel("telegram");
+  await signIn(page, createEmail());
+  await completeShopSetup(page);
+  await page.getByRole("button", { name: "Link Telegram bot" }).click();
+  await page.getByLabel("Bot token").fill(bot.token);
+  await page.getByRole("button", { name: "Link bot" }).click();
+
+  await page.getByRole("button", { name: "Continue" }).click();
+
+  await expect(page.getByText("Add your first product")).toBeVisible();
 });
 
 test("acceptance 12: signing in after deleting data leads to Shop Setup with no records", async ({

@@ -64,6 +64,17 @@ test("the customer receives the edited text of a draft", async ({ page, seller }
   await expect.poll(customer.getReplies).toMatchObject([{ text: "For you, $10" }]);
 });
 
+test("a draft disappears once the seller sends a typed reply", async ({ page, seller }) => {
+  const customer = await createScarfCustomer(seller);
+  await customer.sendText(QUESTION);
+  await requestDraft(page);
+
+  await page.getByRole("textbox", { name: "Message" }).fill("For you, $10");
+  await page.getByRole("button", { exact: true, name: "Send" }).last().click();
+
+  await expect(getCard(page)).toBeHidden();
+});
+
 test("a draft survives leaving the conversation", async ({ page, seller }) => {
   const customer = await createScarfCustomer(seller);
   await customer.sendText(QUESTION);
