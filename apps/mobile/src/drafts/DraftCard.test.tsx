@@ -28,9 +28,9 @@ test("shows the text when draft.ready arrives", async () => {
   expect(await screen.findByText(DRAFT_TEXT)).toBeOnTheScreen();
 });
 
-test("fetches a draft that finished while the socket was down", async () => {
-  const { api, socket } = await renderDraftCard({ draft: createDraft({ status: "generating" }) });
-  await screen.findByText("Writing a reply…");
+test("fetches an automatic draft that was written while the socket was down", async () => {
+  const { api, socket } = await renderDraftCard({ draft: null });
+  await waitFor(() => expect(api.getRequests(CURRENT_ROUTE)).toHaveLength(1));
   api.setRoute(CURRENT_ROUTE, { draft: createDraft() });
 
   await socket.acceptConnection();

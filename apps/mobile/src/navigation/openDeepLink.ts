@@ -11,10 +11,8 @@ export function openDeepLink(
   if ("loginResult" in link) {
     navigation.dispatch(StackActions.push("Channels"));
     navigation.dispatch(StackActions.push("LinkMessenger", link.loginResult));
-    return;
-  }
-  const route = navigation.getCurrentRoute();
-  if (route?.name !== "Conversation" || route.params?.conversationId !== link.conversationId) {
+  } else {
+    // The route's `getId` reuses a screen that already shows this conversation.
     navigation.dispatch(StackActions.push("Conversation", link));
   }
 }
