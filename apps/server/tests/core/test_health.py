@@ -8,7 +8,7 @@ from mouy.core.dependencies import get_context
 
 
 @pytest.fixture
-async def unreachable(environment):
+async def unreachable_context(environment):
     """A context whose PostgreSQL and Redis addresses refuse connections."""
     [port] = find_free_ports(1)
     addresses = {
@@ -21,15 +21,17 @@ async def unreachable(environment):
 
 
 @pytest.fixture
-def without_redis(app, context, unreachable, monkeypatch):
-    broken = replace(context, redis=unreachable.redis, rate_limiter=unreachable.rate_limiter)
-    monkeypatch.setitem(app.dependency_overrides, get_context, lambda: broken)
+def without_redis(app, context, unreachable_context, monkeypatch):
+    broken_context = replace(
+        context, redis=unreachable_context.redis, rate_limiter=unreachable_context.rate_limiter
+    )
+    monkeypatch.setitem(app.dependency_overrides, get_context, lambda: broken_context)
 
 
 @pytest.fixture
-def without_postgresql(app, context, client, unreachable, monkeypatch):
-    broken = replace(context, engine=unreachable.engine)
-    monkeypatch.setitem(app.dependency_overrides, get_context, lambda: broken)
+def without_postgresql(app, context, client, unreachable_context, monkeypatch):
+    broken_context = replace(context, engine=unreachable_context.engine)
+    monkeypatch.setitem(app.dependency_overrides, get_context, lambda: broken_context)
 
 
 async def test_server_is_ready_with_both_databases(anonymous_client):

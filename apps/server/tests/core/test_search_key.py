@@ -9,12 +9,12 @@ CASES = load_cases("search-key.json")
 
 
 @pytest.mark.parametrize("case", CASES["keys"], ids=get_case_name)
-def test_search_key(case):
+def test_search_key_matches_the_shared_case(case):
     assert build_search_key(case["text"]) == case["expected"]
 
 
 @pytest.mark.parametrize("case", CASES["terms"])
-def test_search_terms(case):
+def test_search_terms_match_the_shared_case(case):
     assert build_search_terms(case["query"]) == case["expected"]
 
 

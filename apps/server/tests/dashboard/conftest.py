@@ -1,11 +1,4 @@
-from datetime import datetime
-
 import pytest
-
-
-@pytest.fixture(autouse=True)
-def fix_current_time(time_machine):
-    time_machine.move_to(datetime.fromisoformat("2027-01-08T12:00+07:00"))
 
 
 @pytest.fixture

@@ -1,3 +1,5 @@
+"""Each test starts at noon on 2027-01-08 in Phnom Penh."""
+
 from datetime import datetime
 
 

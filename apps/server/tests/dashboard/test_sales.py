@@ -1,3 +1,5 @@
+"""Each test starts at noon on 2027-01-08 in Phnom Penh."""
+
 from datetime import datetime
 
 import pytest
@@ -19,8 +21,8 @@ async def test_sale_paid_at_0630_in_phnom_penh_counts_for_that_day(create_order,
     assert dashboard["dailySales"] == [{"date": "2027-01-08", "total": "12.00", "orderCount": 1}]
 
 
-async def test_today_changes_at_midnight_in_phnom_penh(time_machine, get_dashboard):
-    time_machine.move_to(datetime.fromisoformat("2027-01-08T17:00Z"))
+async def test_today_changes_at_midnight_in_phnom_penh(clock, get_dashboard):
+    clock.move_to(datetime.fromisoformat("2027-01-08T17:00Z"))
 
     assert (await get_dashboard("today"))["dailySales"][0]["date"] == "2027-01-09"
 

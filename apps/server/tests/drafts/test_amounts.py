@@ -32,7 +32,7 @@ def describe_amounts(text, shop_currency="USD"):
         ("A12, size 38, 10% off, call 012 345 678", []),
     ],
 )
-def test_extract_amounts(text, expected_amounts):
+def test_amounts_are_extracted_in_text_order(text, expected_amounts):
     assert describe_amounts(text) == expected_amounts
 
 
@@ -100,5 +100,5 @@ def test_formatted_amount_round_trips(money):
         ("10% off, $8 ok? I am 55kg", []),
     ],
 )
-def test_extract_quantities(text, expected_quantities):
+def test_only_order_quantities_are_extracted(text, expected_quantities):
     assert extract_quantities(text) == expected_quantities

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import date
 
 import pytest
 from sqlalchemy import update
@@ -7,6 +7,7 @@ from dev.fake_llm import LlmBehaviour
 from dev.sample_media import create_image
 from mouy.core.transaction import begin_transaction
 from mouy.drafts.models import AiSettings
+from tests.fixtures.clock import START_TIME
 
 
 @pytest.fixture(autouse=True)
@@ -92,12 +93,8 @@ async def test_message_is_drafted_once(run_scheduler, fake_llm, outcome):
     assert len(fake_llm.requests) == 1
 
 
-async def test_drafts_stop_at_300_a_day(
-    set_daily_count, receive_message, run_scheduler, fake_llm, time_machine
-):
-    noon_in_cambodia = datetime.now(UTC).replace(hour=5) + timedelta(days=1)
-    time_machine.move_to(noon_in_cambodia)
-    await set_daily_count(299, noon_in_cambodia.date())
+async def test_drafts_stop_at_300_a_day(set_daily_count, receive_message, run_scheduler, fake_llm):
+    await set_daily_count(299, START_TIME.date())
     await receive_message(customer_id="1001")
     await receive_message(customer_id="1002")
 

@@ -21,7 +21,7 @@ def price_results():
     return evaluate_generated_replies(Dataset("fashion-shop"))
 
 
-def compute_flagged_share(results, is_correct):
+def calculate_flagged_ratio(results, is_correct):
     return fmean(result.is_flagged for result in results if result.quote.is_correct == is_correct)
 
 
@@ -38,8 +38,8 @@ def test_price_check_is_exact_on_at_least_90_percent_of_labelled_replies(dataset
 
 
 def test_price_check_flags_at_least_90_percent_of_wrong_prices(price_results):
-    assert compute_flagged_share(price_results, is_correct=False) >= 0.9
+    assert calculate_flagged_ratio(price_results, is_correct=False) >= 0.9
 
 
 def test_price_check_flags_at_most_2_percent_of_right_prices(price_results):
-    assert compute_flagged_share(price_results, is_correct=True) <= 0.02
+    assert calculate_flagged_ratio(price_results, is_correct=True) <= 0.02

@@ -16,5 +16,5 @@ from mouy.drafts.language import detect_language
         (["A12?"], None),
     ],
 )
-def test_detect_language(texts, expected_language):
+def test_language_is_that_of_the_newest_identifiable_text(texts, expected_language):
     assert detect_language(texts) == expected_language

@@ -1,16 +1,12 @@
-from datetime import timedelta
-
 import pytest
-
-from mouy.core.clock import get_current_time
 
 
 @pytest.fixture
-def count_files_after_cleanup(media_directory, shop_id, run_job, time_machine):
+def count_files_after_cleanup(list_media_files, run_job, advance_clock):
     async def count_files_after_cleanup(days):
-        time_machine.move_to(get_current_time() + timedelta(days=days))
+        advance_clock(days=days)
         await run_job("media.delete_unreferenced_media")
-        return len(list(media_directory.glob(f"{shop_id}/*")))
+        return len(list_media_files())
 
     return count_files_after_cleanup
 

@@ -1,9 +1,8 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
 
-from mouy.core.clock import get_current_time
 from mouy.media.preparation import prepare_inbound_media
 from mouy.media.service import store_media
 from mouy.media.storage import delete_media_objects
@@ -76,18 +75,18 @@ async def test_signature_is_valid_for_one_file_only(anonymous_client, upload_med
     assert response.status_code == 404
 
 
-async def test_url_expires_within_30_days(anonymous_client, upload_media, time_machine):
+async def test_url_expires_within_30_days(anonymous_client, upload_media, advance_clock):
     media = await upload_media()
-    time_machine.move_to(get_current_time() + timedelta(days=30, seconds=1))
+    advance_clock(days=30, seconds=1)
 
     assert (await anonymous_client.get(media["url"])).status_code == 404
 
 
-def test_url_is_constant_within_a_week(settings, time_machine):
+def test_url_is_constant_within_a_week(settings, clock, advance_clock):
     media_id = uuid4()
-    time_machine.move_to(datetime(2027, 1, 7, 1, tzinfo=UTC))
+    clock.move_to(datetime(2027, 1, 7, 1, tzinfo=UTC))
     first_url = build_media_url(settings, media_id, "original")
 
-    time_machine.shift(timedelta(days=6))
+    advance_clock(days=6)
 
     assert build_media_url(settings, media_id, "original") == first_url

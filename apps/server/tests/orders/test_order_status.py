@@ -1,6 +1,8 @@
-from datetime import UTC, datetime
+from datetime import datetime
 
 import pytest
+
+from mouy.core.clock import get_current_time
 
 
 @pytest.mark.parametrize("status", ["confirmed", "paid", "cancelled"])
@@ -70,7 +72,7 @@ async def test_paid_walk_in_has_one_history_entry(create_order):
 async def test_future_creation_time_is_capped_at_the_server_time(create_order):
     order = await create_order(createdAt="9999-12-31T23:59:59-12:00")
 
-    assert datetime.fromisoformat(order["createdAt"]) <= datetime.now(UTC)
+    assert datetime.fromisoformat(order["createdAt"]) <= get_current_time()
 
 
 async def test_future_change_time_is_capped_at_the_server_time(create_order, change_status):
@@ -78,7 +80,7 @@ async def test_future_change_time_is_capped_at_the_server_time(create_order, cha
 
     response = await change_status(order, "paid", changedAt="2999-01-01T00:00:00Z")
 
-    assert datetime.fromisoformat(response.json()["history"][-1]["at"]) <= datetime.now(UTC)
+    assert datetime.fromisoformat(response.json()["history"][-1]["at"]) <= get_current_time()
 
 
 async def test_sale_from_a_phone_with_a_reset_clock_is_accepted(create_order):

@@ -8,7 +8,7 @@ from mouy.core.money import convert_amount, format_amount
 from mouy.products.errors import InvalidOptionLabelsError
 from mouy.products.models import Product
 from mouy.products.options import OptionValue, ProductOption
-from mouy.products.pricing import compute_final_price, compute_unit_price
+from mouy.products.pricing import calculate_final_price, calculate_unit_price
 from tests.shared_cases import get_case_name, load_cases
 
 CASES = load_cases("pricing.json")
@@ -34,7 +34,7 @@ def test_unit_price_matches_the_shared_case(case):
         options=list(map(build_option, case["priceDeltas"])),
     )
 
-    unit_price = compute_unit_price(product, case["currency"], ["M"] * len(product.options))
+    unit_price = calculate_unit_price(product, case["currency"], ["M"] * len(product.options))
 
     assert unit_price == Decimal(case["expected"])
 
@@ -69,18 +69,18 @@ def test_unit_price_needs_one_known_label_per_option(option_labels):
     product = Product(price=Decimal(10), discount_type="none", options=[build_option(0)])
 
     with pytest.raises(InvalidOptionLabelsError):
-        compute_unit_price(product, "USD", option_labels)
+        calculate_unit_price(product, "USD", option_labels)
 
 
 @seed(1)
 @settings(deadline=None)
 @given(product=PRODUCTS, currency=st.sampled_from(["USD", "KHR"]), price_delta=PRICE_DELTAS)
 def test_final_price_is_never_negative(product, currency, price_delta):
-    assert compute_final_price(product, currency, price_delta) >= 0
+    assert calculate_final_price(product, currency, price_delta) >= 0
 
 
 @seed(1)
 @settings(deadline=None)
 @given(product=PRODUCTS, price_delta=PRICE_DELTAS)
 def test_riel_price_is_a_multiple_of_100(product, price_delta):
-    assert compute_final_price(product, "KHR", price_delta) % 100 == 0
+    assert calculate_final_price(product, "KHR", price_delta) % 100 == 0

@@ -57,7 +57,7 @@ async def test_snippet_of_a_long_message_shows_the_match(receive_message, search
 async def test_message_older_than_the_recent_rows_is_found(
     receive_message, search_inbox, monkeypatch
 ):
-    monkeypatch.setattr("mouy.customers.text_search.RECENT_ROW_COUNT", 1)
+    monkeypatch.setattr("mouy.core.text_search.RECENT_ROW_COUNT", 1)
     await receive_message("មួកសុវត្ថិភាព")
     await receive_message("Newer")
 

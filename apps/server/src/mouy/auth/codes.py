@@ -11,7 +11,7 @@ from mouy.auth.models import SignInCode
 from mouy.auth.schemas import CodeVerification
 from mouy.core.clock import get_current_time
 from mouy.core.context import AppContext
-from mouy.core.encryption import compare_secrets, compute_keyed_hash
+from mouy.core.encryption import calculate_keyed_hash, compare_secrets
 from mouy.core.rate_limit import enforce_rate_limit
 from mouy.core.transaction import begin_transaction
 from mouy.providers.mail import MailError, send_mail
@@ -40,7 +40,7 @@ CodeVerifier = Callable[[AppContext, CodeVerification, str], Awaitable[None]]
 
 async def send_code(context: AppContext, email: str, client_ip: str) -> None:
     await enforce_rate_limit(context.rate_limiter, CODES_PER_CLIENT_IP, f"code:{client_ip}")
-    email_hash = compute_keyed_hash(context.settings, "rate-limit", email)
+    email_hash = calculate_keyed_hash(context.settings, "rate-limit", email)
     for limit in CODES_PER_EMAIL:
         await enforce_rate_limit(context.rate_limiter, limit, f"code:{email_hash}")
 
@@ -82,4 +82,4 @@ async def consume_code(context: AppContext, attempt: CodeVerification, client_ip
 
 
 def _hash_code(context: AppContext, email: str, code: str) -> str:
-    return compute_keyed_hash(context.settings, "sign-in-code", f"{email}:{code}")
+    return calculate_keyed_hash(context.settings, "sign-in-code", f"{email}:{code}")

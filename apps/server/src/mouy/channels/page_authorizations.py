@@ -17,7 +17,7 @@ from mouy.channels.errors import LinkExpiredError, MessengerNotConfiguredError
 from mouy.channels.models import Channel, PageAuthorization
 from mouy.core.clock import get_current_time
 from mouy.core.context import AppContext
-from mouy.core.encryption import compute_keyed_hash, decrypt_secret, encrypt_secret
+from mouy.core.encryption import calculate_keyed_hash, decrypt_secret, encrypt_secret
 from mouy.core.settings import Settings
 from mouy.core.transaction import begin_transaction, enqueue_job
 from mouy.providers.errors import ProviderError
@@ -126,4 +126,4 @@ async def _schedule_health_checks(session: AsyncSession, meta_user_id: str) -> N
 
 
 def _hash_token(settings: Settings, token: str) -> str:
-    return compute_keyed_hash(settings, "page-authorization", token)
+    return calculate_keyed_hash(settings, "page-authorization", token)

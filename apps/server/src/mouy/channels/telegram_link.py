@@ -12,7 +12,7 @@ from mouy.channels.linking import ChannelLink, release_from_other_shop, save_cha
 from mouy.channels.models import Channel
 from mouy.channels.schemas import TelegramLink
 from mouy.core.context import AppContext
-from mouy.core.encryption import compute_keyed_hash
+from mouy.core.encryption import calculate_keyed_hash
 from mouy.core.settings import Settings
 from mouy.providers import telegram
 from mouy.providers.errors import BrokenChannelError, RejectedError, RetryableError
@@ -41,7 +41,7 @@ def derive_secret_token(settings: Settings, channel_id: UUID, bot_token: str) ->
     With a random one, a relink whose setWebhook response is lost would leave Telegram with a
     secret that was never stored.
     """
-    return compute_keyed_hash(settings, "telegram-webhook", f"{channel_id}:{bot_token}")
+    return calculate_keyed_hash(settings, "telegram-webhook", f"{channel_id}:{bot_token}")
 
 
 async def _register_bot(

@@ -10,8 +10,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 from mouy.channels.models import ChannelType
 from mouy.core.database import Base, CreatedAt, UpdatedAt, UuidPrimaryKey
 from mouy.core.search_key import build_search_key
+from mouy.core.text_search import SearchableRow, create_search_index
 from mouy.customers.phone import find_phone_numbers, list_dialled_forms
-from mouy.customers.text_search import SearchableRow, create_search_index
 from mouy.media.models import Media
 from mouy.providers.errors import FailureReason
 from mouy.providers.events import Direction, MessageKind

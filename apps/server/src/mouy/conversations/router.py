@@ -16,15 +16,13 @@ from mouy.conversations.schemas import (
     ReadReceipt,
 )
 from mouy.core.dependencies import Context, DatabaseSession
-from mouy.core.pagination import ChangedSince, Cursor
+from mouy.core.pagination import ChangedSince, Cursor, PageSize
 from mouy.customers import service as customers
 from mouy.customers.responses import build_customer_response
 from mouy.customers.schemas import CustomerResponse, CustomerUpdate
 from mouy.shops.dependencies import CurrentShop
 
 router = APIRouter(tags=["conversations"])
-
-PageSize = Annotated[int, Query(ge=1, le=100)]
 
 
 @router.get("/conversations")

@@ -13,7 +13,7 @@ def decrypt_secret(settings: Settings, ciphertext: str) -> str:
     return _create_cipher(settings).decrypt(ciphertext).decode()
 
 
-def compute_keyed_hash(settings: Settings, purpose: str, value: str) -> str:
+def calculate_keyed_hash(settings: Settings, purpose: str, value: str) -> str:
     """HMAC-SHA256 under SECRET_KEY. A hash made for one `purpose` is invalid for any other."""
     key = settings.secret_key.get_secret_value().encode()
     return hmac.digest(key, f"{purpose}:{value}".encode(), "sha256").hex()

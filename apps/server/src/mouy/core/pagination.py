@@ -10,6 +10,7 @@ from pydantic_core import to_json
 
 from mouy.core.clock import get_current_time
 from mouy.core.errors import InvalidRequestError
+from mouy.core.schemas import constrain_text
 
 KeyT = TypeVar("KeyT", bound=tuple[object, ...])
 RowT = TypeVar("RowT")
@@ -20,6 +21,8 @@ SYNC_OVERLAP = timedelta(seconds=60)
 
 Cursor = Annotated[str | None, Query(max_length=1000)]
 ChangedSince = Annotated[str | None, Query(alias="changedSince", max_length=1000)]
+PageSize = Annotated[int, Query(ge=1, le=100)]
+SearchQuery = Annotated[str, constrain_text(0, 100), Query()]
 
 
 def encode_cursor(*sort_key: object) -> str:

@@ -10,7 +10,7 @@ from functools import lru_cache
 
 from mouy.core.text import convert_khmer_digits
 
-INVISIBLE_CHARACTERS = re.compile("[\u00ad\u17b4\u17b5\u200b-\u200f\u2060\ufe0f\ufeff]")
+IGNORED_CHARACTERS = re.compile("[\u00ad\u17b4\u17b5\u200b-\u200f\u2060\ufe0f\ufeff]")
 SPACE_BESIDE_KHMER = re.compile("(?<=[\u1780-\u17d3]) | (?=[\u1780-\u17d3])")
 
 BASE = "[\u1780-\u17a2\u17a5-\u17b3]"
@@ -50,7 +50,7 @@ def build_search_key(text: str) -> str:
 
     Spaces beside Khmer letters are optional in writing, so they are removed.
     """
-    key = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).lower())
+    key = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", text).lower())
     key = SPACE_BESIDE_KHMER.sub("", " ".join(convert_khmer_digits(key).split()))
     key = SYLLABLE_MARKS.sub(lambda marks: _normalize_marks(marks[0]), key)
     return REPEATED_MARK.sub("\\1", SHIFTER_LOOKALIKE.sub("\u17c9", key))

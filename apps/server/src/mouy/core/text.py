@@ -3,11 +3,17 @@ import regex
 KHMER_DIGITS = str.maketrans("០១២៣៤៥៦៧៨៩", "0123456789")
 COENG = "\u17d2"
 GRAPHEME = regex.compile(r"\X")
+INVISIBLE_CHARACTERS = regex.compile(r"\p{Format}")
 UNSTORABLE_CHARACTERS = regex.compile(r"[\x00\p{Surrogate}]")
 
 
 def convert_khmer_digits(text: str) -> str:
     return text.translate(KHMER_DIGITS)
+
+
+def remove_invisible_characters(text: str) -> str:
+    """Remove format characters such as U+200B, which a Khmer keyboard's space bar types."""
+    return INVISIBLE_CHARACTERS.sub("", text)
 
 
 def remove_unstorable_characters(text: str) -> str:

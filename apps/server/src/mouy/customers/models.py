@@ -6,8 +6,8 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from mouy.core.search_key import build_search_key
+from mouy.core.text_search import SearchableRow, create_search_index
 from mouy.customers.phone import list_dialled_forms
-from mouy.customers.text_search import SearchableRow, create_search_index
 from mouy.shops.models import ShopId
 
 NameSource = Literal["placeholder", "provider", "seller"]

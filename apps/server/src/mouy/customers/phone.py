@@ -5,11 +5,10 @@ import re
 import phonenumbers
 from phonenumbers import NumberParseException, PhoneNumberFormat
 
-from mouy.core.text import convert_khmer_digits
+from mouy.core.text import convert_khmer_digits, remove_invisible_characters
 
 REGION = "KH"
 COUNTRY_CODE = 855
-ZERO_WIDTH_CHARACTERS = re.compile("[\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
 # The lookahead yields overlapping candidates, so that an invalid one cannot hide a valid one.
 CANDIDATE = re.compile(r"(?<!\d)(?=((?:855|0)(?:[ .()-]{0,3}\d){8,14}))", re.ASCII)
 DIGIT_GROUP = re.compile(r"\d+", re.ASCII)
@@ -76,4 +75,4 @@ def _read_leading_number(text: str, start: int, end: int) -> str | None:
 
 
 def _clean_text(text: str) -> str:
-    return ZERO_WIDTH_CHARACTERS.sub("", convert_khmer_digits(text)).replace("\u00a0", " ")
+    return remove_invisible_characters(convert_khmer_digits(text)).replace("\u00a0", " ")

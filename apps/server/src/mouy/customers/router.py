@@ -1,12 +1,11 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from mouy.core.dependencies import Context, DatabaseSession
-from mouy.core.pagination import Cursor, decode_cursor, split_page
-from mouy.core.schemas import Page, constrain_text
+from mouy.core.pagination import Cursor, PageSize, SearchQuery, decode_cursor, split_page
+from mouy.core.schemas import Page
 from mouy.customers import service
 from mouy.customers.models import Customer
 from mouy.customers.responses import build_customer_response
@@ -22,9 +21,9 @@ async def list_customers(
     shop: CurrentShop,
     session: DatabaseSession,
     context: Context,
-    search: Annotated[str, constrain_text(0, 100), Query()] = "",
+    search: SearchQuery = "",
     cursor: Cursor = None,
-    limit: Annotated[int, Query(ge=1, le=100)] = 30,
+    limit: PageSize = 30,
 ) -> Page[CustomerResponse]:
     """Newest first. `search` matches part of a name or of a phone number."""
     before = decode_cursor(cursor, tuple[datetime, UUID]) if cursor else None

@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.core.search_key import build_search_terms
+from mouy.core.text_search import search_rows
 from mouy.customers.errors import InvalidPhoneError
 from mouy.customers.models import Customer
 from mouy.customers.phone import extract_phone_digits, normalize_phone_number
 from mouy.customers.schemas import CustomerUpdate
-from mouy.customers.text_search import search_rows
 
 
 async def search_customers(

@@ -17,7 +17,7 @@ from mouy.drafts.models import Draft
 from mouy.drafts.price_check.amounts import Money
 from mouy.drafts.price_check.verification import find_unverified_amounts
 from mouy.drafts.prompt import build_prompt
-from mouy.drafts.service import build_draft_response, lock_draft
+from mouy.drafts.service import build_draft_response, lock_draft_conversation
 from mouy.providers.llm import TOTAL_TIMEOUT_SECONDS, LlmError, complete_chat
 
 logger = structlog.get_logger()
@@ -81,7 +81,7 @@ async def _claim_draft(context: AppContext, draft_id: UUID) -> Draft | None:
 
 async def _finish_draft(context: AppContext, draft_id: UUID, proposal: Proposal | None) -> None:
     async with begin_transaction(context) as session:
-        await lock_draft(session, draft_id)
+        await lock_draft_conversation(session, draft_id)
         draft = await session.get(Draft, draft_id)
         if draft is None or draft.status != "generating":
             return

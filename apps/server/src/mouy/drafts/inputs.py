@@ -7,6 +7,7 @@ from typing import Literal
 from mouy.drafts.schemas import AiSettingsBody
 from mouy.orders.models import DeliveryZone
 from mouy.products.models import Product
+from mouy.providers.events import MessageKind
 from mouy.shops.models import Shop
 
 
@@ -14,7 +15,7 @@ from mouy.shops.models import Shop
 class TranscriptMessage:
     sender: Literal["customer", "seller"]
     text: str
-    kind: str = "text"
+    kind: MessageKind = "text"
     # The quoted message, or the title of the ad or post that the customer came from.
     refers_to: str = ""
 

@@ -3,12 +3,12 @@ from decimal import Decimal
 
 from mouy.core.money import Currency
 from mouy.products.models import Product
-from mouy.products.pricing import compute_final_price
+from mouy.products.pricing import calculate_final_price
 
 MAX_OPTION_PRICE_COUNT = 60
 
 
-def compute_option_prices(product: Product, currency: Currency) -> dict[tuple[str, ...], Decimal]:
+def calculate_option_prices(product: Product, currency: Currency) -> dict[tuple[str, ...], Decimal]:
     """Return final prices by option labels, over only the options that change the price."""
     priced_options = [
         option.values
@@ -19,7 +19,7 @@ def compute_option_prices(product: Product, currency: Currency) -> dict[tuple[st
         return {}
     combinations = itertools.islice(itertools.product(*priced_options), MAX_OPTION_PRICE_COUNT)
     return {
-        tuple(value.label for value in values): compute_final_price(
+        tuple(value.label for value in values): calculate_final_price(
             product, currency, sum((value.price_delta for value in values), Decimal(0))
         )
         for values in combinations

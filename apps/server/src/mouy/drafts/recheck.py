@@ -11,7 +11,7 @@ from mouy.drafts.price_check.verification import find_unverified_amounts
 from mouy.products.models import Product
 
 
-async def recheck_waiting_draft(context: AppContext, shop_id: UUID, conversation_id: UUID) -> None:
+async def recheck_proposed_draft(context: AppContext, shop_id: UUID, conversation_id: UUID) -> None:
     """Repeat the price check if the catalogue has changed since the draft was requested."""
     async with begin_transaction(context) as session:
         draft = await session.scalar(

@@ -12,7 +12,8 @@ from mouy.core.schemas import Page
 from mouy.core.transaction import begin_transaction
 from mouy.drafts import ai_settings, service
 from mouy.drafts.loading import load_transcript, retrieve_transcript_products
-from mouy.drafts.recheck import recheck_waiting_draft
+from mouy.drafts.models import Draft
+from mouy.drafts.recheck import recheck_proposed_draft
 from mouy.drafts.schemas import (
     AiSettingsBody,
     AiSettingsResponse,
@@ -25,10 +26,11 @@ from mouy.drafts.schemas import (
 )
 from mouy.products.service import get_products_by_id
 from mouy.shops.dependencies import CurrentShop, DetachedShop
+from mouy.shops.tenancy import get_shop_row
 
 router = APIRouter(tags=["drafts"])
 
-DRAFT_RATE_LIMITS = (RateLimitItemPerMinute(60), RateLimitItemPerDay(2000))
+DRAFTS_PER_SHOP = (RateLimitItemPerMinute(60), RateLimitItemPerDay(2000))
 
 
 @router.post("/conversations/{conversation_id}/draft", status_code=202)
@@ -39,7 +41,7 @@ async def create_draft(
     context: Context,
     body: DraftCreate | None = None,
 ) -> DraftResponse:
-    for limit in DRAFT_RATE_LIMITS:
+    for limit in DRAFTS_PER_SHOP:
         await enforce_rate_limit(context.rate_limiter, limit, f"drafts:{shop.id}")
     conversation = await get_conversation_for_update(session, shop.id, conversation_id)
     await ensure_can_reply(session, conversation)
@@ -54,7 +56,7 @@ async def create_draft(
 async def get_current_draft(
     conversation_id: UUID, shop: DetachedShop, session: DatabaseSession, context: Context
 ) -> CurrentDraftResponse:
-    await recheck_waiting_draft(context, shop.id, conversation_id)
+    await recheck_proposed_draft(context, shop.id, conversation_id)
     conversation = await get_conversation(session, shop.id, conversation_id)
     draft = await service.find_current_draft(session, conversation.id)
     return CurrentDraftResponse(
@@ -77,7 +79,7 @@ async def list_suggested_products(
 
 @router.get("/drafts/{draft_id}")
 async def get_draft(draft_id: UUID, shop: CurrentShop, session: DatabaseSession) -> DraftResponse:
-    draft = await service.get_draft(session, shop.id, draft_id)
+    draft = await get_shop_row(session, Draft, shop.id, draft_id)
     return await service.build_draft_response(session, draft)
 
 

@@ -15,23 +15,17 @@ from mouy.core.transaction import enqueue_job
 from mouy.drafts.errors import DraftAlreadySentError, DraftNotProposedError
 from mouy.drafts.models import Draft
 from mouy.drafts.schemas import DraftResponse, DraftSend
+from mouy.shops.tenancy import get_shop_row
 
 SENT_STATUSES = ("sent", "edited_sent")
 
 
-async def get_draft(session: AsyncSession, shop_id: UUID, draft_id: UUID) -> Draft:
-    draft = await session.get(Draft, draft_id, populate_existing=True)
-    if draft is None or draft.shop_id != shop_id:
-        raise NotFoundError(f"draft {draft_id} does not exist")
-    return draft
-
-
 async def get_draft_for_update(session: AsyncSession, shop_id: UUID, draft_id: UUID) -> Draft:
-    await lock_draft(session, draft_id)
-    return await get_draft(session, shop_id, draft_id)
+    await lock_draft_conversation(session, draft_id)
+    return await get_shop_row(session, Draft, shop_id, draft_id)
 
 
-async def lock_draft(session: AsyncSession, draft_id: UUID) -> None:
+async def lock_draft_conversation(session: AsyncSession, draft_id: UUID) -> None:
     conversation_id = select(Draft.conversation_id).where(Draft.id == draft_id).scalar_subquery()
     await lock_conversation(session, Conversation.id == conversation_id)
 

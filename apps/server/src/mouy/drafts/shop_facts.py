@@ -9,9 +9,9 @@ from mouy.core.text import truncate_text
 from mouy.drafts.inputs import DraftInputs
 from mouy.drafts.language import detect_language
 from mouy.drafts.models import Tone
-from mouy.drafts.option_prices import compute_option_prices
+from mouy.drafts.option_prices import calculate_option_prices
 from mouy.products.models import Product
-from mouy.products.pricing import compute_final_price
+from mouy.products.pricing import calculate_final_price
 from mouy.shops.models import Shop
 
 # For the candidates that are not under discussion, which are most of the prompt.
@@ -69,12 +69,12 @@ def build_shop_facts(inputs: DraftInputs) -> ShopFacts:
 
 
 def _build_product_facts(product: Product, shop: Shop, is_under_discussion: bool) -> ProductFacts:
-    price = compute_final_price(product, shop.currency)
+    price = calculate_final_price(product, shop.currency)
     full_price = round_amount(product.price, shop.currency)
     options = {option.name: [value.label for value in option.values] for option in product.options}
     price_by_option = {
         LABEL_SEPARATOR.join(labels): _format_price(option_price, shop)
-        for labels, option_price in compute_option_prices(product, shop.currency).items()
+        for labels, option_price in calculate_option_prices(product, shop.currency).items()
     }
     stock_by_option = {
         LABEL_SEPARATOR.join(row.option_labels): max(row.stock, 0)

@@ -15,7 +15,7 @@ MAX_UPLOADED_VOICE_SECONDS = 121
 MAX_INBOUND_AUDIO_SECONDS = 3600
 
 # Bounds the memory of decoded images and leaves processor time for requests.
-executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
+image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
 # An hour of audio takes many seconds to transcode, and must not delay other shops' photos.
 audio_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="audio")
 
@@ -42,7 +42,7 @@ async def prepare_inbound_media(content: bytes) -> PreparedMedia:
 
 
 async def _convert_image(content: bytes) -> PreparedMedia:
-    return await asyncio.wrap_future(executor.submit(prepare_image, content))
+    return await asyncio.wrap_future(image_executor.submit(prepare_image, content))
 
 
 async def _convert_audio(content: bytes, max_duration_sec: int) -> PreparedMedia:

@@ -7,12 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.core.clock import get_current_time
 from mouy.core.context import AppContext
-from mouy.core.errors import NotFoundError
+from mouy.core.errors import InvalidRequestError, NotFoundError
 from mouy.core.transaction import begin_transaction
-from mouy.media.models import Media
+from mouy.media.models import Media, MediaKind
 from mouy.media.preparation import prepare_upload
 from mouy.media.schemas import PreparedMedia
 from mouy.media.storage import delete_media_objects, get_object_key, get_store
+from mouy.shops.tenancy import get_shop_row
 
 DEFAULT_RETENTION = timedelta(days=1)
 # A phone can go offline between uploading a photo and sending the queued write that uses it.
@@ -20,9 +21,15 @@ UPLOAD_RETENTION = timedelta(days=30)
 
 
 async def get_media(session: AsyncSession, shop_id: UUID, media_id: UUID) -> Media:
-    media = await session.get(Media, media_id)
-    if media is None or media.shop_id != shop_id:
-        raise NotFoundError(f"media {media_id} does not exist")
+    return await get_shop_row(session, Media, shop_id, media_id)
+
+
+async def get_media_of_kind(
+    session: AsyncSession, shop_id: UUID, media_id: UUID, kind: MediaKind
+) -> Media:
+    media = await get_media(session, shop_id, media_id)
+    if media.kind != kind:
+        raise InvalidRequestError(f"media {media_id} has kind {media.kind!r}, expected {kind!r}")
     return media
 
 

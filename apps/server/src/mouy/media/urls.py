@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from mouy.core.clock import get_current_time
-from mouy.core.encryption import compare_secrets, compute_keyed_hash
+from mouy.core.encryption import calculate_keyed_hash, compare_secrets
 from mouy.core.errors import NotFoundError
 from mouy.core.settings import Settings
 from mouy.media.models import Media, MediaVariant
@@ -47,4 +47,4 @@ def verify_media_url(
 
 
 def _sign_url(settings: Settings, media_id: UUID, variant: MediaVariant, expires: int) -> str:
-    return compute_keyed_hash(settings, "media-url", f"{media_id}/{variant}/{expires}")[:32]
+    return calculate_keyed_hash(settings, "media-url", f"{media_id}/{variant}/{expires}")[:32]

@@ -7,7 +7,7 @@ from mouy.core.money import Currency, round_amount
 from mouy.orders.models import OrderLine
 from mouy.orders.schemas import OrderLineInput
 from mouy.products.models import Product
-from mouy.products.pricing import compute_unit_price
+from mouy.products.pricing import calculate_unit_price
 from mouy.products.service import get_products_by_id
 from mouy.shops.models import Shop
 
@@ -38,7 +38,7 @@ async def build_lines(
     return lines
 
 
-def compute_total(lines: Sequence[OrderLine], delivery_fee: Decimal) -> Decimal:
+def calculate_order_total(lines: Sequence[OrderLine], delivery_fee: Decimal) -> Decimal:
     """Sum amounts that are already rounded, so that the lines add up to the total exactly."""
     return sum((line.unit_price * line.qty for line in lines), delivery_fee)
 
@@ -53,4 +53,4 @@ def _select_unit_price(
         return round_amount(line_input.unit_price, currency)
     if previous_line:
         return previous_line.unit_price
-    return compute_unit_price(product, currency, line_input.option_labels)
+    return calculate_unit_price(product, currency, line_input.option_labels)

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mouy.core.clock import get_current_time
 from mouy.core.money import round_amount
 from mouy.customers.models import Customer
-from mouy.orders.lines import build_lines, compute_total
+from mouy.orders.lines import build_lines, calculate_order_total
 from mouy.orders.models import Order
 from mouy.orders.queries import get_order
 from mouy.orders.schemas import OrderCreate, OrderUpdate
@@ -48,7 +48,7 @@ async def create_order(
         history=[],
         lines=lines,
         delivery_fee=delivery_fee,
-        total=compute_total(lines, delivery_fee),
+        total=calculate_order_total(lines, delivery_fee),
         exchange_rate=body.exchange_rate if has_own_rate else shop.exchange_rate,
         created_at=body.created_at or get_current_time(),
         **body.model_dump(include=VERBATIM_FIELDS, by_alias=False),
@@ -65,7 +65,7 @@ async def update_order(session: AsyncSession, shop: Shop, order: Order, body: Or
         order.lines = await build_lines(session, shop, body.lines, order.lines)
     if body.delivery_fee is not None:
         order.delivery_fee = round_amount(body.delivery_fee, shop.currency)
-    order.total = compute_total(order.lines, order.delivery_fee)
+    order.total = calculate_order_total(order.lines, order.delivery_fee)
 
     values = body.model_dump(include=VERBATIM_FIELDS, by_alias=False, exclude_none=True)
     for name, value in values.items():

@@ -10,7 +10,7 @@ from mouy.core.clock import get_current_time
 from mouy.core.context import AppContext
 from mouy.core.money import Currency, convert_amount
 from mouy.core.transaction import begin_transaction
-from mouy.media.preparation import executor, prepare_upload
+from mouy.media.preparation import image_executor, prepare_upload
 from mouy.media.service import UPLOAD_RETENTION, store_media
 from mouy.media.urls import build_media_response
 from mouy.orders.models import Order
@@ -39,7 +39,7 @@ async def create_order_code(
     ttl = timedelta(minutes=context.settings.khqr_ttl_minutes)
     card = _build_card(order, shop.currency, _select_code(codes, currency), ttl)
 
-    content = await asyncio.get_running_loop().run_in_executor(executor, render_card, card)
+    content = await asyncio.wrap_future(image_executor.submit(render_card, card))
     prepared = await prepare_upload(content)
     media = await store_media(context, shop.id, prepared, retention=UPLOAD_RETENTION)
     return OrderKhqrResponse(

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.core.context import AppContext
 from mouy.core.transaction import begin_transaction
-from mouy.media.preparation import executor
+from mouy.media.preparation import image_executor
 from mouy.media.service import get_media, read_media
 from mouy.payments.errors import QrNotFoundError
 from mouy.payments.models import KhqrCode
@@ -33,7 +33,7 @@ async def decode_screenshot(context: AppContext, shop_id: UUID, media_id: UUID) 
     if media.kind != "image":
         raise QrNotFoundError(f"media {media_id} has kind '{media.kind}', not 'image'")
     content = await read_media(context, media)
-    return await asyncio.get_running_loop().run_in_executor(executor, find_static_payload, content)
+    return await asyncio.wrap_future(image_executor.submit(find_static_payload, content))
 
 
 async def save_code(session: AsyncSession, shop_id: UUID, payload: str) -> KhqrCode:

@@ -10,26 +10,26 @@ from mouy.products.options import get_option_values
 ZERO = Decimal(0)
 
 
-def compute_final_price(
+def calculate_final_price(
     product: Product, currency: Currency, price_delta: Decimal = ZERO
 ) -> Decimal:
     """Return price + `price_delta` - discount, floored at zero and rounded."""
     return round_amount(
-        max(ZERO, product.price + price_delta - _compute_discount(product)), currency
+        max(ZERO, product.price + price_delta - _calculate_discount(product)), currency
     )
 
 
-def compute_unit_price(
+def calculate_unit_price(
     product: Product, currency: Currency, option_labels: Sequence[str]
 ) -> Decimal:
     """Return the final price of one combination, or raise InvalidOptionLabelsError."""
     values = get_option_values(product.options, option_labels)
-    return compute_final_price(
+    return calculate_final_price(
         product, currency, sum((value.price_delta for value in values), ZERO)
     )
 
 
-def _compute_discount(product: Product) -> Decimal:
+def _calculate_discount(product: Product) -> Decimal:
     match product.discount_type:
         case "none":
             return ZERO

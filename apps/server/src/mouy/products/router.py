@@ -4,8 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from mouy.core.dependencies import Context, DatabaseSession
-from mouy.core.pagination import ChangedSince, Cursor, create_sync_cursor
-from mouy.core.schemas import constrain_text
+from mouy.core.pagination import ChangedSince, Cursor, SearchQuery, create_sync_cursor
 from mouy.products import listing, service
 from mouy.products.responses import build_product_response
 from mouy.products.schemas import ProductCreate, ProductPage, ProductResponse, ProductUpdate
@@ -20,7 +19,7 @@ async def list_products(
     shop: CurrentShop,
     session: DatabaseSession,
     context: Context,
-    search: Annotated[str, constrain_text(0, 100), Query()] = "",
+    search: SearchQuery = "",
     changed_since: ChangedSince = None,
     cursor: Cursor = None,
     limit: Annotated[int, Query(ge=1, le=200)] = 50,

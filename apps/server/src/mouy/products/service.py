@@ -6,9 +6,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.core.clock import get_current_time
-from mouy.core.errors import InvalidRequestError, NotFoundError
+from mouy.core.errors import NotFoundError
 from mouy.core.search_key import build_search_key
-from mouy.media.service import get_media
+from mouy.media.service import get_media_of_kind
 from mouy.products.combination_stocks import relabel_combination_stocks, update_combination_stocks
 from mouy.products.errors import InvalidDiscountError
 from mouy.products.models import Product, ProductPhoto
@@ -106,9 +106,7 @@ async def _build_photos(
     session: AsyncSession, shop_id: UUID, photo_ids: Sequence[UUID]
 ) -> list[ProductPhoto]:
     for photo_id in photo_ids:
-        media = await get_media(session, shop_id, photo_id)
-        if media.kind != "image":
-            raise InvalidRequestError(f"photoIds contains {photo_id}, whose kind is {media.kind!r}")
+        await get_media_of_kind(session, shop_id, photo_id, "image")
     return [
         ProductPhoto(position=position, media_id=photo_id)
         for position, photo_id in enumerate(photo_ids)

@@ -5,9 +5,8 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mouy.core.errors import InvalidRequestError
 from mouy.media.models import Media
-from mouy.media.service import get_media
+from mouy.media.service import get_media_of_kind
 from mouy.saved_replies.errors import SavedReplyLimitError
 from mouy.saved_replies.models import SavedReply
 from mouy.saved_replies.schemas import SavedReplyContent, SavedReplyCreate
@@ -56,10 +55,7 @@ async def _get_attachment(
 ) -> Media | None:
     if body.media_id is None:
         return None
-    media = await get_media(session, shop_id, body.media_id)
-    if media.kind != body.kind:
-        raise InvalidRequestError(f"mediaId has kind '{media.kind}', expected '{body.kind}'")
-    return media
+    return await get_media_of_kind(session, shop_id, body.media_id, body.kind)
 
 
 async def _require_capacity(session: AsyncSession, shop_id: UUID, reply_id: UUID) -> None:

@@ -1,10 +1,8 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from mouy.core.dependencies import Context, DatabaseSession
-from mouy.core.pagination import Cursor
-from mouy.core.schemas import Page, constrain_text
+from mouy.core.pagination import Cursor, SearchQuery
+from mouy.core.schemas import Page
 from mouy.search import service
 from mouy.search.schemas import SearchResult
 from mouy.shops.dependencies import CurrentShop
@@ -14,7 +12,7 @@ router = APIRouter(tags=["search"])
 
 @router.get("/search")
 async def search_inbox(
-    query: Annotated[str, constrain_text(0, 100), Query()],
+    query: SearchQuery,
     shop: CurrentShop,
     session: DatabaseSession,
     context: Context,

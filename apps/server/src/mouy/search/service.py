@@ -10,9 +10,9 @@ from mouy.core.pagination import decode_cursor, split_page
 from mouy.core.schemas import Page
 from mouy.core.search_key import build_search_terms
 from mouy.core.settings import Settings
+from mouy.core.text_search import search_rows
 from mouy.customers.phone import normalize_phone_number
 from mouy.customers.service import search_customers
-from mouy.customers.text_search import search_rows
 from mouy.search.excerpts import build_excerpt
 from mouy.search.orders import search_orders
 from mouy.search.schemas import OrderMatch, SearchResult

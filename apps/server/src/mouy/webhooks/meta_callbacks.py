@@ -12,7 +12,7 @@ from mouy.channels.models import Channel, PageAuthorization
 from mouy.channels.service import mark_channel_error, mark_channel_unlinked
 from mouy.conversations.models import Conversation, Message
 from mouy.core.context import AppContext
-from mouy.core.encryption import compare_secrets, compute_keyed_hash
+from mouy.core.encryption import calculate_keyed_hash, compare_secrets
 from mouy.core.settings import Settings
 from mouy.core.transaction import begin_transaction, enqueue_job
 from mouy.customers.models import Customer
@@ -73,4 +73,4 @@ async def _expire_downloaded_media(session: AsyncSession, channel_ids: Sequence[
 
 
 def _sign_nonce(settings: Settings, nonce: str) -> str:
-    return nonce + compute_keyed_hash(settings, "data-deletion", nonce)[:CODE_PART_LENGTH]
+    return nonce + calculate_keyed_hash(settings, "data-deletion", nonce)[:CODE_PART_LENGTH]

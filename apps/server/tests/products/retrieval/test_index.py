@@ -45,7 +45,7 @@ def retrieve_names(texts, names=NAMES):
         pytest.param(["", "👍"], [], id="no words"),
     ],
 )
-def test_products_under_discussion(texts, expected_names):
+def test_named_products_are_under_discussion(texts, expected_names):
     _, discussed_names = retrieve_names(texts)
 
     assert discussed_names == expected_names

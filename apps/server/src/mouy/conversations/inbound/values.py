@@ -14,8 +14,8 @@ from mouy.conversations.models import (
 )
 from mouy.core.clock import get_current_time
 from mouy.core.search_key import build_search_key
+from mouy.core.text_search import build_search_signature
 from mouy.customers.models import NameSource
-from mouy.customers.text_search import build_search_signature
 from mouy.providers.events import Direction, MessageKind, MessagePart, NewMessage
 
 

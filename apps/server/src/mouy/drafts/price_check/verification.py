@@ -6,11 +6,11 @@ from decimal import Decimal
 from mouy.core.money import convert_amount, get_other_currency, round_amount
 from mouy.core.search_key import build_search_key
 from mouy.drafts.inputs import DraftInputs
-from mouy.drafts.option_prices import compute_option_prices
+from mouy.drafts.option_prices import calculate_option_prices
 from mouy.drafts.price_check.amounts import Money, extract_amounts
 from mouy.drafts.price_check.quantities import extract_quantities
 from mouy.products.models import Product
-from mouy.products.pricing import compute_final_price
+from mouy.products.pricing import calculate_final_price
 from mouy.shops.models import Shop
 
 # These bounds keep the verified set small, or it would contain almost any figure.
@@ -48,13 +48,13 @@ def _collect_supported_amounts(
     seller_amounts = _add_conversions(
         [money for text in seller_texts for money in extract_amounts(text, shop.currency)], shop
     )
-    fees = _express_in_both_currencies([zone.fee for zone in inputs.delivery_zones], shop)
+    fees = _convert_to_both_currencies([zone.fee for zone in inputs.delivery_zones], shop)
     quantities = _get_recent_quantities(inputs)
 
     supported_amounts = seller_amounts | fees
     stated_fees = supported_amounts & stated_amounts
     for product in products:
-        totals = _compute_totals(product, quantities, shop)
+        totals = _calculate_totals(product, quantities, shop)
         supported_amounts |= totals | {
             Money(total.currency, total.amount + fee.amount)
             for total, fee in itertools.product(totals, stated_fees - totals)
@@ -62,7 +62,7 @@ def _collect_supported_amounts(
         }
         # On its own, the price before the discount would be a wrong price.
         if totals & stated_amounts:
-            supported_amounts |= _compute_price_components(product, shop)
+            supported_amounts |= _calculate_price_components(product, shop)
     return supported_amounts
 
 
@@ -88,30 +88,30 @@ def _get_recent_quantities(inputs: DraftInputs) -> list[int]:
     return [1, *list(dict.fromkeys(quantities))[:MAX_QUANTITY_COUNT]]
 
 
-def _compute_totals(product: Product, quantities: Sequence[int], shop: Shop) -> set[Money]:
+def _calculate_totals(product: Product, quantities: Sequence[int], shop: Shop) -> set[Money]:
     unit_prices = [
-        compute_final_price(product, shop.currency),
-        *compute_option_prices(product, shop.currency).values(),
+        calculate_final_price(product, shop.currency),
+        *calculate_option_prices(product, shop.currency).values(),
     ]
     totals = [price * quantity for price in unit_prices for quantity in quantities]
     # Conversion rounds, so the result depends on whether it precedes the multiplication.
-    return _express_in_both_currencies(totals, shop) | {
+    return _convert_to_both_currencies(totals, shop) | {
         Money(price.currency, price.amount * quantity)
-        for price in _express_in_both_currencies(unit_prices, shop)
+        for price in _convert_to_both_currencies(unit_prices, shop)
         for quantity in quantities
     }
 
 
-def _compute_price_components(product: Product, shop: Shop) -> set[Money]:
+def _calculate_price_components(product: Product, shop: Shop) -> set[Money]:
     """Return the prices before the discount, the discount and the option surcharges."""
     deltas = {value.price_delta for option in product.options for value in option.values}
     components = [
         product.price,
-        product.price - compute_final_price(product, shop.currency),
+        product.price - calculate_final_price(product, shop.currency),
         *(product.price + delta for delta in deltas),
         *(abs(delta) for delta in deltas),
     ]
-    return _express_in_both_currencies(filter(None, components), shop)
+    return _convert_to_both_currencies(filter(None, components), shop)
 
 
 def _is_sum(total: Money, earlier_amounts: Sequence[Money]) -> bool:
@@ -124,7 +124,7 @@ def _is_sum(total: Money, earlier_amounts: Sequence[Money]) -> bool:
     )
 
 
-def _express_in_both_currencies(amounts: Iterable[Decimal], shop: Shop) -> set[Money]:
+def _convert_to_both_currencies(amounts: Iterable[Decimal], shop: Shop) -> set[Money]:
     return _add_conversions(
         [Money(shop.currency, round_amount(amount, shop.currency)) for amount in amounts], shop
     )

@@ -3,17 +3,16 @@ from hashlib import sha256
 import regex
 
 from mouy.core.encryption import compare_secrets
-from mouy.core.text import convert_khmer_digits
+from mouy.core.text import convert_khmer_digits, remove_invisible_characters
 
 BOT_TOKEN = regex.compile(r"(?<![0-9])[1-9][0-9]*:[A-Za-z0-9_-]+")
 MAX_BOT_TOKEN_LENGTH = 80
-INVISIBLE_CHARACTERS = regex.compile(r"\p{Format}")
 
 
 def extract_bot_token(text: str) -> str | None:
     """Find the token in `text`, which may be BotFather's whole message."""
     candidates: list[str] = BOT_TOKEN.findall(
-        convert_khmer_digits(INVISIBLE_CHARACTERS.sub("", text))
+        convert_khmer_digits(remove_invisible_characters(text))
     )
     # A copied message can also contain its time, such as 10:45.
     token = max(candidates, key=len, default="")
