@@ -1,8 +1,5 @@
-from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import ColumnElement, and_, literal_column, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,10 +15,15 @@ from mouy.conversations.schemas import (
 )
 from mouy.conversations.service import NEWEST_FIRST
 from mouy.core.errors import NotFoundError
-from mouy.core.pagination import create_sync_cursor, decode_cursor, decode_sync_cursor, split_page
+from mouy.core.pagination import (
+    CursorInteger,
+    CursorTime,
+    create_sync_cursor,
+    decode_cursor,
+    decode_sync_cursor,
+    split_page,
+)
 from mouy.core.settings import Settings
-
-SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
 FILTER_CONDITIONS: dict[InboxFilter, ColumnElement[bool]] = {
     "all": true(),
@@ -73,7 +75,7 @@ async def list_conversations(
     if changed_since:
         statement = statement.where(Conversation.updated_at >= decode_sync_cursor(changed_since))
     if cursor:
-        sort_key = decode_cursor(cursor, tuple[datetime, UUID])
+        sort_key = decode_cursor(cursor, tuple[CursorTime, UUID])
         statement = statement.where(tuple_(sort_time, Conversation.id) < sort_key)
 
     rows, next_cursor = split_page(
@@ -104,7 +106,7 @@ async def list_messages(
     if changed_since:
         statement = statement.where(Message.updated_at >= decode_sync_cursor(changed_since))
     if cursor:
-        sort_key = decode_cursor(cursor, tuple[datetime, SequenceNumber])
+        sort_key = decode_cursor(cursor, tuple[CursorTime, CursorInteger])
         statement = statement.where(tuple_(Message.created_at, Message.sequence) < sort_key)
 
     messages, next_cursor = split_page(

@@ -1,11 +1,11 @@
 import base64
 from collections.abc import Callable, Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from functools import cache
 from typing import Annotated, Any, TypeVar
 
 from fastapi import Query
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 
 from mouy.core.clock import get_current_time
@@ -24,6 +24,12 @@ ChangedSince = Annotated[str | None, Query(alias="changedSince", max_length=1000
 PageSize = Annotated[int, Query(ge=1, le=100)]
 SearchQuery = Annotated[str, constrain_text(0, 100), Query()]
 
+# A client can forge a cursor, so its parts are limited to what the database driver can encode.
+CursorTime = Annotated[
+    AwareDatetime, Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
+]
+CursorInteger = Annotated[int, Field(ge=0, lt=2**31)]
+
 
 def encode_cursor(*sort_key: object) -> str:
     # Padding is omitted because React Native's URLSearchParams truncates a value at "=".
@@ -31,7 +37,7 @@ def encode_cursor(*sort_key: object) -> str:
 
 
 def decode_cursor(cursor: str, key_type: type[KeyT]) -> KeyT:
-    """Parse `cursor` as `key_type`, for example `tuple[datetime, UUID]`."""
+    """Parse `cursor` as `key_type`, for example `tuple[CursorTime, UUID]`."""
     try:
         sort_key: KeyT = _get_adapter(key_type).validate_json(
             base64.urlsafe_b64decode(cursor + "==")
@@ -55,7 +61,7 @@ def create_sync_cursor() -> str:
 
 
 def decode_sync_cursor(cursor: str) -> datetime:
-    return decode_cursor(cursor, tuple[datetime])[0]
+    return decode_cursor(cursor, tuple[CursorTime])[0]
 
 
 @cache

@@ -1,10 +1,16 @@
-from datetime import datetime
 from uuid import UUID
 
 from fastapi import APIRouter
 
 from mouy.core.dependencies import Context, DatabaseSession
-from mouy.core.pagination import Cursor, PageSize, SearchQuery, decode_cursor, split_page
+from mouy.core.pagination import (
+    Cursor,
+    CursorTime,
+    PageSize,
+    SearchQuery,
+    decode_cursor,
+    split_page,
+)
 from mouy.core.schemas import Page
 from mouy.customers import service
 from mouy.customers.models import Customer
@@ -26,7 +32,7 @@ async def list_customers(
     limit: PageSize = 30,
 ) -> Page[CustomerResponse]:
     """Newest first. `search` matches part of a name or of a phone number."""
-    before = decode_cursor(cursor, tuple[datetime, UUID]) if cursor else None
+    before = decode_cursor(cursor, tuple[CursorTime, UUID]) if cursor else None
     rows = await service.search_customers(session, shop.id, search, before=before, limit=limit + 1)
     customers, next_cursor = split_page(rows, limit, lambda row: (row.created_at, row.id))
     items = [build_customer_response(context.settings, row) for row in customers]

@@ -1,21 +1,16 @@
 from collections.abc import Sequence
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from mouy.core.errors import NotFoundError
-from mouy.core.pagination import decode_cursor, split_page
+from mouy.core.pagination import CursorInteger, decode_cursor, split_page
 from mouy.orders.models import Order, OrderStatus
 
 PAGE_SIZE = 30
 SELECT_ORDERS = select(Order).options(selectinload(Order.lines))
-
-# Bounded by PostgreSQL's INTEGER.
-OrderNumber = Annotated[int, Field(ge=1, lt=2**31)]
 
 
 async def get_order(
@@ -43,7 +38,7 @@ async def list_orders(
     if customer_id:
         statement = statement.where(Order.customer_id == customer_id)
     if cursor:
-        (last_number,) = decode_cursor(cursor, tuple[OrderNumber])
+        (last_number,) = decode_cursor(cursor, tuple[CursorInteger])
         statement = statement.where(Order.number < last_number)
     orders = await session.scalars(statement.order_by(Order.number.desc()).limit(PAGE_SIZE + 1))
     return split_page(orders.all(), PAGE_SIZE, lambda order: (order.number,))

@@ -1,11 +1,10 @@
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from mouy.core.pagination import decode_cursor, decode_sync_cursor, split_page
+from mouy.core.pagination import CursorTime, decode_cursor, decode_sync_cursor, split_page
 from mouy.core.search_key import build_search_terms
 from mouy.products.models import Product
 
@@ -33,7 +32,7 @@ async def list_products(
     for term in build_search_terms(search):
         statement = statement.where(Product.search_key.contains(term, autoescape=True))
     if cursor:
-        sort_key = decode_cursor(cursor, tuple[datetime, UUID])
+        sort_key = decode_cursor(cursor, tuple[CursorTime, UUID])
         statement = statement.where(tuple_(Product.created_at, Product.id) < sort_key)
 
     products = (await session.scalars(statement)).all()

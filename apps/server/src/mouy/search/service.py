@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mouy.conversations.listing import find_conversations
 from mouy.conversations.models import Conversation, Message
 from mouy.conversations.responses import build_message_summary
-from mouy.core.pagination import decode_cursor, split_page
+from mouy.core.pagination import CursorTime, decode_cursor, split_page
 from mouy.core.schemas import Page
 from mouy.core.search_key import build_search_terms
 from mouy.core.settings import Settings
@@ -75,7 +74,7 @@ async def _find_messages(
 ) -> Page[SearchResult]:
     if max(map(len, terms), default=0) < MIN_MESSAGE_TERM_LENGTH:
         return Page(items=[], next_cursor=None)
-    before = decode_cursor(cursor, tuple[datetime, UUID]) if cursor else None
+    before = decode_cursor(cursor, tuple[CursorTime, UUID]) if cursor else None
     rows = await search_rows(
         session, Message, shop_id, terms, before=before, limit=MESSAGE_PAGE_SIZE + 1
     )
