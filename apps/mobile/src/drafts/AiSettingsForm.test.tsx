@@ -16,6 +16,7 @@ const SETTINGS: AiSettingsResponse = {
   instructions: "",
   maxAutomaticDraftsPerDay: 300,
   replyLanguage: "auto",
+  shopId: "shop-1",
   tone: "friendly",
 };
 

@@ -1,8 +1,9 @@
 import pytest
 
 
-async def test_new_shop_has_default_settings(client):
+async def test_new_shop_has_default_settings(client, shop_id):
     assert (await client.get("/ai-settings")).json() == {
+        "shopId": str(shop_id),
         "tone": "friendly",
         "replyLanguage": "auto",
         "instructions": "",

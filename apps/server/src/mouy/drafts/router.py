@@ -106,7 +106,8 @@ async def reject_draft(
 
 @router.get("/ai-settings")
 async def get_ai_settings(shop: CurrentShop, session: DatabaseSession) -> AiSettingsResponse:
-    return AiSettingsResponse.model_validate(await ai_settings.get_ai_settings(session, shop.id))
+    stored_settings = await ai_settings.get_ai_settings(session, shop.id)
+    return AiSettingsResponse(shop_id=shop.id, **dict(stored_settings))
 
 
 @router.put("/ai-settings")
@@ -114,4 +115,4 @@ async def save_ai_settings(
     body: AiSettingsBody, shop: CurrentShop, session: DatabaseSession
 ) -> AiSettingsResponse:
     await ai_settings.save_ai_settings(session, shop.id, body)
-    return AiSettingsResponse.model_validate(body)
+    return AiSettingsResponse(shop_id=shop.id, **dict(body))

@@ -61,4 +61,5 @@ class AiSettingsBody(ApiModel):
 
 
 class AiSettingsResponse(AiSettingsBody):
+    shop_id: UUID
     max_automatic_drafts_per_day: int = MAX_AUTOMATIC_DRAFTS_PER_DAY
