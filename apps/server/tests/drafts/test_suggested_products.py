@@ -18,3 +18,15 @@ async def test_product_added_after_indexing_is_suggested(client, create_product,
     scarf = await create_product(name="Silk scarf")
 
     assert (await client.get(path)).json()["items"] == [{"productId": scarf["id"]}]
+
+
+async def test_shop_name_in_a_reply_suggests_no_product(
+    client, create_product, conversation, send_reply
+):
+    await create_product(name="Silk scarf")
+    hat = await create_product(name="Hat")
+    await send_reply(conversation, "Sokha Silk\nOrder #1\n1 × Hat")
+
+    response = await client.get(f"/conversations/{conversation['id']}/suggested-products")
+
+    assert response.json()["items"] == [{"productId": hat["id"]}]

@@ -1,5 +1,6 @@
 """Reads a draft's inputs. Prices and stock come from the database, never from the index."""
 
+import re
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -38,16 +39,17 @@ async def load_transcript(session: AsyncSession, conversation_id: UUID) -> list[
 
 
 async def retrieve_transcript_products(
-    context: AppContext, shop_id: UUID, transcript: Sequence[TranscriptMessage]
+    context: AppContext, shop: Shop, transcript: Sequence[TranscriptMessage]
 ) -> Retrieval:
-    texts = [f"{message.text}\n{message.refers_to}" for message in transcript]
-    return await retrieve_products(context, shop_id, texts)
+    texts = [_build_retrieval_text(message, shop.name) for message in transcript]
+    return await retrieve_products(context, shop.id, texts)
 
 
 async def load_draft_inputs(context: AppContext, draft: Draft) -> DraftInputs:
     async with begin_transaction(context) as session:
+        shop = await session.get_one(Shop, draft.shop_id)
         transcript = await load_transcript(session, draft.conversation_id)
-    retrieval = await retrieve_transcript_products(context, draft.shop_id, transcript)
+    retrieval = await retrieve_transcript_products(context, shop, transcript)
     discussed_ids = [draft.product_id] if draft.product_id else retrieval.discussed_ids
     candidate_ids = list(dict.fromkeys(discussed_ids + retrieval.candidate_ids))
 
@@ -60,7 +62,7 @@ async def load_draft_inputs(context: AppContext, draft: Draft) -> DraftInputs:
         )
         candidates = sorted(products, key=lambda product: candidate_ids.index(product.id))
         return DraftInputs(
-            shop=await session.get_one(Shop, draft.shop_id),
+            shop=shop,
             ai_settings=await get_ai_settings(session, draft.shop_id),
             messages=transcript,
             candidates=candidates,
@@ -73,3 +75,11 @@ def _get_referenced_text(message: Message) -> str | None:
     if message.reply_to:
         return message.reply_to.text
     return message.link["title"] if message.link else None
+
+
+def _build_retrieval_text(message: TranscriptMessage, shop_name: str) -> str:
+    """Omit `shop_name` from replies and quotations, or "Sokha Silk" would mention "Silk scarf"."""
+    shop_name_pattern = re.compile(rf"(?<!\w){re.escape(shop_name)}(?!\w)", re.ASCII)
+    text = shop_name_pattern.sub(" ", message.text) if message.sender == "seller" else message.text
+    referenced_text = shop_name_pattern.sub(" ", message.refers_to)
+    return f"{text}\n{referenced_text}"

@@ -72,7 +72,7 @@ async def list_suggested_products(
     async with begin_transaction(context) as session:
         conversation = await get_conversation(session, shop.id, conversation_id)
         transcript = await load_transcript(session, conversation.id)
-    retrieval = await retrieve_transcript_products(context, shop.id, transcript)
+    retrieval = await retrieve_transcript_products(context, shop, transcript)
     items = [SuggestedProduct(product_id=product_id) for product_id in retrieval.discussed_ids]
     return Page(items=items, next_cursor=None)
 
