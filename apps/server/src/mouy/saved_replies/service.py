@@ -53,7 +53,7 @@ async def update_saved_reply(
 async def _get_attachment(
     session: AsyncSession, shop_id: UUID, body: SavedReplyContent
 ) -> Media | None:
-    if body.media_id is None:
+    if body.kind == "text" or body.media_id is None:
         return None
     return await get_media_of_kind(session, shop_id, body.media_id, body.kind)
 
