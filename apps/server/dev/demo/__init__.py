@@ -5,8 +5,9 @@ from uuid import uuid4
 import httpx
 from sqlalchemy import delete, select
 
+from dev.demo.api_client import call_api
 from dev.demo.chats import seed_chats
-from dev.demo.data import DEMO_SHOP, call_api
+from dev.demo.data import DEMO_SHOP
 from dev.demo.sales import seed_sales
 from dev.fake_auth import DEMO_EMAIL
 from dev.fake_providers import FakeProviders

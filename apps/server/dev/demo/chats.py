@@ -4,7 +4,8 @@ from uuid import UUID, uuid4
 import httpx
 from sqlalchemy import select
 
-from dev.demo.data import DEMO_SHOP, call_api, list_chats
+from dev.demo.api_client import call_api
+from dev.demo.data import DEMO_SHOP, list_chats
 from dev.demo.pictures import create_picture
 from dev.fake_channel import FakeChannel, JsonObject
 from dev.fake_providers import FakeProviders
@@ -40,17 +41,19 @@ async def _seed_chat(
 ) -> None:
     channel.add_customer(customer_id, chat["customer"])
     first_message, *later_messages = chat["messages"]
-    await _send_as_customer(channel, customer_id, *first_message)
+    await _send_customer_message(channel, customer_id, *first_message)
     conversation_id = await _find_conversation_id(context, channel, customer_id)
     for kind, text in later_messages:
         if kind == "reply":
             await _send_reply(client, conversation_id, text)
         else:
-            await _send_as_customer(channel, customer_id, kind, text)
+            await _send_customer_message(channel, customer_id, kind, text)
     await _backdate_conversation(context, conversation_id, timedelta(minutes=chat["minutesAgo"]))
 
 
-async def _send_as_customer(channel: FakeChannel, customer_id: str, kind: str, text: str) -> None:
+async def _send_customer_message(
+    channel: FakeChannel, customer_id: str, kind: str, text: str
+) -> None:
     match kind:
         case "photo":
             await channel.send_photo(customer_id, create_picture(text, "#30343B"))

@@ -1,8 +1,5 @@
 import tomllib
 from pathlib import Path
-from typing import Any
-
-import httpx
 
 from dev.fake_channel import JsonObject
 
@@ -31,8 +28,3 @@ def _build_past_chat(index: int, customer_name: str) -> JsonObject:
         "messages": [["text", request], ["reply", replies[index % len(replies)]]],
         "order": {"product": product_name, "qty": 1, "status": "paid"},
     }
-
-
-async def call_api(client: httpx.AsyncClient, method: str, path: str, **options: Any) -> JsonObject:
-    body: JsonObject = (await client.request(method, path, **options)).raise_for_status().json()
-    return body

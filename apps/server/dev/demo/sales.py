@@ -5,7 +5,8 @@ from uuid import uuid4
 
 import httpx
 
-from dev.demo.data import DEMO_SHOP, call_api, list_chats
+from dev.demo.api_client import call_api
+from dev.demo.data import DEMO_SHOP, list_chats
 from dev.demo.pictures import create_picture
 from dev.fake_channel import JsonObject
 from mouy.core.clock import CAMBODIA_TIMEZONE, get_current_time
