@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.channels.limits import CHANNEL_LIMITS
@@ -25,12 +26,14 @@ from mouy.conversations.responses import build_message_response
 from mouy.conversations.schemas import MessageCreate
 from mouy.conversations.service import get_conversation_for_update, lock_message
 from mouy.core.clock import get_current_time
-from mouy.core.errors import InvalidRequestError, NotFoundError
+from mouy.core.errors import NotFoundError
 from mouy.core.settings import Settings
 from mouy.core.transaction import enqueue_job, publish_event
-from mouy.media.models import Media
-from mouy.media.service import get_media
+from mouy.media.service import get_media_of_kind
 from mouy.providers.wire import count_utf16_units
+
+SELECT_MESSAGE_ID = select(Message.id).where(Message.id == bindparam("id"))
+SELECT_CHANNEL_STATUS = select(Channel.status).where(Channel.id == bindparam("id"))
 
 
 async def create_outbound_message(
@@ -44,13 +47,18 @@ async def create_outbound_message(
 ) -> Message:
     """Store `body` as "sending" and enqueue it. A repeated `body.id` returns its row."""
     conversation = await get_conversation_for_update(session, shop_id, conversation_id)
-    if stored_message := await session.get(Message, body.id):
+    if await session.scalar(SELECT_MESSAGE_ID, {"id": body.id}):
+        stored_message = await session.get_one(Message, body.id)
         if stored_message.conversation_id != conversation.id or stored_message.direction != "out":
             raise NotFoundError(f"message {body.id} is not a reply in {conversation.id}")
         return stored_message
 
-    media = await _get_attachment(session, shop_id, body)
-    await ensure_can_reply(session, conversation)
+    media = (
+        await get_media_of_kind(session, shop_id, body.media_id, body.kind)
+        if body.media_id and body.kind != "text"
+        else None
+    )
+    await require_reply_allowed(session, conversation)
     _require_allowed_length(conversation, body.text or "")
     now = get_current_time()
     message = Message(
@@ -92,7 +100,7 @@ async def retry_message(
     if message.status != "failed":
         return message
 
-    await ensure_can_reply(session, conversation)
+    await require_reply_allowed(session, conversation)
     message.status = "sending"
     message.failure_reason = None
     message.attempt_count = 0
@@ -103,10 +111,10 @@ async def retry_message(
     return message
 
 
-async def ensure_can_reply(session: AsyncSession, conversation: Conversation) -> None:
-    channel = await session.get_one(Channel, conversation.channel_id)
-    if channel.status == "disconnected":
-        raise ConversationReadOnlyError(f"channel {channel.id} is unlinked")
+async def require_reply_allowed(session: AsyncSession, conversation: Conversation) -> None:
+    channel_status = await session.scalar(SELECT_CHANNEL_STATUS, {"id": conversation.channel_id})
+    if channel_status == "disconnected":
+        raise ConversationReadOnlyError(f"channel {conversation.channel_id} is unlinked")
     window_end = calculate_reply_window_end(conversation)
     if window_end and window_end <= get_current_time():
         raise ReplyWindowClosedError(f"the reply window ended at {window_end.isoformat()}")
@@ -117,14 +125,3 @@ def _require_allowed_length(conversation: Conversation, text: str) -> None:
     length = count_utf16_units(text)
     if length > max_length:
         raise TextTooLongError(f"text has {length} UTF-16 code units; the limit is {max_length}")
-
-
-async def _get_attachment(
-    session: AsyncSession, shop_id: UUID, body: MessageCreate
-) -> Media | None:
-    if body.media_id is None:
-        return None
-    media = await get_media(session, shop_id, body.media_id)
-    if media.kind != body.kind:
-        raise InvalidRequestError(f"kind is '{body.kind}' but the media is '{media.kind}'")
-    return media

@@ -1,6 +1,6 @@
 """The outcomes of a send. The caller holds the conversation's row lock."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.conversations.changes import publish_message_change, refresh_last_message
@@ -9,6 +9,12 @@ from mouy.conversations.models import Conversation, Message, MessageStatus
 from mouy.core.clock import get_current_time
 from mouy.core.settings import Settings
 from mouy.providers.errors import FailureReason
+
+SELECT_REPLY_ID = select(Message.id).where(
+    Message.conversation_id == bindparam("conversation_id"),
+    Message.external_id == bindparam("external_id"),
+    Message.direction == "out",
+)
 
 
 async def mark_sent(
@@ -52,13 +58,9 @@ async def mark_failed(
 
 async def _set_external_id(session: AsyncSession, message: Message, external_id: str) -> None:
     """A message that took two calls keeps the id of the first."""
-    is_taken = exists().where(
-        Message.conversation_id == message.conversation_id,
-        Message.external_id == external_id,
-        Message.direction == "out",
-    )
+    parameters = {"conversation_id": message.conversation_id, "external_id": external_id}
     # An echo that lost its metadata was stored as a separate reply, and the id is unique.
-    if message.external_id is None and not await session.scalar(select(is_taken)):
+    if message.external_id is None and not await session.scalar(SELECT_REPLY_ID, parameters):
         message.external_id = external_id
 
 

@@ -2,29 +2,36 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mouy.conversations.models import Conversation, Message
 from mouy.core.errors import NotFoundError
+from mouy.shops.tenancy import get_shop_row
 
 NEWEST_FIRST = (Message.created_at.desc(), Message.sequence.desc())
+LOCK_CONVERSATIONS = (
+    select(Conversation)
+    .with_for_update(key_share=True)
+    # The inbound statements bypass the ORM, so an instance already in the session can be stale.
+    .execution_options(populate_existing=True)
+)
+LOCK_SHOP_CONVERSATION = LOCK_CONVERSATIONS.where(
+    Conversation.id == bindparam("id"), Conversation.shop_id == bindparam("shop_id")
+)
 
 
 async def get_conversation(
     session: AsyncSession, shop_id: UUID, conversation_id: UUID
 ) -> Conversation:
-    conversation = await session.get(Conversation, conversation_id)
-    if conversation is None or conversation.shop_id != shop_id:
-        raise NotFoundError(f"conversation {conversation_id} does not exist")
-    return conversation
+    return await get_shop_row(session, Conversation, shop_id, conversation_id)
 
 
 async def get_conversation_for_update(
     session: AsyncSession, shop_id: UUID, conversation_id: UUID
 ) -> Conversation:
-    conversation = await lock_conversation(
-        session, Conversation.id == conversation_id, Conversation.shop_id == shop_id
+    conversation = await session.scalar(
+        LOCK_SHOP_CONVERSATION, {"id": conversation_id, "shop_id": shop_id}
     )
     if conversation is None:
         raise NotFoundError(f"conversation {conversation_id} does not exist")
@@ -34,13 +41,7 @@ async def get_conversation_for_update(
 async def lock_conversation(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> Conversation | None:
-    # The inbound statements bypass the ORM, so an instance already in the session can be stale.
-    return await session.scalar(
-        select(Conversation)
-        .where(*conditions)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    return await session.scalar(LOCK_CONVERSATIONS.where(*conditions))
 
 
 async def lock_message(

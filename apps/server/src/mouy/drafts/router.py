@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 from limits import RateLimitItemPerDay, RateLimitItemPerMinute
 
-from mouy.conversations.outbound import ensure_can_reply
+from mouy.conversations.outbound import require_reply_allowed
 from mouy.conversations.responses import build_message_response
 from mouy.conversations.service import get_conversation, get_conversation_for_update
 from mouy.core.dependencies import Context, DatabaseSession
@@ -44,7 +44,7 @@ async def create_draft(
     for limit in DRAFTS_PER_SHOP:
         await enforce_rate_limit(context.rate_limiter, limit, f"drafts:{shop.id}")
     conversation = await get_conversation_for_update(session, shop.id, conversation_id)
-    await ensure_can_reply(session, conversation)
+    await require_reply_allowed(session, conversation)
     product_id = body.product_id if body else None
     if product_id:
         await get_products_by_id(session, shop.id, [product_id])
