@@ -1,7 +1,7 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useState } from "react";
 
-import { renderWithProviders } from "../testing";
+import { pressButton, renderWithProviders } from "../testing";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { showToast } from "./toasts";
@@ -24,9 +24,9 @@ function SavingSheet() {
 
 test("a toast outlives the sheet that showed it", async () => {
   await renderWithProviders(<SavingSheet />);
-  await fireEventAsync.press(screen.getByRole("button", { name: "Open" }));
+  await pressButton("Open");
 
-  await fireEventAsync.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   expect(screen.getByText("Saved")).toBeOnTheScreen();
 });

@@ -21,8 +21,6 @@ interface SheetProps {
    */
   layout?: "form" | "rows" | "list";
   onClose: () => void;
-  /** iOS only: called once the sheet has disappeared and another modal can be presented. */
-  onDismiss?: () => void;
   title: string;
 }
 
@@ -32,7 +30,6 @@ export function Sheet({
   isVisible,
   layout = "form",
   onClose,
-  onDismiss,
   title,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -42,7 +39,6 @@ export function Sheet({
     <Modal
       animationType="fade"
       navigationBarTranslucent
-      onDismiss={onDismiss}
       onRequestClose={onClose}
       statusBarTranslucent
       transparent

@@ -7,22 +7,20 @@ import { TOUCH_TARGET_SIZE } from "./tokens";
 
 interface SwitchRowProps {
   description?: string;
-  disabled?: boolean;
   label: string;
   onValueChange: (value: boolean) => void;
   style?: StyleProp<ViewStyle>;
   value: boolean;
 }
 
-export function SwitchRow({ description, label, style, ...switchProps }: SwitchRowProps) {
+export function SwitchRow({ description, label, onValueChange, style, value }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <Row gap="md" style={style}>
       {/* Enlarges the switch's touch target. A screen reader operates the switch itself. */}
       <Pressable
         accessible={false}
-        disabled={switchProps.disabled}
-        onPress={() => switchProps.onValueChange(!switchProps.value)}
+        onPress={() => onValueChange(!value)}
         style={styles.label}
         tabIndex={-1}
       >
@@ -34,10 +32,11 @@ export function SwitchRow({ description, label, style, ...switchProps }: SwitchR
         )}
       </Pressable>
       <Switch
-        {...switchProps}
         aria-label={label}
+        onValueChange={onValueChange}
         thumbColor={colors.onOverlay}
         trackColor={{ false: colors.textMuted, true: colors.accent }}
+        value={value}
       />
     </Row>
   );

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { FieldError } from "./FieldError";
 import { Text } from "./Text";
 import { createThemedStyles, useTheme } from "./theme";
 import { radii, spacing, TOUCH_TARGET_SIZE, typography } from "./tokens";
@@ -62,11 +63,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {!!error && (
-        <Text aria-live="polite" color="danger" role="alert" variant="caption">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
       {!error && !!hint && (
         <Text color="textMuted" variant="caption">
           {hint}

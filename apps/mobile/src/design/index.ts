@@ -3,6 +3,7 @@ export { Badge, CountBadge, formatBadgeCount } from "./Badge";
 export { Banner } from "./Banner";
 export { Button } from "./Button";
 export { Chip, ChipBar } from "./Chip";
+export { FieldError } from "./FieldError";
 export { FormTextField } from "./FormTextField";
 export { HeaderTitle } from "./HeaderTitle";
 export { Icon, type IconComponent } from "./Icon";

@@ -4,12 +4,9 @@ import { renderWithProviders } from "../testing";
 import { hideStaleToast, showToast } from "./toasts";
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await renderWithProviders(<></>);
   await act(async () => showToast("Saved"));
 });
-
-afterEach(() => jest.useRealTimers());
 
 test("hideStaleToast keeps a toast that was just shown", async () => {
   await act(async () => hideStaleToast());
@@ -22,5 +19,5 @@ test("hideStaleToast hides a toast that has been visible for a second", async ()
 
   await act(async () => hideStaleToast());
 
-  expect(screen.queryByText("Saved")).toBeNull();
+  expect(screen.queryByText("Saved")).not.toBeOnTheScreen();
 });

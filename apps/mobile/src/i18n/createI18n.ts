@@ -21,16 +21,13 @@ function buildTranslation(namespaces: typeof en) {
     ...namespaces.channels.errors,
     ...namespaces.chat.errors,
     ...namespaces.common.errors,
-    ...namespaces.customers.errors,
     ...namespaces.delivery.errors,
     ...namespaces.drafts.errors,
     ...namespaces.media.errors,
-    ...namespaces.money.errors,
     ...namespaces.orders.errors,
     ...namespaces.payments.errors,
     ...namespaces.products.errors,
     ...namespaces.savedReplies.errors,
-    ...namespaces.sync.errors,
   } satisfies Record<ErrorCode, string>;
   return { ...namespaces, errors };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 import { v4 as createUuid } from "uuid";
 
-import { Button, Text } from "../design";
+import { Button, FieldError } from "../design";
 import { type LocalPhoto, PhotoSourceSheet } from "../media";
 import { useServices } from "../native";
 import type { SavedReplyFormValues } from "./savedReplyForm";
@@ -42,11 +42,7 @@ export function PhotoField({ control }: PhotoFieldProps) {
         onPress={() => setIsSheetVisible(true)}
         variant="secondary"
       />
-      {fieldState.error && (
-        <Text color="danger" role="alert" variant="caption">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <PhotoSourceSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

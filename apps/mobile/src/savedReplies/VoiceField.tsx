@@ -5,7 +5,7 @@ import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
 
-import { Button, Column, showToast, Text } from "../design";
+import { Button, Column, FieldError, showToast } from "../design";
 import {
   PermissionBanner,
   PlaybackProvider,
@@ -71,11 +71,7 @@ export function VoiceField({ control, onRecordingChange }: VoiceFieldProps) {
         variant="secondary"
       />
       {recorder.isMicrophoneDenied && <PermissionBanner isRounded permission="microphone" />}
-      {fieldState.error && (
-        <Text color="danger" role="alert" variant="caption">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </>
   );
 }

@@ -8,5 +8,4 @@ export const customers = {
   orders: "Orders",
   noOrdersTitle: "No orders yet",
   noOrdersMessage: "Orders that you create from this chat appear here.",
-  errors: {},
 };

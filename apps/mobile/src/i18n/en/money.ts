@@ -19,5 +19,4 @@ export const money = {
     KHR: "Your shop sells in riel. Enter the amount in riel, not dollars.",
     USD: "Your shop sells in dollars. Enter the amount in dollars, not riel.",
   },
-  errors: {},
 };

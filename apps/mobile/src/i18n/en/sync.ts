@@ -26,5 +26,4 @@ export const sync = {
   uploadFailed:
     "The connection is too weak to upload this photo. Try again on a better connection.",
   waitingSince: "Waiting · {{time}}",
-  errors: {},
 };

@@ -10,5 +10,4 @@ export const customers: typeof english = {
   orders: "ការបញ្ជាទិញ",
   noOrdersTitle: "មិនទាន់មានការបញ្ជាទិញទេ",
   noOrdersMessage: "ការបញ្ជាទិញដែលអ្នកបង្កើតពីការសន្ទនានេះ នឹងបង្ហាញនៅទីនេះ។",
-  errors: {},
 };

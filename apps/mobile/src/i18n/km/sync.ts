@@ -25,5 +25,4 @@ export const sync: typeof english = {
   title: "ការបញ្ជូនទិន្នន័យ",
   uploadFailed: "អ៊ីនធឺណិតខ្សោយពេក មិនអាចបញ្ជូនរូបភាពនេះបានទេ។ សូមព្យាយាមម្តងទៀត ពេលអ៊ីនធឺណិតល្អជាងនេះ។",
   waitingSince: "កំពុងរង់ចាំ · {{time}}",
-  errors: {},
 };
