@@ -68,6 +68,8 @@ export function buildUpdateOperation(
   localFiles?: LocalFiles,
 ): OperationInput {
   return {
+    // A stock count that synced after a later sale would undo that sale's reduction.
+    blocksDependants: "stock" in changes || "combinationStocks" in changes,
     dependsOn: changes.photoIds,
     editorRoute: getEditorRoute(id),
     entityId: id,

@@ -4,26 +4,26 @@ type Operations = readonly QueuedOperation[];
 
 /**
  * Returns the operations that match `isRoot` and those that must not be sent before them: later
- * operations on the same entity, and operations that need an entity that they create.
+ * operations on the same entity, and operations that need an entity that they create or block.
  */
 export function listWithDependants(
   operations: Operations,
   isRoot: (operation: QueuedOperation) => boolean,
 ): QueuedOperation[] {
   const changedIds = new Set<string>();
-  const createdIds = new Set<string>();
+  const awaitedIds = new Set<string>();
   const matches = [];
   for (const operation of operations) {
-    const { dependsOn = [], entityId, isCreation } = operation;
+    const { blocksDependants, dependsOn = [], entityId, isCreation } = operation;
     if (
       isRoot(operation) ||
       changedIds.has(entityId) ||
-      dependsOn.some((id) => createdIds.has(id))
+      dependsOn.some((id) => awaitedIds.has(id))
     ) {
       matches.push(operation);
       changedIds.add(entityId);
-      if (isCreation) {
-        createdIds.add(entityId);
+      if (isCreation || blocksDependants) {
+        awaitedIds.add(entityId);
       }
     }
   }

@@ -20,6 +20,8 @@ type EditorRoute = {
 
 /** One write. It is stored as JSON. */
 export interface OperationInput {
+  /** Whether operations that depend on the entity wait for this edit, as they do for a creation. */
+  blocksDependants?: boolean;
   /** The entities that must exist on the server before `request` is sent. */
   dependsOn?: string[];
   /** The screen on which the seller corrects the operation if it is rejected. */

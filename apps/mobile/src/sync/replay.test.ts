@@ -145,6 +145,18 @@ test("a rejected edit blocks later edits of the product but not its sale", async
   expect(listTitles(queue)).toEqual(["edit", "later edit"]);
 });
 
+test("a sale waits for a blocked edit that blocks its dependants", async () => {
+  const inputs = [
+    createOperationInput("edit", { entityId: "product" }),
+    createOperationInput("stock count", { blocksDependants: true, entityId: "product" }),
+    createOperationInput("sale", { dependsOn: ["product"] }),
+  ];
+
+  const { sentTitles } = await replayScenario({ errors: [rejection], inputs });
+
+  expect(sentTitles).toEqual(["edit"]);
+});
+
 describe("an operation that gets eight server errors", () => {
   const errors = Array<Error>(8).fill(new ApiError(500, { code: "internal_error" }));
 

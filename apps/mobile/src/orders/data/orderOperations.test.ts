@@ -23,6 +23,10 @@ test("a creation depends on its products", () => {
   expect(buildCreateOperation(t, createOrder()).dependsOn).toEqual(["product-1"]);
 });
 
+test("a payment depends on the order's products", () => {
+  expect(buildStatusOperation(t, createOrder(), "paid").dependsOn).toEqual(["product-1"]);
+});
+
 test("an order keeps its new number while a later operation is still queued", () => {
   const operation = buildStatusOperation(t, { ...createOrder(), number: null }, "paid");
 

@@ -92,6 +92,7 @@ export function buildStatusOperation(
   const changedAt = new Date().toISOString();
   const body: OrderStatusChange = { changedAt, status };
   return {
+    dependsOn: order.lines.map((line) => line.productId),
     entityId: order.id,
     kind: STATUS_KIND,
     metadata: {

@@ -62,7 +62,7 @@ export function useProductWrites({
     }
     const renames = listRenames(listCombinations(initialValues.options), combinations);
     const { photoIds, ...changes } = diffProductFields(original, fields, renames);
-    // Behind a failed upload, a new stock count would sync after later sales and overwrite them.
+    // The fields go first, so that a failed upload does not delay a new price or stock count.
     const operations =
       Object.keys(changes).length > 0 ? [buildUpdateOperation(t, product, changes)] : [];
     return photoIds
