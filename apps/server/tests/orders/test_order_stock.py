@@ -124,3 +124,21 @@ async def test_payment_reports_stock_below_zero(create_product, create_order, ch
     assert response.json()["negativeStocks"] == [
         {"productId": product["id"], "name": "Silk scarf", "optionLabels": [], "stock": -2}
     ]
+
+
+async def test_order_made_before_an_option_was_removed_reduces_the_remaining_combination(
+    client, shirt, create_order, change_status
+):
+    order = await create_order(
+        lines=[{"productId": shirt["id"], "optionLabels": ["M", "Black"], "qty": 2}]
+    )
+    sizes_only = {
+        "options": shirt["options"][:1],
+        "combinationStocks": [{"optionLabels": ["M"], "stock": 8}],
+    }
+    await client.patch(f"/products/{shirt['id']}", json=sizes_only)
+
+    await change_status(order, "paid")
+
+    product = (await client.get(f"/products/{shirt['id']}")).json()
+    assert product["combinationStocks"] == [{"optionLabels": ["M"], "stock": 6}]

@@ -17,10 +17,14 @@ MAX_ALIAS_COUNT = 10
 def find_combination_stock(
     product: Product, option_labels: Sequence[str]
 ) -> CombinationStock | None:
-    """Return the row of an order line's `option_labels`, which can predate a rename or reorder."""
+    """Return the row of an order line's `option_labels`, which can predate an option edit."""
     rows = product.combination_stocks
     if is_combination(product.options, option_labels):
         return next((row for row in rows if row.option_labels == tuple(option_labels)), None)
+    if len(option_labels) > len(product.options):
+        # An option was removed, so the line has a label that no row has.
+        matches = [row for row in rows if set(row.option_labels) <= set(option_labels)]
+        return matches[0] if len(matches) == 1 else None
     return next((row for row in rows if list(option_labels) in row.aliases), None)
 
 
