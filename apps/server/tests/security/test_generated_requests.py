@@ -13,7 +13,9 @@ EXCLUDED_OPERATIONS = ("sign_out", "delete_account")
 
 async def test_schemathesis_finds_no_server_error(client, settings, resource_ids, tmp_path):
     process = await asyncio.create_subprocess_exec(
-        Path(sys.executable).with_name("schemathesis"),
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         "run",
         OPENAPI_PATH,
         f"--url={settings.public_base_url}",
