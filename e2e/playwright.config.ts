@@ -1,3 +1,5 @@
+import { userInfo } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { API_URL, BASE_PORT, PREVIEW_URL } from "./support/addresses";
@@ -30,11 +32,14 @@ export default defineConfig({
     command: "npm run dev -- --empty --no-metro",
     cwd: "..",
     env: {
-      DATABASE_URL: replaceUrlPath(databaseUrl, `/mouy_e2e_${BASE_PORT}`),
+      // Each run drops the last one's database, which only its owner can do.
+      DATABASE_URL: replaceUrlPath(databaseUrl, `/mouy_e2e_${userInfo().uid}_${BASE_PORT}`),
       MOUY_DEV_PORT: String(BASE_PORT),
       REDIS_URL: replaceUrlPath(redisUrl, "/1"),
     },
     gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
+    // Shows the line that names a missing prerequisite.
+    stdout: "pipe",
     timeout: 180_000,
     url: `${API_URL}/health/ready`,
   },
